@@ -1,0 +1,1 @@
+export type AccountErrorCode = "SIGN_IN_FAILED";

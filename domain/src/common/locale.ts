@@ -1,0 +1,4 @@
+import { z } from "zod";
+
+export const localeSchema = z.enum(["fr", "en"]);
+export type Locale = z.infer<typeof localeSchema>;

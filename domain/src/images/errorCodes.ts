@@ -1,0 +1,1 @@
+export type ImageErrorCode = "IMAGE_TOO_LARGE" | "NOT_AN_IMAGE";

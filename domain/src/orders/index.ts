@@ -1,0 +1,4 @@
+export * from "./contracts";
+export * from "./errorCodes";
+export * from "./order";
+export * from "./salesTotals";

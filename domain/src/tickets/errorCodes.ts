@@ -1,0 +1,1 @@
+export type TicketErrorCode = "INVALID_CLAIM_CODE";

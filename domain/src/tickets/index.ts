@@ -1,0 +1,4 @@
+export * from "./codes";
+export * from "./contracts";
+export * from "./errorCodes";
+export * from "./ticket";
