@@ -1,0 +1,5 @@
+import type { Triggers } from "../runtime/triggers";
+
+export function createOperatorFunctions(_triggers: Triggers) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Triggers } from "../runtime/triggers";
+
+export function createTicketFunctions(_triggers: Triggers) {
+  return {};
+}

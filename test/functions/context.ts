@@ -1,0 +1,74 @@
+import { randomBytes } from "node:crypto";
+import { deleteApp, initializeApp, type App } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+import type { Event, TicketType, User } from "@tamani/domain";
+import { PORTS } from "../../dev/addresses";
+import { getUsers } from "../../functions/src/accounts/collections";
+import { createContext, type Context, type Dependencies } from "../../functions/src/context";
+import { getEvents, getTicketTypes } from "../../functions/src/events/collections";
+import { createEventDocument } from "../../functions/src/events/eventDocument";
+import { createCaller } from "../../functions/src/runtime/caller";
+import { buildEvent, buildTicketType, buildUser, createId, START_TIME } from "../builders";
+
+process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${PORTS.firestore}`;
+process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${PORTS.auth}`;
+process.env.METADATA_SERVER_DETECTION = "none";
+
+const apps: App[] = [];
+
+afterAll(() =>
+  Promise.all(
+    apps.map(async (app) => {
+      await getFirestore(app).terminate();
+      await deleteApp(app);
+    }),
+  ),
+);
+
+/** Creates a context on an empty emulator project, with a manual clock and recorded SMS and logs. */
+export function createTestContext(overrides: Partial<Dependencies> = {}) {
+  const projectId = `demo-${createId()}`;
+  const app = initializeApp({ projectId }, projectId);
+  apps.push(app);
+  const clock = { now: START_TIME };
+  const sentSms: { phone: string; text: string }[] = [];
+  const logEntries: Record<string, unknown>[] = [];
+  const recordLog = (message: string, fields: object) =>
+    void logEntries.push({ message, ...fields });
+  const context = createContext({
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    operators: {},
+    sms: { sendSms: async (phone, text) => void sentSms.push({ phone, text }) },
+    logger: { info: recordLog, warn: recordLog, error: recordLog },
+    hashKey: "test-hash-key",
+    getCurrentTime: () => clock.now,
+    ...overrides,
+  });
+  return { context, clock, sentSms, logEntries };
+}
+
+/** Creates a caller on a new device: a guest, or the member `userId`. */
+export function createTestCaller(userId: string | null = null) {
+  return createCaller(userId, randomBytes(32).toString("hex"), "127.0.0.1");
+}
+
+export async function insertUser({ firestore }: Context, overrides: Partial<User> = {}) {
+  const user = buildUser(overrides);
+  await getUsers(firestore).doc(user.id).set(user);
+  return { user, caller: createTestCaller(user.id) };
+}
+
+/** Stores a published event with one ticket type. */
+export async function insertEvent(
+  { firestore }: Context,
+  eventOverrides: Partial<Event> = {},
+  ticketTypeOverrides: Partial<TicketType> = {},
+) {
+  const event = buildEvent(eventOverrides);
+  const ticketType = buildTicketType({ eventId: event.id, ...ticketTypeOverrides });
+  await getEvents(firestore).doc(event.id).set(createEventDocument(event));
+  await getTicketTypes(firestore, event.id).doc(ticketType.id).set(ticketType);
+  return { event, ticketType };
+}
