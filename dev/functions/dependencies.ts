@@ -3,7 +3,8 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import type { Dependencies } from "../../functions/src/context";
-import { PORTS, PROJECT_ID } from "../addresses";
+import { getFunctionsUrl, getSimulatorUrl, PORTS, PROJECT_ID } from "../addresses";
+import { createSimulatorOperators, createSimulatorSmsGateway } from "../simulator/operators";
 
 /** Connects to the emulators and the operator simulator. Call it once per process. */
 export function createDevDependencies(): Dependencies {
@@ -14,8 +15,13 @@ export function createDevDependencies(): Dependencies {
   return {
     firestore: getFirestore(app),
     auth: getAuth(app),
-    operators: {},
-    sms: { sendSms: () => Promise.reject(new Error("No SMS gateway is configured")) },
+    operators: createSimulatorOperators({
+      simulatorUrl: getSimulatorUrl(),
+      functionsUrl: getFunctionsUrl(),
+      logger,
+      getCurrentTime: Date.now,
+    }),
+    sms: createSimulatorSmsGateway(getSimulatorUrl()),
     logger,
     hashKey: "development-only-hash-key-0123456789",
     getCurrentTime: Date.now,
