@@ -1,0 +1,156 @@
+import { createHash, randomUUID } from "node:crypto";
+import {
+  DomainError,
+  getPhoneCountry,
+  UNSTARTED_ORDER_TIMEOUT_MS,
+  type createOrderContract,
+  type RequestOf,
+} from "@tamani/domain";
+import type { Context } from "../context";
+import { createStateFields, isOperatorEnabled } from "../payments/paymentDocument";
+import { requireMember, type Caller } from "../runtime/caller";
+import type { OptimisticTransaction } from "../runtime/optimisticTransaction";
+import {
+  applyChange,
+  getPurchase,
+  getPurchaseReferences,
+  logPurchase,
+  type Purchase,
+} from "./changeOrder";
+import {
+  getDeliverySize,
+  getProductIds,
+  getStockKey,
+  loadProduct,
+  loadQuote,
+  type Quote,
+} from "./product";
+import { FREE_TICKET_QUOTA, loadQuota, PENDING_ORDER_QUOTA, PROMPT_QUOTA } from "./quotas";
+import { markPaid } from "./transitions";
+
+type OrderRequest = RequestOf<typeof createOrderContract>;
+
+/** 26 base-36 digits hold 134 bits, and fit every operator's reference field. */
+const ORDER_ID_LENGTH = 26;
+
+function createOrderId({ ownerKey }: Caller, idempotencyKey: string): string {
+  const digest = createHash("sha256").update(`${ownerKey}:${idempotencyKey}`).digest("hex");
+  return BigInt(`0x${digest}`).toString(36).slice(-ORDER_ID_LENGTH).toUpperCase();
+}
+
+function validatePayment(context: Context, caller: Caller, request: OrderRequest, quote: Quote) {
+  const { displayedAmountXof, payment } = request;
+  if (quote.amountXof !== displayedAmountXof)
+    throw new DomainError("PRICE_CHANGED", { amountXof: quote.amountXof });
+  if (quote.amountXof === 0) requireMember(caller);
+  else if (!payment) throw new DomainError("INVALID_REQUEST", { fields: "payment" });
+  else if (!isOperatorEnabled(context, payment.operator, payment.payerPhone))
+    throw new DomainError("OPERATOR_NOT_ENABLED");
+}
+
+function buildPurchase(
+  id: string,
+  { userId, ownerKey }: Caller,
+  { item, payment, locale }: OrderRequest,
+  quote: Quote,
+  now: number,
+): Purchase {
+  const operator = payment?.operator ?? null;
+  const payerPhone = payment?.payerPhone ?? null;
+  return {
+    order: {
+      ...quote,
+      id,
+      userId,
+      ownerKey,
+      operator,
+      status: "pending",
+      failureCode: null,
+      refundReason: null,
+      isUnderReview: false,
+      isPaymentStarted: false,
+      createdAt: now,
+      expiresAt: now + UNSTARTED_ORDER_TIMEOUT_MS,
+      paidAt: null,
+    },
+    payment: {
+      ...createStateFields("unstarted", now),
+      id,
+      amountXof: quote.amountXof,
+      operator,
+      country: payerPhone === null ? null : getPhoneCountry(payerPhone),
+      payerPhone,
+      holderName: item.holderName,
+      holderPhone: item.holderPhone ?? payerPhone,
+      locale,
+      reference: randomUUID(),
+      session: null,
+      transactionId: null,
+      mismatch: null,
+      refundReference: null,
+      administratorNote: null,
+    },
+  };
+}
+
+function loadQuotas(
+  context: Context,
+  transaction: OptimisticTransaction,
+  { ownerKey }: Caller,
+  { item, payment }: OrderRequest,
+) {
+  if (!payment) {
+    const subject = `${ownerKey}:${getProductIds(item).subjectId}`;
+    return Promise.all([loadQuota(context, transaction, FREE_TICKET_QUOTA, subject)]);
+  }
+  return Promise.all([
+    loadQuota(context, transaction, PENDING_ORDER_QUOTA, ownerKey),
+    loadQuota(context, transaction, PROMPT_QUOTA, payment.payerPhone),
+  ]);
+}
+
+async function loadReservation(
+  context: Context,
+  transaction: OptimisticTransaction,
+  caller: Caller,
+  request: OrderRequest,
+) {
+  const orderId = createOrderId(caller, request.idempotencyKey);
+  const [orderReference, paymentReference] = getPurchaseReferences(context, orderId);
+  const [getQuote, product, quotaSteps] = await Promise.all([
+    loadQuote(context, transaction, request.item),
+    loadProduct(context, transaction, request.item),
+    loadQuotas(context, transaction, caller, request),
+    transaction.load(orderReference, paymentReference),
+  ]);
+
+  return (): Purchase => {
+    const existingPurchase = getPurchase(context, transaction, orderId);
+    if (existingPurchase) return existingPurchase;
+
+    const now = context.getCurrentTime();
+    const quote = getQuote(now);
+    validatePayment(context, caller, request, quote);
+    const newPurchase = buildPurchase(orderId, caller, request, quote, now);
+    quotaSteps.forEach((consumeQuota) => consumeQuota(newPurchase.order, now));
+    product.changeStock(quote.quantity);
+
+    const step = { ...newPurchase, context, transaction, product, now };
+    const purchase = applyChange(newPurchase, quote.amountXof === 0 ? markPaid(step) : {});
+    transaction.set(orderReference, purchase.order);
+    transaction.set(paymentReference, purchase.payment);
+    return purchase;
+  };
+}
+
+/** Prices the item and reserves its stock in one commit, which also delivers a free order. */
+export async function createOrder(context: Context, caller: Caller, request: OrderRequest) {
+  const payment = request.displayedAmountXof === 0 ? null : request.payment;
+  const purchase = await context.commitQueues.stock(
+    getStockKey(request.item),
+    (transaction) => loadReservation(context, transaction, caller, { ...request, payment }),
+    payment ? 1 : getDeliverySize(request.item),
+  );
+  logPurchase(context, purchase);
+  return { order: purchase.order, serverTime: context.getCurrentTime() };
+}
