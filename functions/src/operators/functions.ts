@@ -1,5 +1,10 @@
 import type { Triggers } from "../runtime/triggers";
+import { sendReturnPage } from "./returnPage";
 
-export function createOperatorFunctions(_triggers: Triggers) {
-  return {};
+export function createOperatorFunctions(triggers: Triggers) {
+  return {
+    paymentReturn: triggers.createEndpoint((_context, request, response) =>
+      sendReturnPage(request, response),
+    ),
+  };
 }
