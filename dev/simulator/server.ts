@@ -9,6 +9,7 @@ import { createLedger } from "./ledger";
 import { createMoovRouter } from "./moov";
 import { createMtnRouter } from "./mtn";
 import { createOrangeRouter } from "./orange";
+import { createPageRouter } from "./pages";
 import { createWaveRouter } from "./wave";
 
 interface SimulatorOptions {
@@ -45,6 +46,7 @@ export async function startSimulator({
     .use("/moov", createMoovRouter(ledger))
     .use("/sms", createKannelRouter(smsMessages))
     .use("/control", createControlRouter(ledger, smsMessages))
+    .use(createPageRouter(ledger, smsMessages))
     .use(rejectInvalidRequest);
   // Clients close idle connections first, so that no request meets a closing socket.
   const server = createServer({ keepAliveTimeout: 60_000 }, app).listen(port, host);
