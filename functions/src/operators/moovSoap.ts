@@ -39,7 +39,7 @@ const xmlBuilder = new XMLBuilder({ ignoreAttributes: false });
 // Values stay strings, because ids have leading zeros.
 const xmlParser = new XMLParser({ removeNSPrefix: true, parseTagValue: false });
 
-export function parseSoapResult(operation: string, xml: string) {
+function parseSoapResult(operation: string, xml: string) {
   try {
     return envelopeSchema.parse(xmlParser.parse(xml)).Envelope.Body[`${operation}Response`] ?? null;
   } catch {

@@ -5,7 +5,10 @@ export const credentialSchema = z.string().trim().min(1);
 
 /** Requests carry credentials, so plain HTTP is refused. */
 export const httpsUrlSchema = z
-  .url({ protocol: /^https$/, error: "Expected an https URL" })
+  .url({
+    protocol: /^https$/,
+    error: ({ code }) => (code === "invalid_format" ? "Expected an https URL" : undefined),
+  })
   .overwrite((url) => url.replace(/\/+$/, ""));
 
 const waveSettingsSchema = z.strictObject({
@@ -64,15 +67,19 @@ const moovJsonSettingsSchema = z.strictObject({
 export type MoovJsonSettings = z.infer<typeof moovJsonSettingsSchema>;
 
 /** An operator is enabled in a country by having settings there. */
-export const operatorSettingsSchema = z.partialRecord(
-  countrySchema,
-  z.strictObject({
-    wave: waveSettingsSchema.optional(),
-    mtn: mtnSettingsSchema.optional(),
-    orange: orangeSettingsSchema.optional(),
-    moov: z
-      .discriminatedUnion("protocol", [moovSoapSettingsSchema, moovJsonSettingsSchema])
-      .optional(),
-  }),
-);
+export const operatorSettingsSchema = z
+  .partialRecord(
+    countrySchema,
+    z.strictObject({
+      wave: waveSettingsSchema.optional(),
+      mtn: mtnSettingsSchema.optional(),
+      orange: orangeSettingsSchema.optional(),
+      moov: z
+        .discriminatedUnion("protocol", [moovSoapSettingsSchema, moovJsonSettingsSchema])
+        .optional(),
+    }),
+  )
+  .refine((settings) => Object.values(settings).flatMap(Object.keys).length > 0, {
+    error: "Expected at least one operator",
+  });
 export type OperatorSettings = z.infer<typeof operatorSettingsSchema>;
