@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { request as sendRequest } from "node:http";
 import { MINUTE_MS, type Operator } from "@tamani/domain";
 import { getScenario, type Scenario } from "./scenarios";
 
@@ -29,15 +30,34 @@ interface Movement {
   amount: number;
 }
 
+interface Callback {
+  url: string;
+  method: string;
+  headers: Record<string, string>;
+  body: string;
+}
+
 interface Protocol {
   /** How long the payment stays payable. */
   lifetimeMs: number;
   /** Returns the callback that reports `state`, or null when the operator sends none. */
-  buildCallback?(state: PaymentState, isForged: boolean): ({ url: string } & RequestInit) | null;
+  buildCallback?(state: PaymentState, isForged: boolean): Callback | null;
 }
 
 export function getDebitedAmount({ amount, scenario }: Payment): number {
   return scenario === "amount_mismatch" ? Math.floor(amount / 100) : amount;
+}
+
+/** Sent once: an undeliverable callback is lost. node:http costs far less CPU than fetch. */
+async function sendCallback(protocol: Protocol, state: PaymentState, isForged = false) {
+  const callback = protocol.buildCallback?.(state, isForged);
+  if (!callback) return;
+  const { url, body, ...options } = callback;
+  await new Promise((resolve) => {
+    const outgoing = sendRequest(url, { ...options, timeout: CALLBACK_TIMEOUT_MS });
+    outgoing.on("response", (response) => resolve(response.resume())).on("error", resolve);
+    outgoing.on("timeout", () => outgoing.destroy()).end(body);
+  });
 }
 
 /** The state that all simulated operators share, and the behaviour of the simulated payers. */
@@ -52,15 +72,6 @@ export function createLedger(approvalDelayMs: number) {
 
   function scheduleAction(delayMs: number, action: () => unknown) {
     timers.add(setTimeout(action, delayMs).unref());
-  }
-
-  /** Sent once: an undeliverable callback is lost, as it is with MTN and Orange. */
-  async function sendCallback(protocol: Protocol, state: PaymentState, isForged = false) {
-    const callback = protocol.buildCallback?.(state, isForged);
-    if (!callback) return;
-    await fetch(callback.url, { ...callback, signal: AbortSignal.timeout(CALLBACK_TIMEOUT_MS) })
-      .then((response) => response.arrayBuffer())
-      .catch(() => null);
   }
 
   /** Resolves once the callbacks are answered; false when the payment is not pending. */

@@ -9,13 +9,13 @@ const TEXTS = {
     title: "Revenez dans Tamani",
     body: "Le résultat de votre paiement s’affiche dans l’application dès que l’opérateur le confirme.",
     action: "Ouvrir Tamani",
-    note: "Si rien ne se passe, ouvrez Tamani depuis votre écran d’accueil. Inutile de payer à nouveau.",
+    note: "Si rien ne se passe, ouvrez Tamani depuis votre écran d’accueil. Votre commande y est enregistrée.",
   },
   en: {
     title: "Return to Tamani",
     body: "The result of your payment appears in the app as soon as the operator confirms it.",
     action: "Open Tamani",
-    note: "If nothing happens, open Tamani from your home screen. There is no need to pay again.",
+    note: "If nothing happens, open Tamani from your home screen. Your order is saved there.",
   },
 } satisfies Record<Locale, object>;
 

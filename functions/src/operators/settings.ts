@@ -45,22 +45,23 @@ const orangeSettingsSchema = z.strictObject({
 });
 export type OrangeSettings = z.infer<typeof orangeSettingsSchema>;
 
-const moovSoapSettingsSchema = z.strictObject({
-  protocol: z.literal("soap"),
-  url: httpsUrlSchema,
+const moovAccountSchema = z.strictObject({
   username: credentialSchema,
   password: credentialSchema,
+});
+
+const moovSoapSettingsSchema = moovAccountSchema.extend({
+  protocol: z.literal("soap"),
+  url: httpsUrlSchema,
   encryptionKey: z.string().regex(/^[ -~]{32}$/, "Expected 32 ASCII characters"),
   contentType: z.enum(["application/xml", "application/soap+xml"]).default("application/xml"),
 });
 export type MoovSoapSettings = z.infer<typeof moovSoapSettingsSchema>;
 
-const moovJsonSettingsSchema = z.strictObject({
+const moovJsonSettingsSchema = moovAccountSchema.extend({
   protocol: z.literal("json"),
   pushUrl: httpsUrlSchema,
   statusUrl: httpsUrlSchema,
-  username: credentialSchema,
-  password: credentialSchema,
   statusCommand: credentialSchema.default("process-check-transaction"),
   hasCallingCode: z.boolean().default(true),
 });
