@@ -15,6 +15,8 @@ function decideSettlement(step: PurchaseStep, status: FinalStatus): PurchaseChan
     case "failed":
       return step.payment.state === "failed" ? {} : markFailed(step, status.failureCode);
     case "mismatch":
+      // An administrator has already resolved it.
+      if (step.payment.mismatch) return {};
       return {
         order: { isUnderReview: true },
         payment: {

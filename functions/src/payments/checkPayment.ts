@@ -23,18 +23,12 @@ export async function saveSession(
 async function queryStatus(context: Context, { order, payment }: Purchase): Promise<PaymentStatus> {
   const access = getOperatorAccess(context, payment);
   if (!access) return { state: "unavailable" };
-  const { adapter } = access;
-  const status = await adapter.getPaymentStatus(access.attempt);
+  const { adapter, attempt } = access;
+  const status = await adapter.getPaymentStatus(attempt);
   const isOrderOver = order.status !== "pending" || context.getCurrentTime() >= order.expiresAt;
   if (status.state !== "pending" || !isOrderOver || !adapter.cancelPayment) return status;
-
-  const attempt = { ...access.attempt, session: status.session ?? payment.session };
   await adapter.cancelPayment(attempt);
-  const finalStatus = await adapter.getPaymentStatus(attempt);
-  // Wave refunds by session, so a recovered one must survive the second query.
-  return finalStatus.state === "succeeded"
-    ? { ...finalStatus, session: status.session }
-    : finalStatus;
+  return adapter.getPaymentStatus(attempt);
 }
 
 /**

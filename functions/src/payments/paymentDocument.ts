@@ -1,4 +1,4 @@
-import { getPhoneCountry, type Country, type Locale, type Operator } from "@tamani/domain";
+import { getPhoneCountry, MINUTE_MS, type Country, type Locale, type Operator } from "@tamani/domain";
 import type { Firestore } from "firebase-admin/firestore";
 import type { Context } from "../context";
 import type { OperatorAdapter, OperatorSession, PaymentAttempt } from "../operators/operator";
@@ -49,14 +49,22 @@ export interface PaymentDocument {
   nextCheckAt: number | null;
 }
 
+const FIRST_CHECK_DELAYS_MS: Partial<Record<PaymentState, number>> = {
+  open: 0,
+  refund_queued: 0,
+  // Checked once more after the prompt's lifetime: Moov's failure codes are ambiguous, and no
+  // callback would report a later debit.
+  failed: 15 * MINUTE_MS,
+};
+
 export function getPayments(firestore: Firestore) {
   return getCollection<PaymentDocument>(firestore, "payments");
 }
 
 /** Every change of `state` goes through this function, which schedules the job's next check. */
 export function createStateFields(state: PaymentState, now: number) {
-  const isPolled = state === "open" || state === "refund_queued";
-  return { state, stateChangedAt: now, nextCheckAt: isPolled ? now : null };
+  const delayMs = FIRST_CHECK_DELAYS_MS[state];
+  return { state, stateChangedAt: now, nextCheckAt: delayMs === undefined ? null : now + delayMs };
 }
 
 /** A failed payment qualifies too, because a success is honored whenever it is confirmed. */
