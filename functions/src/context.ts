@@ -2,6 +2,7 @@ import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 import type { OperatorRegistry } from "./operators/operator";
 import { createCommitQueue, type CommitQueue } from "./runtime/commitQueue";
+import { createDocumentReader, type DocumentReader } from "./runtime/documentReader";
 import type { SmsGateway } from "./sms/smsGateway";
 
 /** Log fields must hold no phone number, code or secret. */
@@ -36,7 +37,7 @@ export interface ThroughputSettings {
 const DEFAULT_SETTINGS: ThroughputSettings = {
   // 500 tickets and their index entries stay below Firestore's 10 MiB per commit.
   maxBatchSize: 500,
-  stockIntervalMs: 250,
+  stockIntervalMs: 400,
   settlementIntervalMs: 1000,
   // MTN allows 10 status queries a second.
   operatorRequestIntervalMs: 125,
@@ -45,6 +46,7 @@ const DEFAULT_SETTINGS: ThroughputSettings = {
 /** The state of one function instance, passed to every handler. */
 export interface Context extends Dependencies {
   settings: ThroughputSettings;
+  readDocument: DocumentReader;
   /** Named after the contended document. The choice of queue affects speed, never correctness. */
   commitQueues: Record<"stock" | "totals" | "order", CommitQueue>;
 }
@@ -59,6 +61,7 @@ export function createContext(
   return {
     ...dependencies,
     settings,
+    readDocument: createDocumentReader(dependencies.firestore),
     commitQueues: {
       stock: createQueue(settings.stockIntervalMs),
       totals: createQueue(settings.settlementIntervalMs),

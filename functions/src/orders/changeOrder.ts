@@ -1,6 +1,5 @@
 import type { Context } from "../context";
 import { getPayments, type PaymentDocument } from "../payments/paymentDocument";
-import { requireData } from "../runtime/collection";
 import type { OptimisticTransaction } from "../runtime/optimisticTransaction";
 import { getOrders, type OrderDocument } from "./orderDocument";
 import { getDeliverySize, getProductIds, getStockKey, loadProduct, type Product } from "./product";
@@ -41,12 +40,18 @@ export function getPurchase(
   return order && payment && { order, payment };
 }
 
-export async function readPurchase(context: Context, orderId: string) {
-  const [order, payment] = await context.firestore.getAll(
-    ...getPurchaseReferences(context, orderId),
-  );
-  if (!order?.exists || !payment?.exists) return undefined;
-  return { order: requireData(order), payment: requireData(payment) } as Purchase;
+export async function readPurchase(
+  context: Context,
+  orderId: string,
+): Promise<Purchase | undefined> {
+  const [orderReference, paymentReference] = getPurchaseReferences(context, orderId);
+  const [orderSnapshot, paymentSnapshot] = await Promise.all([
+    context.readDocument(orderReference),
+    context.readDocument(paymentReference),
+  ]);
+  const order = orderSnapshot.data();
+  const payment = paymentSnapshot.data();
+  return order && payment && { order, payment };
 }
 
 export function applyChange({ order, payment }: Purchase, change: PurchaseChange): Purchase {
@@ -57,7 +62,7 @@ export function applyChange({ order, payment }: Purchase, change: PurchaseChange
 }
 
 /** An order holds stock exactly while it has one of these statuses. */
-export function getAllocatedCount({ status, quantity }: OrderDocument): number {
+function getAllocatedCount({ status, quantity }: OrderDocument): number {
   return status === "pending" || status === "paid" ? quantity : 0;
 }
 
@@ -83,11 +88,8 @@ export async function changeOrder(
   decide: (step: PurchaseStep) => PurchaseChange,
 ): Promise<Purchase & { isChanged: boolean }> {
   const orderId = knownOrder.id;
-  const queueKey = {
-    stock: getStockKey(knownOrder),
-    totals: getProductIds(knownOrder).subjectId,
-    order: orderId,
-  }[queueName];
+  const queueKey =
+    queueName === "stock" ? getStockKey(knownOrder) : getProductIds(knownOrder).subjectId;
   const result = await context.commitQueues[queueName](
     queueKey,
     async (transaction) => {

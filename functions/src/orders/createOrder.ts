@@ -88,7 +88,7 @@ function buildPurchase(
       transactionId: null,
       mismatch: null,
       refundReference: null,
-      administratorNote: null,
+      administratorNotes: [],
     },
   };
 }

@@ -50,7 +50,10 @@ export function markForRefund(step: PurchaseStep, refundReason: RefundReason): P
 }
 
 export function markRefunded({ now }: PurchaseStep): PurchaseChange {
-  return { order: { status: "refunded" }, payment: createStateFields("refunded", now) };
+  return {
+    order: { status: "refunded", isUnderReview: false },
+    payment: createStateFields("refunded", now),
+  };
 }
 
 /** Ends a confirmed debit in a delivery or a refund. */

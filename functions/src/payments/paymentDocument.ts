@@ -1,4 +1,10 @@
-import { getPhoneCountry, MINUTE_MS, type Country, type Locale, type Operator } from "@tamani/domain";
+import {
+  getPhoneCountry,
+  MINUTE_MS,
+  type Country,
+  type Locale,
+  type Operator,
+} from "@tamani/domain";
 import type { Firestore } from "firebase-admin/firestore";
 import type { Context } from "../context";
 import type { OperatorAdapter, OperatorSession, PaymentAttempt } from "../operators/operator";
@@ -43,7 +49,7 @@ export interface PaymentDocument {
   mismatch: { field: string; reportedValue: string } | null;
   refundReference: string | null;
   /** What the administrator recorded when resolving the payment or its refund. */
-  administratorNote: string | null;
+  administratorNotes: string[];
   stateChangedAt: number;
   /** When the reconciliation job next contacts the operator; null if it has nothing to ask. */
   nextCheckAt: number | null;

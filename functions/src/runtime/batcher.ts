@@ -15,24 +15,32 @@ interface Entry<Item, Result> {
 }
 
 /**
- * Groups concurrent items by key, and processes one batch per key at a time. `processBatch`
- * returns one result per item, in order.
+ * Groups concurrent items by key, and processes one batch per key at a time. `processBatch` returns
+ * one result per item of its last `getItems` call. Each call adds the items that have arrived
+ * since, so that a retry does not keep them waiting.
  */
 export function createBatcher<Item, Result>(
   { maxBatchSize, intervalMs }: BatchLimits,
-  processBatch: (items: Item[]) => Promise<Result[]>,
+  processBatch: (getItems: () => Item[]) => Promise<Result[]>,
 ) {
   const queues = new Map<string, Entry<Item, Result>[]>();
+
+  function countFittingEntries(queue: Entry<Item, Result>[]): number {
+    let totalSize = 0;
+    return Math.max(1, queue.filter(({ size }) => (totalSize += size) <= maxBatchSize).length);
+  }
 
   async function drainQueue(key: string, queue: Entry<Item, Result>[]): Promise<void> {
     await setImmediate();
     while (queue.length > 0) {
-      let totalSize = 0;
-      const entryCount = queue.filter(({ size }) => (totalSize += size) <= maxBatchSize).length;
-      const batch = queue.splice(0, Math.max(entryCount, 1));
-      await processBatch(batch.map(({ item }) => item)).then(
-        (results) => results.forEach((result, index) => batch[index]?.resolve(result)),
-        (error) => batch.forEach(({ reject }) => reject(error)),
+      let entryCount = 1;
+      const getItems = () => {
+        entryCount = countFittingEntries(queue);
+        return queue.slice(0, entryCount).map(({ item }) => item);
+      };
+      await processBatch(getItems).then(
+        (results) => results.forEach((result) => queue.shift()?.resolve(result)),
+        (error) => queue.splice(0, entryCount).forEach(({ reject }) => reject(error)),
       );
       if (intervalMs > 0) await setTimeout(intervalMs);
     }

@@ -42,8 +42,8 @@ async function attemptCommit(firestore: Firestore, operations: Operation<unknown
 }
 
 export function createCommitQueue(firestore: Firestore, limits: BatchLimits): CommitQueue {
-  const enqueue = createBatcher(limits, (operations: Operation<unknown>[]) =>
-    pRetry(() => attemptCommit(firestore, operations), {
+  const enqueue = createBatcher(limits, (getOperations: () => Operation<unknown>[]) =>
+    pRetry(() => attemptCommit(firestore, getOperations()), {
       retries: MAX_RETRY_COUNT,
       minTimeout: RETRY_DELAY_MS,
       factor: 1,

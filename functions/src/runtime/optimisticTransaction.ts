@@ -5,7 +5,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from "firebase-admin/firestore";
-import { createBatcher } from "./batcher";
+import { createDocumentReader, type DocumentReader } from "./documentReader";
 
 /** Amounts to add, nested like the document's fields. */
 export interface Deltas {
@@ -48,17 +48,16 @@ export class OptimisticTransaction {
   private readonly writes = new Map<string, DocumentData>();
   private readonly increments = new Map<string, { deltas: Deltas; fields: DocumentData }>();
   private stagedWrites: (() => void)[] = [];
-  private readonly readDocument = createBatcher(
-    { maxBatchSize: Infinity, intervalMs: 0 },
-    (references: Reference[]) => this.firestore.getAll(...references),
-  );
+  private readonly readDocument: DocumentReader;
 
-  constructor(private readonly firestore: Firestore) {}
+  constructor(private readonly firestore: Firestore) {
+    this.readDocument = createDocumentReader(firestore);
+  }
 
   /** Makes documents available to `get`. Concurrent loads share one request. */
   async load(...references: Reference[]): Promise<void> {
     for (const reference of references.filter(({ path }) => !this.loads.has(path))) {
-      const load = this.readDocument("", reference).then((snapshot) => {
+      const load = this.readDocument(reference).then((snapshot) => {
         this.documents.set(reference.path, { snapshot, data: snapshot.data() });
       });
       this.loads.set(reference.path, load);
