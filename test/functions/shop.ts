@@ -32,9 +32,10 @@ export async function createShop(
   const { script, adapter } = createScriptedOperator();
   const operators = { CI: { mtn: adapter, orange: { ...adapter, refundPayment: undefined } } };
   const base = createTestContext({ operators, ...dependencyOverrides });
-  /** Creates a function instance with its own queues on the same database. */
-  const createInstance = () => createContext(base.context, NO_PAUSES);
-  const context = createInstance();
+  const context = createContext(base.context, NO_PAUSES);
+  /** Creates another function instance, with its own queues, on the same database. */
+  const createInstance = (overrides: Partial<Dependencies> = {}) =>
+    createContext({ ...context, ...overrides }, NO_PAUSES);
   const { firestore } = context;
   const { event, ticketType } = await insertEvent(context, {}, ticketTypeOverrides);
   const ticketTypeReference = getTicketTypes(firestore, event.id).doc(ticketType.id);

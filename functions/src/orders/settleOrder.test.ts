@@ -107,6 +107,13 @@ describe("a payment confirmed after expiry", () => {
     expect(await shop.readAllocatedCount()).toBe(1);
   });
 
+  test("is marked for refund when its ticket type was deleted", async () => {
+    const { shop, orderId } = await createExpiredOrder(1);
+    await shop.ticketTypeReference.delete();
+    await shop.sendCallback(orderId);
+    expect(await shop.readOrder(orderId)).toMatchObject({ status: "refund_pending" });
+  });
+
   test("is marked for refund when the event has ended", async () => {
     const { shop, orderId } = await createExpiredOrder(1);
     shop.clock.now = shop.event.endsAt;

@@ -70,6 +70,8 @@ export async function loadTicketProduct(
     getOrganizerId: () => getListing().event.organizerId,
 
     getRefundReason(order, now) {
+      // The organizer may have deleted a ticket type whose orders had all expired.
+      if (!transaction.get(ticketTypeReference)) return "LATE_PAYMENT";
       const { event, ticketType, isCancelled } = getListing();
       if (isCancelled || ticketType.isSalesClosed) return "CANCELLED";
       const hasStock =

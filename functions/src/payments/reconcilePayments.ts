@@ -7,7 +7,12 @@ import { runOrderTask } from "../orders/runOrderTask";
 import { markRefunded } from "../orders/transitions";
 import { processPages } from "../runtime/processPages";
 import { checkPayment } from "./checkPayment";
-import { createStateFields, getOperatorAccess, getPayments } from "./paymentDocument";
+import {
+  createStateFields,
+  getOperatorAccess,
+  getPayments,
+  type PaymentState,
+} from "./paymentDocument";
 
 const PAGE_SIZE = 100;
 const RECONCILIATION_PERIOD_MS = DAY_MS;
@@ -66,9 +71,14 @@ async function reconcilePayment(context: Context, orderId: string): Promise<void
   if (isCheckDue(context, result)) await postponeCheck(context, result);
 }
 
-function reconcileOperator(context: Context, operator: Operator): Promise<void> {
+function reconcileOperator(
+  context: Context,
+  operator: Operator,
+  states: PaymentState[],
+): Promise<void> {
   const duePayments = getPayments(context.firestore)
     .where("operator", "==", operator)
+    .where("state", "in", states)
     .where("nextCheckAt", "<=", context.getCurrentTime())
     .orderBy("nextCheckAt");
   return processPages(duePayments, PAGE_SIZE, (payments) =>
@@ -79,7 +89,15 @@ function reconcileOperator(context: Context, operator: Operator): Promise<void> 
   );
 }
 
-/** Queries open payments and sends queued refunds. One operator's outage delays no other. */
+/**
+ * Queries open payments and sends queued refunds. Each operator's debits and refunds run apart, so
+ * neither an outage nor the refunds of a large cancellation delay another buyer's tickets.
+ */
 export async function reconcilePayments(context: Context): Promise<void> {
-  await pMap(operatorSchema.options, (operator) => reconcileOperator(context, operator));
+  await Promise.all(
+    operatorSchema.options.flatMap((operator) => [
+      reconcileOperator(context, operator, ["open", "failed"]),
+      reconcileOperator(context, operator, ["refund_queued"]),
+    ]),
+  );
 }
