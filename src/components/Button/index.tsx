@@ -1,0 +1,82 @@
+import type { LucideIcon } from "lucide-react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import type { ColorName } from "@/constants/colors";
+import { CONTROL_HEIGHT, RADII, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { useTheme } from "@/contexts/theme";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { Touchable, type TouchableProps } from "../Touchable";
+
+const VARIANTS = {
+  primary: { text: "onFill", fill: "action", border: "action" },
+  secondary: { text: "text", fill: "card", border: "cardBorder" },
+  destructive: { text: "onFill", fill: "errorFill", border: "errorFill" },
+  link: { text: "link", fill: null, border: null },
+  destructiveLink: { text: "error", fill: null, border: null },
+} satisfies Record<string, { text: ColorName; fill: ColorName | null; border: ColorName | null }>;
+
+export interface ButtonProps extends Pick<
+  TouchableProps,
+  "label" | "isDisabled" | "style" | "aria-label"
+> {
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  variant = "primary",
+  icon,
+  isCompact,
+  isLoading,
+  isDisabled,
+  style,
+  ...props
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { text, fill, border } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        fill
+          ? { backgroundColor: colors[fill], borderColor: colors[border], borderWidth: 1 }
+          : styles.link,
+        style,
+      ]}
+      {...props}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colors[text]} />
+      ) : (
+        icon && <Icon icon={icon} color={text} />
+      )}
+      <Text variant={isCompact ? "label" : "control"} weight="bold" color={text} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.button,
+  },
+  compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
+  link: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: 0 },
+});

@@ -1,0 +1,37 @@
+import type { ImageVariant } from "@tamani/domain";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADII, SPACING } from "@/constants/layout";
+import { Card } from "../Card";
+import { Cover } from "../Cover";
+import { Row } from "../Stack";
+
+interface HeroProps {
+  imageId: string | null;
+  variant?: ImageVariant;
+  /** Pills and buttons, spread along the top of the picture. */
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
+/** An inset picture with a card that overlaps its lower edge. */
+export function Hero({ imageId, variant = "cover", overlay, children }: HeroProps) {
+  return (
+    <View>
+      <Cover imageId={imageId} variant={variant} style={styles.cover}>
+        <Row justify="space-between" style={styles.overlay}>
+          {overlay}
+        </Row>
+      </Cover>
+      <Card isRaised style={styles.card}>
+        {children}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 16 / 9, borderRadius: RADII.banner },
+  overlay: { padding: SPACING.md },
+  card: { marginTop: -SPACING.xl, marginHorizontal: SPACING.md, gap: SPACING.sm },
+});

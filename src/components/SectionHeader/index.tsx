@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import { TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { Button, type ButtonProps } from "../Button";
+import { Row } from "../Stack";
+import { Text } from "../Text";
+
+interface SectionHeaderProps {
+  title: string;
+  action?: ButtonProps;
+}
+
+export function SectionHeader({ title, action }: SectionHeaderProps) {
+  return (
+    <Row justify="space-between" style={styles.header}>
+      <Text role="heading" variant="section">
+        {title}
+      </Text>
+      {action && <Button variant="link" isCompact {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: TOUCH_TARGET_SIZE } });

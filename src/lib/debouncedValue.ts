@@ -1,0 +1,12 @@
+import { useEffect, useState } from "react";
+
+const DEBOUNCE_DELAY_MS = 300;
+
+export function useDebouncedValue<T>(value: T): T {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}

@@ -1,0 +1,23 @@
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+/** Makes queries pause while offline, and refetch on reconnection and on return to the app. */
+export function connectQueriesToDevice(): void {
+  // The default probe polls a third-party URL, which costs data and can fail while ours works.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener("change", (state) =>
+      setFocused(state === "active"),
+    );
+    return () => subscription.remove();
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

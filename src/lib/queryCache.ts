@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { DAY_MS, getErrorCode, MINUTE_MS } from "@tamani/domain";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
+
+const MAX_RETRY_COUNT = 2;
+const CACHE_LIFETIME_MS = 14 * DAY_MS;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: MINUTE_MS,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) =>
+          getErrorCode(error) === "NETWORK" && failureCount < MAX_RETRY_COUNT,
+      },
+      // A paused mutation would run later, when the user no longer expects it.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+export function createPersistOptions(): PersistQueryClientProviderProps["persistOptions"] {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "tamani.cache.v1" }),
+    maxAge: CACHE_LIFETIME_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+    },
+  };
+}

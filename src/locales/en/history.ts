@@ -1,0 +1,3 @@
+import type * as french from "../fr/history";
+
+export const history: typeof french.history = {};

@@ -1,0 +1,3 @@
+import type * as french from "../fr/payment";
+
+export const payment: typeof french.payment = {};
