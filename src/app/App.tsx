@@ -1,0 +1,48 @@
+import { useFonts } from "expo-font";
+import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
+import { Suspense, use, useEffect } from "react";
+import { FONT_FILES } from "@/constants/typography";
+import type { Runtime } from "@/contexts/runtime";
+import { loadDeviceId } from "@/lib/deviceId";
+import { connectQueriesToDevice } from "@/lib/network";
+import type { Services } from "@/services";
+import { DeviceStore } from "@/services/deviceStore";
+import { Navigation } from "./shell/Navigation";
+import { Providers } from "./shell/Providers";
+
+export async function loadRuntime(services: Services): Promise<Runtime> {
+  const deviceStore = await DeviceStore.load();
+  return { ...services, deviceStore, deviceId: await loadDeviceId(deviceStore) };
+}
+
+function LoadedApp({ runtimePromise }: { runtimePromise: Promise<Runtime> }) {
+  const runtime = use(runtimePromise);
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // The system font is better than no ticket.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  return (
+    isReady && (
+      <Providers runtime={runtime}>
+        <Navigation />
+      </Providers>
+    )
+  );
+}
+
+/** Returns the root component. The splash screen stays until the stored theme is known. */
+export function createApp(runtimePromise: Promise<Runtime>) {
+  void preventAutoHideAsync();
+  connectQueriesToDevice();
+  return function App() {
+    return (
+      <Suspense>
+        <LoadedApp runtimePromise={runtimePromise} />
+      </Suspense>
+    );
+  };
+}

@@ -1,0 +1,3 @@
+export function OrganizerSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoorSection() {
+  return null;
+}

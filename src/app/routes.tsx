@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { DeleteAccountPage } from "./account/deleteAccount/page";
+import { ProfilePage } from "./account/profile/page";
+import { SignInPage } from "./account/signIn/page";
+import { EventPage } from "./discovery/event/page";
+import { ExplorePage } from "./discovery/explore/page";
+import { FavoritesPage } from "./discovery/favorites/page";
+import { HomePage } from "./discovery/home/page";
+import { ScreenBoundary } from "./shell/ScreenBoundary";
+import { TabBar } from "./shell/TabBar";
+import { TabsLayout } from "./shell/TabsLayout";
+import { CheckoutPage } from "./tickets/checkout/page";
+import { ClaimPage } from "./tickets/claim/page";
+import { PaymentPage } from "./tickets/payment/page";
+import { ReceiptPage } from "./tickets/receipt/page";
+import { TicketPage } from "./tickets/ticket/page";
+import { WalletPage } from "./tickets/wallet/page";
+import { CompetitionsPage } from "./voting/competitions/page";
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screens: {
+    Home: { screen: HomePage, linking: "" },
+    Explore: { screen: ExplorePage, linking: "explore" },
+    Competitions: { screen: CompetitionsPage, linking: "competitions" },
+    Wallet: { screen: WalletPage, linking: "wallet" },
+    Profile: { screen: ProfilePage, linking: "profile" },
+  },
+});
+
+/** Each page declares its own parameters. `linking` is its path under `tamani://`. */
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screens: {
+    Tabs: { screen: Tabs, layout: ({ children }) => <TabsLayout>{children}</TabsLayout> },
+    SignIn: { screen: SignInPage, linking: "sign-in" },
+    DeleteAccount: { screen: DeleteAccountPage, linking: "delete-account" },
+    Favorites: { screen: FavoritesPage, linking: "favorites" },
+    Event: { screen: EventPage, linking: "events/:eventId" },
+    Checkout: { screen: CheckoutPage, linking: "events/:eventId/checkout" },
+    Payment: { screen: PaymentPage, linking: "payment/:orderId" },
+    Ticket: { screen: TicketPage, linking: "tickets/:ticketId" },
+    Receipt: { screen: ReceiptPage, linking: "receipts/:orderId" },
+    Claim: { screen: ClaimPage, linking: "claim/:purpose" },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

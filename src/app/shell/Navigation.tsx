@@ -1,0 +1,36 @@
+import { createStaticNavigation, DefaultTheme } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo, type ComponentProps } from "react";
+import { useTheme } from "@/contexts/theme";
+import { RootStack } from "../routes";
+
+const StaticNavigation = createStaticNavigation(RootStack);
+
+/** `initialRouteName` puts the tabs under a deep-linked screen, so that Back stays in the app. */
+const LINKING = { enabled: true, prefixes: ["tamani://"], config: { initialRouteName: "Tabs" } };
+
+export function Navigation(
+  props: Pick<ComponentProps<typeof StaticNavigation>, "initialState" | "ref">,
+) {
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.pageTop },
+    }),
+    [colors, isDark],
+  );
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.pageTop);
+  }, [colors]);
+
+  return (
+    <>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <StaticNavigation theme={theme} linking={LINKING} {...props} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useSettings } from "@/contexts/settings";
+import { useSessionSync } from "@/lib/account/sessionSync";
+import { usePendingOrderResume } from "@/lib/orders/pendingOrderResume";
+import { useWalletSync } from "@/lib/wallet/walletSync";
+import { OnboardingPage } from "../account/onboarding/page";
+
+/** The tabs are always at the bottom of the stack, so their layout hosts the background work. */
+function BackgroundTasks() {
+  useSessionSync();
+  useWalletSync();
+  usePendingOrderResume();
+  return null;
+}
+
+export function TabsLayout({ children }: { children: ReactNode }) {
+  const { isOnboarded } = useSettings();
+  return (
+    <>
+      <BackgroundTasks />
+      {isOnboarded ? children : <OnboardingPage />}
+    </>
+  );
+}

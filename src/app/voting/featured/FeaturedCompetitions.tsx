@@ -1,0 +1,3 @@
+export function FeaturedCompetitions() {
+  return null;
+}
