@@ -2,14 +2,12 @@ import { randomBytes } from "node:crypto";
 import { deleteApp, initializeApp, type App } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import type { Event, TicketType, User } from "@tamani/domain";
+import type { User } from "@tamani/domain";
 import { PORTS } from "../../dev/addresses";
 import { getUsers } from "../../functions/src/accounts/collections";
 import { createContext, type Context, type Dependencies } from "../../functions/src/context";
-import { getEvents, getTicketTypes } from "../../functions/src/events/collections";
-import { createEventDocument } from "../../functions/src/events/eventDocument";
 import { createCaller } from "../../functions/src/runtime/caller";
-import { buildEvent, buildTicketType, buildUser, createId, START_TIME } from "../builders";
+import { buildUser, createId, START_TIME } from "../builders";
 
 process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${PORTS.auth}`;
@@ -60,15 +58,4 @@ export async function insertUser({ firestore }: Context, overrides: Partial<User
   return { user, caller: createTestCaller(user.id) };
 }
 
-/** Stores a published event with one ticket type. */
-export async function insertEvent(
-  { firestore }: Context,
-  eventOverrides: Partial<Event> = {},
-  ticketTypeOverrides: Partial<TicketType> = {},
-) {
-  const event = buildEvent(eventOverrides);
-  const ticketType = buildTicketType({ eventId: event.id, ...ticketTypeOverrides });
-  await getEvents(firestore).doc(event.id).set(createEventDocument(event));
-  await getTicketTypes(firestore, event.id).doc(ticketType.id).set(ticketType);
-  return { event, ticketType };
-}
+export { insertEvent } from "./insertEvent";

@@ -1,0 +1,39 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+import { createApp, loadRuntime } from "@/app/App";
+import { STORED_SETTINGS, type Settings } from "@/contexts/settings";
+import { fileSharingService } from "@/services/fileSharing";
+import { getFunctionsUrl } from "./addresses";
+import { browserFileSharing } from "./standIns/browserFileSharing";
+import { CredentialPicker, testCredentials } from "./standIns/credentials";
+import { connectToEmulators } from "./standIns/emulators";
+
+const isBrowser = Platform.OS === "web";
+const host = process.env.EXPO_PUBLIC_DEV_HOST ?? "127.0.0.1";
+
+const runtimePromise = loadRuntime({
+  firebase: connectToEmulators(host, isBrowser),
+  functionsUrl: getFunctionsUrl(host),
+  supportUrl: "mailto:support@example.com?body={message}",
+  credentials: testCredentials,
+  fileSharing: isBrowser ? browserFileSharing : fileSharingService,
+});
+
+/** Lets the screenshot run switch language and theme without leaving the current screen. */
+async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  const { deviceStore } = await runtimePromise;
+  await deviceStore.update(STORED_SETTINGS, (settings) => ({ ...settings, ...changes }));
+}
+Object.assign(globalThis, { updateSettings });
+
+const App = createApp(runtimePromise);
+
+registerRootComponent(function DevApp() {
+  return (
+    <>
+      <App />
+      <CredentialPicker />
+    </>
+  );
+});
