@@ -1,5 +1,9 @@
+import { listTicketsContract } from "@tamani/domain";
 import type { Triggers } from "../runtime/triggers";
+import { listTickets } from "./listTickets";
 
-export function createTicketFunctions(_triggers: Triggers) {
-  return {};
+export function createTicketFunctions(triggers: Triggers) {
+  return {
+    listTickets: triggers.createCallable(listTicketsContract, listTickets),
+  };
 }
