@@ -1,2 +1,3 @@
 export * from "./event";
+export * from "./geography";
 export * from "./ticketType";

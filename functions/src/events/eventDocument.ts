@@ -1,14 +1,18 @@
-import { createSearchTokens, type Event } from "@tamani/domain";
+import { createGeohash, createSearchTokens, getEventPosition, type Event } from "@tamani/domain";
 
 /** `events/{id}`: the event and the fields that queries need. */
 export interface EventDocument extends Event {
   searchTokens: string[];
+  /** Null for an online event. */
+  geohash: string | null;
 }
 
 /** Every write of an event goes through this function, which derives the query fields. */
 export function createEventDocument(event: Event): EventDocument {
+  const position = getEventPosition(event);
   return {
     ...event,
     searchTokens: createSearchTokens([event.title, event.venue ?? "", ...event.artists]),
+    geohash: position && createGeohash(position),
   };
 }

@@ -1,5 +1,6 @@
 import type { Triggers } from "../runtime/triggers";
+import { sendImage } from "./sendImage";
 
-export function createImageFunctions(_triggers: Triggers) {
-  return {};
+export function createImageFunctions(triggers: Triggers) {
+  return { getImage: triggers.createEndpoint(sendImage) };
 }
