@@ -1,9 +1,60 @@
-import type { CredentialServices } from "@/services/credentials";
+// Stands in for Google's and Apple's prompts. The Auth emulator accepts JSON claims as a token.
+import type { Provider } from "@tamani/domain";
+import { GoogleAuthProvider, OAuthProvider } from "firebase/auth";
+import { useEffect, useState } from "react";
+import type { CredentialService, CredentialServices, ProviderSignIn } from "@/services/credentials";
+import { AccountChooser, type ChosenAccount } from "./AccountChooser";
+import { getProviderSubject } from "./providerSubject";
 
-const service = { isAvailable: async () => true, requestCredential: async () => null };
+interface Prompt {
+  provider: Provider;
+  resolve: (account: ChosenAccount | null) => void;
+  reject: (error: Error) => void;
+}
 
-export const testCredentials: CredentialServices = { google: service, apple: service };
+let showPrompt: (prompt: Prompt | null) => void;
+
+function createSignIn(provider: Provider, { email, displayName }: ChosenAccount): ProviderSignIn {
+  const idToken = JSON.stringify({ sub: getProviderSubject(email), email, email_verified: true });
+  const isApple = provider === "apple";
+  return {
+    credential: isApple
+      ? new OAuthProvider("apple.com").credential({ idToken })
+      : GoogleAuthProvider.credential(idToken),
+    displayName,
+    authorizationCode: isApple ? "test-authorization-code" : null,
+  };
+}
+
+function createService(provider: Provider): CredentialService {
+  return {
+    isAvailable: async () => true,
+    async requestCredential() {
+      const account = await new Promise<ChosenAccount | null>((resolve, reject) =>
+        showPrompt({ provider, resolve, reject }),
+      ).finally(() => showPrompt(null));
+      return account && createSignIn(provider, account);
+    },
+  };
+}
+
+export const testCredentials: CredentialServices = {
+  google: createService("google"),
+  apple: createService("apple"),
+};
 
 export function CredentialPicker() {
-  return null;
+  const [prompt, setPrompt] = useState<Prompt | null>(null);
+  useEffect(() => {
+    showPrompt = setPrompt;
+  }, []);
+  return (
+    prompt && (
+      <AccountChooser
+        title={`Test sign-in (${prompt.provider})`}
+        onChoose={prompt.resolve}
+        onRefuse={() => prompt.reject(new Error("The provider refused the sign-in"))}
+      />
+    )
+  );
 }

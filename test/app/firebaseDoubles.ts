@@ -84,12 +84,28 @@ export const functionsDouble = {
   }),
 };
 
+const authListeners = new Set<(user) => void>();
+
+/** Reports a change of the Auth user. Until it is called, Auth is still restoring its session. */
+export function setAuthUser(user: { uid: string } | null): void {
+  authListeners.forEach((listener) => listener(user));
+}
+
 export const authDouble = {
   getReactNativePersistence: jest.fn(),
   initializeAuth: jest.fn(() => ({ currentUser: null })),
-  onAuthStateChanged: jest.fn(() => () => {}),
-  signInWithCredential: jest.fn(),
-  signOut: jest.fn(async () => {}),
+  onAuthStateChanged: jest.fn((_auth, listener) => {
+    authListeners.add(listener);
+    return () => authListeners.delete(listener);
+  }),
+  /** The credential's `idToken` is the id of the user that it signs in. */
+  signInWithCredential: jest.fn(async (_auth, { idToken }) => {
+    const user = { uid: idToken, displayName: null };
+    setAuthUser(user);
+    return { user };
+  }),
+  updateProfile: jest.fn(async () => {}),
+  signOut: jest.fn(async () => setAuthUser(null)),
   GoogleAuthProvider: { credential: (idToken) => ({ providerId: "google.com", idToken }) },
   OAuthProvider: class {
     constructor(readonly providerId) {}

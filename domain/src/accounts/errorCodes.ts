@@ -1,1 +1,6 @@
-export type AccountErrorCode = "SIGN_IN_FAILED";
+export type AccountErrorCode =
+  | "SIGN_IN_FAILED"
+  | "ACCOUNT_DISABLED"
+  | "ACCOUNT_MISMATCH"
+  | "ACCOUNT_USES_OTHER_PROVIDER"
+  | "PLAY_SERVICES_MISSING";

@@ -10,12 +10,16 @@ export const preferencesSchema = z.object({
   notificationsEnabled: z.boolean(),
 });
 
+const providerSchema = z.enum(["google", "apple"]);
+export type Provider = z.infer<typeof providerSchema>;
+
 /** `users/{id}`. The member writes the preferences and `displayName`; the server writes the rest. */
 export const userSchema = preferencesSchema.extend({
   id: z.string(),
-  provider: z.enum(["google", "apple"]),
+  provider: providerSchema,
+  /** Empty until the member enters one, if the provider gave none. */
   displayName: z.string(),
-  /** Lowercase. */
+  /** Lowercase, and verified by the provider. */
   email: z.string().nullable(),
   isOrganizer: z.boolean(),
   createdAt: timeSchema,

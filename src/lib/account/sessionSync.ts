@@ -1,1 +1,95 @@
-export function useSessionSync(): void {}
+import { userSchema, type User } from "@tamani/domain";
+import { useQueryClient } from "@tanstack/react-query";
+import { signOut } from "firebase/auth";
+import { doc, onSnapshot, updateDoc } from "firebase/firestore";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { useRuntime, useStoredValue } from "@/contexts/runtime";
+import { memberSchema, STORED_MEMBER, useMember } from "@/contexts/session";
+import { STORED_SETTINGS } from "@/contexts/settings";
+import { useToast } from "@/contexts/toast";
+import type { DeviceStore } from "@/services/deviceStore";
+import { getUnsentChangesDefinition } from "./profile";
+import { useAuthUserId, useIsSessionLost } from "./sessionState";
+import { SIGN_IN_MUTATION_KEY } from "./signIn";
+
+/** Each synchronization runs again at the next launch or sign-in, and the stored copy stays usable. */
+function ignoreFailure(): void {}
+
+/** Language and theme are not copied: they belong to the device. */
+async function storeUser(deviceStore: DeviceStore, serverUser: User): Promise<void> {
+  const getUser = () => ({
+    ...serverUser,
+    ...deviceStore.get(getUnsentChangesDefinition(serverUser.id)),
+  });
+  await deviceStore.update(STORED_MEMBER, (member) =>
+    member?.id === serverUser.id ? memberSchema.parse(getUser()) : member,
+  );
+  await deviceStore.update(STORED_SETTINGS, (settings) => ({
+    ...settings,
+    notificationsEnabled: getUser().notificationsEnabled,
+  }));
+}
+
+function useUserDocumentListener(userId: string | null): void {
+  const { firebase, deviceStore } = useRuntime();
+  useEffect(() => {
+    if (userId === null) return;
+    return onSnapshot(
+      doc(firebase.firestore, "users", userId),
+      (snapshot) => {
+        if (snapshot.exists())
+          storeUser(deviceStore, userSchema.parse(snapshot.data())).catch(ignoreFailure);
+      },
+      ignoreFailure,
+    );
+  }, [deviceStore, firebase, userId]);
+}
+
+function useProfileUpload(userId: string | null): void {
+  const { firebase, deviceStore } = useRuntime();
+  const changes = useStoredValue(getUnsentChangesDefinition(userId));
+  useEffect(() => {
+    if (userId === null || changes === null) return;
+    updateDoc(doc(firebase.firestore, "users", userId), changes)
+      .then(() =>
+        deviceStore.update(getUnsentChangesDefinition(userId), (latestChanges) =>
+          latestChanges === changes ? null : latestChanges,
+        ),
+      )
+      .catch(ignoreFailure);
+  }, [changes, deviceStore, firebase, userId]);
+}
+
+/** Auth holds a user with no stored member when the app was closed during a sign-in or sign-out. */
+function useOrphanSessionCleanup(): void {
+  const { firebase, deviceStore } = useRuntime();
+  const queryClient = useQueryClient();
+  const authUserId = useAuthUserId();
+  useEffect(() => {
+    const isSigningIn = queryClient.isMutating({ mutationKey: SIGN_IN_MUTATION_KEY }) > 0;
+    if (authUserId && !isSigningIn && deviceStore.get(STORED_MEMBER) === null)
+      signOut(firebase.auth).catch(ignoreFailure);
+  }, [authUserId, deviceStore, firebase, queryClient]);
+}
+
+/** A toast, because nothing may stand between a member and a ticket at the door. */
+function useLostSessionToast(isSessionLost: boolean): void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const showLostSession = useEffectEvent(() => showToast(t("account.sessionLost.toast")));
+  useEffect(() => {
+    if (isSessionLost) showLostSession();
+  }, [isSessionLost]);
+}
+
+/** Keeps the stored member, the user document and Auth in agreement. It never removes a ticket. */
+export function useSessionSync(): void {
+  const member = useMember();
+  const isSessionLost = useIsSessionLost();
+  const userId = member && !isSessionLost ? member.id : null;
+  useUserDocumentListener(userId);
+  useProfileUpload(userId);
+  useOrphanSessionCleanup();
+  useLostSessionToast(isSessionLost);
+}

@@ -1,9 +1,7 @@
 import type { CredentialServices } from ".";
+import { appleCredentialService } from "./apple";
+import { createGoogleCredentialService, type GoogleClientIds } from "./google";
 
-export function createCredentialServices(_googleClientIds: {
-  webClientId: string;
-  iosClientId: string;
-}): CredentialServices {
-  const service = { isAvailable: async () => false, requestCredential: async () => null };
-  return { google: service, apple: service };
+export function createCredentialServices(googleClientIds: GoogleClientIds): CredentialServices {
+  return { google: createGoogleCredentialService(googleClientIds), apple: appleCredentialService };
 }

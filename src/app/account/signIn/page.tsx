@@ -1,10 +1,13 @@
-import { Screen } from "@/components/Screen";
-import { RowSkeletons } from "@/components/Skeleton";
+import { useNavigation } from "@react-navigation/native";
+import { BackButton } from "@/components/BackButton";
+import { ProviderButtons } from "@/components/ProviderButtons";
+import { WelcomeLayout } from "@/components/WelcomeLayout";
 
 export function SignInPage() {
+  const navigation = useNavigation();
   return (
-    <Screen>
-      <RowSkeletons />
-    </Screen>
+    <WelcomeLayout backButton={<BackButton />}>
+      <ProviderButtons onSignedIn={() => navigation.goBack()} />
+    </WelcomeLayout>
   );
 }

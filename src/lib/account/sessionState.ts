@@ -1,0 +1,19 @@
+import { onAuthStateChanged } from "firebase/auth";
+import { useEffect, useState } from "react";
+import { useRuntime } from "@/contexts/runtime";
+import { useMember } from "@/contexts/session";
+
+/** Returns undefined while Auth restores its session, and null when it has none. */
+export function useAuthUserId(): string | null | undefined {
+  const { auth } = useRuntime().firebase;
+  const [userId, setUserId] = useState<string | null>();
+  useEffect(() => onAuthStateChanged(auth, (user) => setUserId(user?.uid ?? null)), [auth]);
+  return userId;
+}
+
+/** True when Auth no longer knows the stored member. Being offline does not lose a session. */
+export function useIsSessionLost(): boolean {
+  const member = useMember();
+  const authUserId = useAuthUserId();
+  return member !== null && authUserId !== undefined && authUserId !== member.id;
+}
