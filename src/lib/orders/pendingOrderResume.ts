@@ -1,1 +1,24 @@
-export function usePendingOrderResume(): void {}
+import { useNavigation } from "@react-navigation/native";
+import { DAY_MS } from "@tamani/domain";
+import { useEffect, useEffectEvent } from "react";
+import { isAttemptOpen, useOrderAttempts } from "./attempts";
+
+/** The server stops reconciling a payment after this long. */
+const RESUME_WINDOW_MS = DAY_MS;
+
+/**
+ * At launch, opens the newest order whose outcome the buyer has not seen, unless a link opened
+ * another screen. It never starts a payment: an order that was left unstarted waits for a press.
+ */
+export function usePendingOrderResume(): void {
+  const navigation = useNavigation();
+  const attempts = useOrderAttempts();
+
+  const resumeOrder = useEffectEvent(() => {
+    const attempt = attempts.find(isAttemptOpen);
+    if (attempt && Date.now() - attempt.createdAt < RESUME_WINDOW_MS && navigation.isFocused())
+      navigation.navigate("Payment", { orderId: attempt.orderId });
+  });
+
+  useEffect(() => resumeOrder(), []);
+}

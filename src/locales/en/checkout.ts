@@ -1,6 +1,77 @@
 import type * as french from "../fr/checkout";
 
-export const checkout: typeof french.checkout = {};
+export const checkout: typeof french.checkout = {
+  title: "Your order",
+  steps: {
+    tickets: "Tickets",
+    review: "Review",
+    payment: "Payment",
+  },
+  stepLabel: "Step {{number}} of 3: {{name}}",
+  chooseTickets: "Choose your tickets",
+  quantity: "Quantity",
+  addTicket: "Add a ticket",
+  removeTicket: "Remove a ticket",
+  orderLimit: "Up to {{maxCount}} tickets per order, with no service fee.",
+  stock: {
+    on_sale_one: "Last ticket",
+    on_sale_other: "{{count, integer}} left",
+    on_sale_many: "{{count, integer}} left",
+    sold_out: "Sold out",
+    ended: "Sales ended",
+  },
+  stockProblems: {
+    sold_out: "This ticket is sold out. Some may come back if a payment doesn’t go through.",
+    ended: "This ticket is no longer on sale. Choose another one.",
+    too_few_one: "Only 1 ticket is left. Reduce the quantity.",
+    too_few_other: "Only {{count}} tickets are left. Reduce the quantity.",
+  },
+  editTickets: "Change my tickets",
+  editOrder: "Edit the order",
+  total_one: "Total · {{count}} ticket",
+  total_other: "Total · {{count}} tickets",
+  payWith: "Pay with",
+  operatorRequired: "Choose an operator.",
+  noOperator: "Payment isn’t available in this country yet. Use a number from another country.",
+  payerPhone: "Mobile money number",
+  operatorPhone: "{{operator}} number",
+  phoneHints: {
+    none: "The operators depend on the number’s country.",
+    wave: "You’ll confirm the payment in Wave.",
+    orange: "You’ll confirm on Orange Money’s page.",
+    mtn: "This number will get the payment request.",
+    moov: "This number will get the payment request.",
+  },
+  holderName: "Name on the tickets",
+  paidByOther: "Someone else is paying",
+  holderPhone: "Your own number",
+  holderPhoneHint: "To recover your tickets and hear about any change.",
+  pinNotice: "We never ask for your PIN.",
+  pay: "Pay",
+  reserve: "Reserve",
+  signIn: "Sign in",
+  freeTitle: "Nothing to pay",
+  freeNeedsAccount: "Sign in to reserve free tickets. Your selection is kept.",
+  offline: "Buying needs an internet connection.",
+  pendingTitle: "A payment is already pending",
+  pendingMessage: "Finish it before you order again, so that you don’t pay twice.",
+  openPending: "View that payment",
+  closed: {
+    notFound: {
+      title: "Event not found",
+      message: "This link is wrong, or the event was removed.",
+    },
+    cancelled: {
+      title: "Event cancelled",
+      message: "Sales are closed. Tickets already paid for are refunded.",
+    },
+    ended: {
+      title: "Sales have ended",
+      message: "Tickets for this event can no longer be bought.",
+    },
+  },
+  exploreEvents: "See other events",
+};
 
 export const checkoutErrors: typeof french.checkoutErrors = {
   SOLD_OUT: "There aren’t enough tickets left.",
@@ -8,7 +79,7 @@ export const checkoutErrors: typeof french.checkoutErrors = {
   SALES_ENDED: "Sales have ended.",
   EVENT_CANCELLED: "This event is cancelled.",
   OPERATOR_NOT_ENABLED: "This operator isn’t available in this country.",
-  TOO_MANY_PENDING_ORDERS: "You already have 3 payments pending.",
-  TOO_MANY_PROMPTS: "Too many requests were sent to this number.",
-  FREE_TICKET_LIMIT: "The limit is 10 free tickets per person.",
+  TOO_MANY_PENDING_ORDERS: "You already have 3 payments pending. Finish one, or wait 10 minutes.",
+  TOO_MANY_PROMPTS: "Too many requests were sent to this number. Wait 10 minutes.",
+  FREE_TICKET_LIMIT: "The limit is 10 free tickets per person. You have {{remainingCount}} left.",
 };

@@ -1,0 +1,153 @@
+import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { getErrorCode, getRemainingCount, type Event, type TicketType } from "@tamani/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { ActionBar } from "@/components/ActionBar";
+import type { ButtonProps } from "@/components/Button";
+import { ErrorNotice } from "@/components/ErrorNotice";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import { StepStrip } from "@/components/StepStrip";
+import { useMember } from "@/contexts/session";
+import { useFormat } from "@/lib/format";
+import { useIsOnline } from "@/lib/network";
+import { useOrderAttempts } from "@/lib/orders/attempts";
+import { useOperators } from "@/lib/orders/paymentForm";
+import { useSubmitOrder } from "@/lib/orders/submitOrder";
+import { useCheckoutForm } from "./checkoutForm";
+import { PendingOrderNotices } from "./PendingOrderNotices";
+import { ReviewStep } from "./ReviewStep";
+import { getStockProblem, useSelection, type SelectionParams } from "./selection";
+import { TicketsStep } from "./TicketsStep";
+
+const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+
+interface CheckoutFlowProps {
+  event: Event;
+  ticketTypes: TicketType[];
+  selectionParams: SelectionParams;
+  now: number;
+}
+
+export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: CheckoutFlowProps) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const navigation = useNavigation();
+  const member = useMember();
+  const isOnline = useIsOnline();
+  const selection = useSelection(ticketTypes, selectionParams, now);
+  const { ticketType, quantity, amountXof } = selection;
+  const isFree = ticketType !== undefined && amountXof === 0;
+  const checkoutForm = useCheckoutForm(event, isFree);
+  const [step, setStep] = useState<"tickets" | "review">(
+    selectionParams.quantity && ticketType?.id === selectionParams.ticketTypeId
+      ? "review"
+      : "tickets",
+  );
+  const { submitOrder, isSubmitting, error, clearError } = useSubmitOrder({
+    onCreated: ({ id }) => navigation.dispatch(StackActions.replace("Payment", { orderId: id })),
+    onError: selection.applyRefusal,
+  });
+  // Loads the operators while the buyer is still choosing tickets.
+  useOperators();
+
+  // The last tickets may be held by the buyer's own order, whose response has not arrived.
+  const mayHoldStock = useOrderAttempts().some(
+    ({ orderId, values: { item } }) =>
+      orderId === null &&
+      item.eventId === event.id &&
+      item.ticketTypeId === ticketType?.id &&
+      item.quantity === quantity,
+  );
+  const stockProblem =
+    isSubmitting || mayHoldStock ? null : getStockProblem(ticketType, quantity, now);
+
+  /** Also detaches a submission in flight, so that its payment does not start. */
+  function showTicketsStep() {
+    clearError();
+    setStep("tickets");
+  }
+
+  usePreventRemove(step === "review", ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) showTicketsStep();
+    else navigation.dispatch(action);
+  });
+
+  const submitForm = checkoutForm.form.handleSubmit(({ payment, ...holder }) => {
+    if (!ticketType) return;
+    Keyboard.dismiss();
+    submitOrder({
+      item: { kind: "ticket", eventId: event.id, ticketTypeId: ticketType.id, quantity, ...holder },
+      displayedAmountXof: amountXof,
+      payment,
+    });
+  });
+
+  function getAction(): ButtonProps {
+    if (step === "tickets")
+      return { label: t("common.continue"), onPress: () => setStep("review") };
+    if (isFree && !member)
+      return { label: t("checkout.signIn"), onPress: () => navigation.navigate("SignIn") };
+    return {
+      label: t(isFree ? "checkout.reserve" : "checkout.pay"),
+      isLoading: isSubmitting,
+      onPress: () => void submitForm(),
+    };
+  }
+
+  function renderNotice() {
+    if (stockProblem) {
+      const count = ticketType ? getRemainingCount(ticketType) : 0;
+      const action = { label: t("checkout.editTickets"), onPress: showTicketsStep };
+      return (
+        <Notice
+          tone="error"
+          message={t(`checkout.stockProblems.${stockProblem}`, { count })}
+          action={step === "review" ? action : undefined}
+        />
+      );
+    }
+    if (error && getErrorCode(error) !== "PRICE_CHANGED") return <ErrorNotice error={error} />;
+    return (
+      selection.isPriceChanged && (
+        <Notice tone="warning" message={t("errors.PRICE_CHANGED", { amountXof })} />
+      )
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t("checkout.title")} />}
+      footer={
+        <>
+          {renderNotice()}
+          <ActionBar
+            caption={t("checkout.total", { count: quantity })}
+            amount={formatPrice(amountXof)}
+            note={isOnline ? undefined : t("checkout.offline")}
+            action={{ ...getAction(), isDisabled: !isOnline || stockProblem !== null }}
+          />
+        </>
+      }
+    >
+      <ScrollContent key={step}>
+        <StepStrip step={step} />
+        {!isSubmitting && <PendingOrderNotices eventId={event.id} />}
+        {step === "tickets" ? (
+          <TicketsStep event={event} ticketTypes={ticketTypes} selection={selection} now={now} />
+        ) : (
+          <ReviewStep
+            event={event}
+            selection={selection}
+            checkoutForm={checkoutForm}
+            isFree={isFree}
+            onEdit={showTicketsStep}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

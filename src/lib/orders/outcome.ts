@@ -1,0 +1,34 @@
+import type { FailureCode, Order } from "@tamani/domain";
+
+/** How an order ended without a delivery. */
+export type OrderOutcome =
+  | FailureCode
+  | "EXPIRED"
+  | "UNDER_REVIEW"
+  | "REFUND_LATE_PAYMENT"
+  | "REFUND_CANCELLED"
+  | "REFUNDED"
+  | "CANCELLED";
+
+/** Returns null for a paid order and for one that still waits for its payer. */
+export function getOrderOutcome(order: Order): OrderOutcome | null {
+  switch (order.status) {
+    case "paid":
+      return null;
+    case "refunded":
+      return order.amountXof === 0 ? "CANCELLED" : "REFUNDED";
+    case "refund_pending":
+      return order.refundReason === "CANCELLED" ? "REFUND_CANCELLED" : "REFUND_LATE_PAYMENT";
+    case "pending":
+      return order.isUnderReview ? "UNDER_REVIEW" : null;
+    case "expired":
+      return order.isUnderReview ? "UNDER_REVIEW" : "EXPIRED";
+    case "failed":
+      return order.isUnderReview ? "UNDER_REVIEW" : (order.failureCode ?? "DECLINED");
+  }
+}
+
+/** An order under review may have been debited, so a retry could charge twice. */
+export function isRetryable({ status, isUnderReview }: Order): boolean {
+  return (status === "failed" || status === "expired") && !isUnderReview;
+}
