@@ -19,7 +19,13 @@ import type { SelectionParams } from "./selection";
 
 const CLOSED_ICONS = { notFound: SearchX, cancelled: CalendarX, ended: CalendarOff };
 
-function getClosedReason(event: Event | null, ticketTypes: TicketType[], now: number) {
+type ClosedReason = keyof typeof CLOSED_ICONS;
+
+function getClosedReason(
+  event: Event | null,
+  ticketTypes: TicketType[],
+  now: number,
+): ClosedReason | null {
   if (event === null) return "notFound";
   const status = getEventStatus(event, now);
   if (status !== "published") return status;
@@ -70,7 +76,7 @@ export function CheckoutPage({ route }: StaticScreenProps<{ eventId: string } & 
   return (
     <Screen header={<ScreenHeader title={t("checkout.title")} />}>
       <ScrollContent>
-        <QueryView<keyof typeof CLOSED_ICONS> query={closedQuery} skeleton={<CheckoutSkeleton />}>
+        <QueryView query={closedQuery} skeleton={<CheckoutSkeleton />}>
           {(reason) => (
             <StateCard
               icon={CLOSED_ICONS[reason]}

@@ -9,10 +9,7 @@ import { useState } from "react";
 import { z } from "zod";
 
 /** With a `quantity` as well as a `ticketTypeId`, checkout opens on the review step. */
-export interface SelectionParams {
-  ticketTypeId?: string;
-  quantity?: string;
-}
+export type SelectionParams = Partial<Record<"ticketTypeId" | "quantity", string>>;
 
 const quantityParamSchema = z.coerce.number().int().min(1).max(MAX_TICKETS_PER_ORDER).catch(1);
 

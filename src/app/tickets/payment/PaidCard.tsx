@@ -1,5 +1,5 @@
 import { CommonActions, useIsFocused, useNavigation } from "@react-navigation/native";
-import type { TicketOrder } from "@tamani/domain";
+import { getErrorCode, type TicketOrder } from "@tamani/domain";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Download from "lucide-react-native/icons/download";
 import { useEffect, useEffectEvent } from "react";
@@ -28,7 +28,8 @@ export function PaidCard({ order }: { order: TicketOrder }) {
   const showToast = useToast();
   const { data: tickets, error, refetch } = useOrderTickets(order.id);
   const firstTicketId = tickets?.[0]?.id;
-  useMarkOutcomeShown(order.id, tickets !== undefined);
+  const areTicketsMoved = getErrorCode(error) === "NOT_FOUND";
+  useMarkOutcomeShown(order.id, tickets !== undefined || areTicketsMoved);
 
   const openTicket = useEffectEvent((ticketId: string) => {
     playHaptic("success");
@@ -44,7 +45,7 @@ export function PaidCard({ order }: { order: TicketOrder }) {
     if (firstTicketId && isFocused) openTicket(firstTicketId);
   }, [firstTicketId, isFocused]);
 
-  if (tickets?.length === 0) {
+  if (areTicketsMoved) {
     return (
       <StateCard
         icon={CircleCheck}
