@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { cursorSchema, idSchema } from "../common";
+import {
+  countSchema,
+  cursorSchema,
+  e164Schema,
+  emptySchema,
+  idSchema,
+  localeSchema,
+} from "../common";
+import { claimCodeSchema, claimPurposeSchema } from "./claimCode";
 import { ticketSchema } from "./ticket";
 
 /** The caller's tickets, newest first, except those transferred away. */
@@ -11,4 +19,25 @@ export const listTicketsContract = {
     orderId: idSchema.optional(),
   }),
   response: z.object({ tickets: z.array(ticketSchema), nextCursor: cursorSchema }),
+};
+
+/** The link of an online event, for the current holder of one of its tickets. */
+export const getOnlineLinkContract = {
+  name: "getOnlineLink",
+  request: z.object({ ticketId: idSchema }),
+  response: z.object({ onlineUrl: z.url({ protocol: /^https?$/ }) }),
+};
+
+/** Sends a code only when tickets qualify, and answers the same either way. */
+export const requestClaimCodeContract = {
+  name: "requestClaimCode",
+  request: z.object({ phone: e164Schema, purpose: claimPurposeSchema, locale: localeSchema }),
+  response: emptySchema,
+};
+
+/** Moves to the caller the tickets that the code was sent for. */
+export const claimTicketsContract = {
+  name: "claimTickets",
+  request: z.object({ phone: e164Schema, code: claimCodeSchema }),
+  response: z.object({ ticketCount: countSchema }),
 };

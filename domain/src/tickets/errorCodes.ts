@@ -1,1 +1,6 @@
-export type TicketErrorCode = "INVALID_CLAIM_CODE";
+export type TicketErrorCode =
+  | "INVALID_CLAIM_CODE"
+  | "MALFORMED_CLAIM_CODE"
+  | "TOO_MANY_CLAIM_CODES"
+  | "ONLINE_LINK_MISSING"
+  | "TICKET_NOT_HELD";

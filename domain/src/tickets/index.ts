@@ -1,3 +1,4 @@
+export * from "./claimCode";
 export * from "./codes";
 export * from "./contracts";
 export * from "./errorCodes";

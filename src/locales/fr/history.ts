@@ -1,1 +1,52 @@
-export const history = {};
+export const history = {
+  emptyTitle: "Pas encore d’achat",
+  emptyMessage: "Vos achats de billets et de votes apparaissent ici, avec leur reçu.",
+  refreshFailed: "L’historique n’a pas pu être mis à jour.",
+  tickets: "{{count}} × {{name}}",
+  votes_one: "{{count, integer}} vote pour {{name}}",
+  votes_other: "{{count, integer}} votes pour {{name}}",
+  statuses: {
+    pending: "En attente",
+    paid: "Payé",
+    free: "Confirmé",
+    failed: "Échoué",
+    expired: "Expiré",
+    refund_pending: "À rembourser",
+    refunded: "Remboursé",
+    under_review: "En vérification",
+  },
+  explanations: {
+    pending: "L’opérateur n’a pas encore confirmé ce paiement.",
+    paid: "L’opérateur a confirmé votre paiement.",
+    free: "Cette commande est gratuite.",
+    failed: "Le paiement n’a pas abouti. Si votre compte a été débité, contactez-nous.",
+    expired:
+      "Le paiement n’a pas été confirmé à temps. S’il nous parvient, votre commande sera honorée ou remboursée.",
+    refund_pending: "Votre remboursement est en cours, vers le numéro qui a payé.",
+    refunded: "Le montant a été renvoyé au numéro qui a payé.",
+    under_review:
+      "L’opérateur a signalé un paiement différent de la commande. Notre équipe le vérifie.",
+  },
+  refundReasons: {
+    LATE_PAYMENT: "Le paiement est arrivé trop tard.",
+    CANCELLED: "L’organisateur a annulé.",
+  },
+  receipt: {
+    title: "Reçu",
+    details: "Détails",
+    date: "Date",
+    operator: "Opérateur",
+    payerPhone: "Numéro payeur",
+    operatorReference: "Référence opérateur",
+    orderReference: "Référence de commande",
+    voteReceipt: "Code du vote",
+    partial: "La référence de l’opérateur s’affichera dès que Tamani sera joignable.",
+    followPayment: "Suivre le paiement",
+    help: "Obtenir de l’aide",
+    helpMessage: "Bonjour, j’ai besoin d’aide pour ma commande Tamani {{orderId}}.",
+    helpFailed: "Aucune application de ce téléphone ne peut ouvrir le message au support.",
+    notFoundTitle: "Reçu introuvable",
+    notFoundMessage: "Cette commande a été passée sur un autre téléphone ou avec un autre compte.",
+    openHistory: "Voir mon historique",
+  },
+};

@@ -1,11 +1,45 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { claimPurposeSchema, type ClaimPurpose } from "@tamani/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/Screen";
-import { RowSkeletons } from "@/components/Skeleton";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import { ClaimOutcome } from "./ClaimOutcome";
+import { CodeStep } from "./CodeStep";
+import { PhoneStep } from "./PhoneStep";
 
-export function ClaimPage(_props: StaticScreenProps<{ purpose: "recovery" | "transfer" }>) {
+type Step =
+  | { name: "phone"; phone: string | null }
+  | { name: "code"; phone: string; requestedAt: number | null }
+  | { name: "outcome"; ticketCount: number };
+
+export function ClaimPage({ route }: StaticScreenProps<{ purpose: ClaimPurpose }>) {
+  const { t } = useTranslation();
+  const purpose = claimPurposeSchema.catch("recovery").parse(route.params.purpose);
+  const [step, setStep] = useState<Step>({ name: "phone", phone: null });
   return (
-    <Screen>
-      <RowSkeletons />
+    <Screen header={<ScreenHeader title={t(`wallet.claim.${purpose}.title`)} />}>
+      <ScrollContent>
+        {step.name === "phone" && (
+          <PhoneStep
+            purpose={purpose}
+            initialPhone={step.phone}
+            onContinue={(phone, requestedAt) => setStep({ name: "code", phone, requestedAt })}
+          />
+        )}
+        {step.name === "code" && (
+          <CodeStep
+            purpose={purpose}
+            phone={step.phone}
+            requestedAt={step.requestedAt}
+            onResent={(requestedAt) => setStep({ ...step, requestedAt })}
+            onChangePhone={() => setStep({ name: "phone", phone: step.phone })}
+            onClaimed={(ticketCount) => setStep({ name: "outcome", ticketCount })}
+          />
+        )}
+        {step.name === "outcome" && <ClaimOutcome ticketCount={step.ticketCount} />}
+      </ScrollContent>
     </Screen>
   );
 }

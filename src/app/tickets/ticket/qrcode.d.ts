@@ -1,0 +1,3 @@
+declare module "qrcode" {
+  export function toString(text: string, options: { type: "svg" }): Promise<string>;
+}

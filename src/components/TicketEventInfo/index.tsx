@@ -1,0 +1,27 @@
+import type { EventSummary } from "@tamani/domain";
+import Calendar from "lucide-react-native/icons/calendar";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Video from "lucide-react-native/icons/video";
+import { useSettings } from "@/contexts/settings";
+import { useFormat } from "@/lib/format";
+import { formatZonedTime } from "@/lib/wallet/zonedTime";
+import { InfoRow } from "../InfoRow";
+
+/** When and where a ticket's event takes place. */
+export function TicketEventInfo({ event }: { event: EventSummary }) {
+  const { locale } = useSettings();
+  const { formatVenue } = useFormat();
+  return (
+    <>
+      <InfoRow
+        icon={Calendar}
+        text={formatZonedTime(event.startsAt, event.timeZone, "shortDateTime", locale)}
+      />
+      <InfoRow
+        icon={event.mode === "online" ? Video : MapPin}
+        text={formatVenue(event)}
+        numberOfLines={2}
+      />
+    </>
+  );
+}
