@@ -18,3 +18,7 @@ test.each(["n'guessan aicha", "nguessan", "guessan", "Aï"])(
     );
   },
 );
+
+test("indexes whole letters of an alphabet outside the Basic Multilingual Plane", () => {
+  expect(createSearchTokens(["𞤨𞤵𞤤"])).toEqual(["𞤨", "𞤨𞤵", "𞤨𞤵𞤤"]);
+});

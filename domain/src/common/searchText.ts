@@ -14,6 +14,11 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ɗ: "d",
 };
 
+/** Counts code points, because a letter of the Adlam alphabet takes two UTF-16 units. */
+function getPrefix(word: string, length: number): string {
+  return Array.from(word).slice(0, length).join("");
+}
+
 /** Splits text into distinct words, ignoring case, accents and apostrophes. */
 export function tokenizeSearchText(searchText: string): string[] {
   const words = searchText
@@ -24,7 +29,7 @@ export function tokenizeSearchText(searchText: string): string[] {
     .replace(/[^a-z]/g, (character) => LETTER_REPLACEMENTS[character] ?? character)
     .split(/[^\p{L}\p{N}]+/u)
     .filter((word) => word !== "")
-    .map((word) => word.slice(0, MAX_PREFIX_LENGTH));
+    .map((word) => getPrefix(word, MAX_PREFIX_LENGTH));
   return [...new Set(words)];
 }
 
@@ -36,7 +41,7 @@ export function createSearchTokens(texts: string[]): string[] {
   const text = texts.join(" ");
   const words = tokenizeSearchText(`${text} ${text.replace(APOSTROPHES, " ")}`);
   const prefixes = words.flatMap((word) =>
-    Array.from(word, (_, index) => word.slice(0, index + 1)),
+    Array.from(word, (_, index) => getPrefix(word, index + 1)),
   );
   return [...new Set(prefixes)];
 }

@@ -1,3 +1,6 @@
+export * from "./dayRange";
 export * from "./event";
+export * from "./favorite";
 export * from "./geography";
+export * from "./listContracts";
 export * from "./ticketType";

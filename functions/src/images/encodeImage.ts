@@ -41,7 +41,8 @@ async function openImage(bytes: Buffer): Promise<Sharp> {
   if (bytes.length > MAX_IMAGE_BYTES) throw new DomainError("IMAGE_TOO_LARGE");
   if (bytes.length === 0) throw new DomainError("NOT_AN_IMAGE");
   // Every function shares one bundle, and only uploads should pay for loading libvips.
-  const { default: sharp } = await import("sharp");
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const sharp: typeof import("sharp") = require("sharp");
   // Reading the header decodes no pixel, so the pixel limit is checked here, with its own code.
   const image = sharp(bytes, { autoOrient: true, limitInputPixels: false });
   const { format, width, height } = await image.metadata().catch(refuseInput);

@@ -1,0 +1,3 @@
+export function EventMap() {
+  return null;
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { RADII, SPACING } from "@/constants/layout";
+import { Card } from "../Card";
+import { Cover } from "../Cover";
+import { FavoriteButton } from "../FavoriteButton";
+import { Pill } from "../Pill";
+import { Skeleton } from "../Skeleton";
+import { Row, Stack } from "../Stack";
+import { Text } from "../Text";
+import { CATEGORY_ICONS } from "./categoryIcons";
+import { EventDetails, EventLink, EventPrice, EventStatusPill, type EventProps } from "./parts";
+
+/** A full-width card with a large cover. */
+export function EventCard({ event }: EventProps) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <EventLink event={event}>
+        <Card isFlush>
+          <Cover
+            imageId={event.coverImageId}
+            placeholderIcon={CATEGORY_ICONS[event.category]}
+            style={styles.cover}
+          >
+            <Row gap="xs" style={styles.pills}>
+              <Pill label={t(`common.categories.${event.category}`)} tone="overlay" />
+              <EventStatusPill event={event} />
+            </Row>
+          </Cover>
+          <Stack gap="sm" style={styles.body}>
+            <Row justify="space-between" align="flex-start">
+              <Text variant="cardTitle" numberOfLines={2}>
+                {event.title}
+              </Text>
+              <EventPrice event={event} />
+            </Row>
+            <EventDetails event={event} />
+          </Stack>
+        </Card>
+      </EventLink>
+      <FavoriteButton event={event} style={styles.coverHeart} />
+    </View>
+  );
+}
+
+/** A card with a small cover beside the text, for search results, favorites and the map. */
+export function CompactEventCard({ event }: EventProps) {
+  return (
+    <View>
+      <EventLink event={event}>
+        <Card isFlush style={styles.compactCard}>
+          <Cover
+            imageId={event.coverImageId}
+            placeholderIcon={CATEGORY_ICONS[event.category]}
+            style={styles.compactCover}
+          />
+          <Stack gap="xs" isFlexible>
+            <Text variant="cardTitle" numberOfLines={2} style={styles.compactTitle}>
+              {event.title}
+            </Text>
+            <EventDetails event={event} />
+            <Row justify="space-between" gap="xs" isWrapping>
+              <EventPrice event={event} />
+              <EventStatusPill event={event} />
+            </Row>
+          </Stack>
+        </Card>
+      </EventLink>
+      <FavoriteButton event={event} isPlain style={styles.compactHeart} />
+    </View>
+  );
+}
+
+export function EventCardSkeleton() {
+  return (
+    <Card isFlush>
+      <Skeleton height={190} radius={0} />
+      <Stack gap="sm" style={styles.body}>
+        <Skeleton width="70%" height={18} />
+        <Skeleton width="45%" />
+        <Skeleton width="55%" />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 16 / 9 },
+  pills: { padding: SPACING.md },
+  body: { padding: SPACING.lg, paddingVertical: SPACING.md },
+  coverHeart: { position: "absolute", top: SPACING.md, right: SPACING.md },
+  compactCard: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
+  compactCover: { width: "27%", borderRadius: RADII.button },
+  compactTitle: { marginRight: SPACING.xl + SPACING.xs },
+  compactHeart: { position: "absolute", top: 2, right: 2 },
+});

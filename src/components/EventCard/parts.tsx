@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { getEventStatus, type ListedEvent } from "@tamani/domain";
+import Calendar from "lucide-react-native/icons/calendar";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Video from "lucide-react-native/icons/video";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useCurrentTime } from "@/lib/clock";
+import { useEventFormat } from "@/lib/discovery/eventFormat";
+import { useFormat } from "@/lib/format";
+import { InfoRow } from "../InfoRow";
+import { Pill } from "../Pill";
+import { Row, Stack } from "../Stack";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+
+export interface EventProps {
+  event: ListedEvent;
+}
+
+/** Opens the event's detail screen, and reads as one sentence to a screen reader. */
+export function EventLink({ event, children }: EventProps & { children: ReactNode }) {
+  const navigation = useNavigation();
+  const { formatVenue, formatPrice } = useFormat();
+  const { formatShortSchedule } = useEventFormat();
+  const details = [formatShortSchedule(event), formatVenue(event), formatPrice(event.minPriceXof)];
+  return (
+    <Touchable
+      label={[event.title, ...details].join(", ")}
+      onPress={() => navigation.navigate("Event", { eventId: event.id })}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+export function EventDetails({ event }: EventProps) {
+  const { formatVenue } = useFormat();
+  const { formatShortSchedule, formatDistance } = useEventFormat();
+  const distance = formatDistance(event);
+  return (
+    <Stack gap="xs">
+      <InfoRow icon={Calendar} text={formatShortSchedule(event)} numberOfLines={1} />
+      <Row gap="xs">
+        <Stack style={styles.shrinking}>
+          <InfoRow
+            icon={event.mode === "online" ? Video : MapPin}
+            text={formatVenue(event)}
+            numberOfLines={1}
+          />
+        </Stack>
+        {distance !== null && (
+          <Text variant="metadata" color="secondaryText" style={styles.fixed}>
+            · {distance}
+          </Text>
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+export function EventPrice({ event: { minPriceXof } }: EventProps) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  return (
+    <Row gap="xs" align="baseline">
+      {minPriceXof > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t("discovery.pricePrefix")}
+        </Text>
+      )}
+      <Text variant="cardTitle" weight="extrabold" color="price" numberOfLines={1}>
+        {formatPrice(minPriceXof, "F")}
+      </Text>
+    </Row>
+  );
+}
+
+const STATUS_TONES = { ongoing: "success", cancelled: "error", ended: "neutral" } as const;
+
+/** Renders nothing for an event that is still to come. */
+export function EventStatusPill({ event }: EventProps) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const status = getEventStatus(event, now);
+  if (status === "published" && now < event.startsAt) return null;
+  const key = status === "published" ? "ongoing" : status;
+  return <Pill label={t(`discovery.status.${key}`)} tone={STATUS_TONES[key]} />;
+}
+
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 }, fixed: { flexShrink: 0 } });

@@ -1,0 +1,54 @@
+import { listEventsByIdContract, MAX_READS_PER_CALL, type ListedEvent } from "@tamani/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useRuntime, useStoredValue, type Runtime } from "@/contexts/runtime";
+import { STORED_MEMBER, useMember } from "@/contexts/session";
+import { callFunction } from "../callFunction";
+import { getFavoriteIds, getStoredFavorites, mergeEvents } from "./favoriteState";
+
+async function downloadEvents(runtime: Runtime, userId: string | null, eventIds: string[]) {
+  const { deviceStore } = runtime;
+  const events: ListedEvent[] = [];
+  for (let index = 0; index < eventIds.length; index += MAX_READS_PER_CALL) {
+    const request = { eventIds: eventIds.slice(index, index + MAX_READS_PER_CALL) };
+    events.push(...(await callFunction(runtime, listEventsByIdContract, request)).events);
+  }
+  // A member who has signed out meanwhile must leave nothing on the device.
+  if (userId === (deviceStore.get(STORED_MEMBER)?.id ?? null))
+    await deviceStore.update(getStoredFavorites(userId), (state) => mergeEvents(state, events));
+  return events.length;
+}
+
+/** Downloads the favorites that this device has no copy of: those saved on another device. */
+export function useMissingEventDownload() {
+  const runtime = useRuntime();
+  const userId = useMember()?.id ?? null;
+  const state = useStoredValue(getStoredFavorites(userId));
+  const missingIds = getFavoriteIds(state).filter(
+    (id) => !state.events.some((event) => event.id === id),
+  );
+  const { isSuccess, error, refetch } = useQuery({
+    queryKey: [listEventsByIdContract.name, userId, missingIds],
+    queryFn: () => downloadEvents(runtime, userId, missingIds),
+    enabled: missingIds.length > 0,
+    staleTime: 0,
+  });
+  return { isComplete: missingIds.length === 0 || isSuccess, error, refetch };
+}
+
+/** Returns the device's copies of the favorite events at once, and refreshes them from the server. */
+export function useFavoriteEvents() {
+  const runtime = useRuntime();
+  const userId = useMember()?.id ?? null;
+  const state = useStoredValue(getStoredFavorites(userId));
+  const { isComplete, error, refetch: refetchMissing } = useMissingEventDownload();
+  const { refetch } = useQuery({
+    queryKey: [listEventsByIdContract.name, userId],
+    queryFn: () => downloadEvents(runtime, userId, getFavoriteIds(state)),
+  });
+  const { events } = state;
+  return {
+    data: events.length > 0 || isComplete ? events : undefined,
+    error,
+    refetch: isComplete ? refetch : refetchMissing,
+  };
+}
