@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import Heart from "lucide-react-native/icons/heart";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
+import { ListRow } from "@/components/ListRow";
+import { useRuntime } from "@/contexts/runtime";
+import { useToast } from "@/contexts/toast";
+import { APP_VERSION } from "./appVersion";
+
+export function LinksCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { supportUrl } = useRuntime();
+  const showToast = useToast();
+
+  function contactSupport(): void {
+    const message = t("account.profile.helpMessage", { version: APP_VERSION });
+    Linking.openURL(supportUrl.replace("{message}", encodeURIComponent(message))).catch(() =>
+      showToast(t("account.profile.helpUnavailable")),
+    );
+  }
+
+  return (
+    <Card isFlush>
+      <ListRow
+        icon={Heart}
+        title={t("account.profile.favorites")}
+        onPress={() => navigation.navigate("Favorites")}
+      />
+      <Divider />
+      <ListRow
+        icon={MessageSquareText}
+        title={t("account.profile.recover")}
+        subtitle={t("account.profile.recoverHint")}
+        onPress={() => navigation.navigate("Claim", { purpose: "recovery" })}
+      />
+      <Divider />
+      <ListRow icon={LifeBuoy} title={t("account.profile.help")} onPress={contactSupport} />
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { AppearancePicker } from "@/components/AppearancePicker";
+import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
+import { ErrorNotice } from "@/components/ErrorNotice";
+import { Toggle } from "@/components/Toggle";
+import { useSettings } from "@/contexts/settings";
+import { useUpdateProfile } from "@/lib/account/profile";
+
+export function SettingsCard() {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { mutate: updateProfile, error } = useUpdateProfile();
+  return (
+    <Card title={t("account.settings.title")}>
+      <AppearancePicker hasLabels />
+      <Divider />
+      <Toggle
+        label={t("account.settings.notifications")}
+        hint={t("account.settings.notificationsHint")}
+        value={settings.notificationsEnabled}
+        onChange={(notificationsEnabled) => updateProfile({ notificationsEnabled })}
+      />
+      <ErrorNotice error={error} />
+    </Card>
+  );
+}
