@@ -3,4 +3,5 @@ export * from "./event";
 export * from "./favorite";
 export * from "./geography";
 export * from "./listContracts";
+export * from "./onlineAccess";
 export * from "./ticketType";

@@ -1,0 +1,61 @@
+import { getCity, type Event } from "@tamani/domain";
+import Calendar from "lucide-react-native/icons/calendar";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MicVocal from "lucide-react-native/icons/mic-vocal";
+import Share2 from "lucide-react-native/icons/share-2";
+import Video from "lucide-react-native/icons/video";
+import { useTranslation } from "react-i18next";
+import { Share } from "react-native";
+import { BackButton } from "@/components/BackButton";
+import { EventStatusPill } from "@/components/EventCard/parts";
+import { FavoriteButton } from "@/components/FavoriteButton";
+import { Hero } from "@/components/Hero";
+import { IconButton } from "@/components/IconButton";
+import { InfoRow } from "@/components/InfoRow";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useToast } from "@/contexts/toast";
+import { useEventFormat } from "@/lib/discovery/eventFormat";
+
+export function EventHero({ event }: { event: Event }) {
+  const { t } = useTranslation();
+  const { formatFullSchedule, formatDistance } = useEventFormat();
+  const showToast = useToast();
+  const isOnline = event.mode === "online";
+  const schedule = formatFullSchedule(event);
+  const address = isOnline
+    ? t("common.online")
+    : [event.venue, event.address, getCity(event.cityId).name].filter(Boolean).join(", ");
+
+  function shareEvent() {
+    // Android shares only `message`, so the link is part of it.
+    const message = [event.title, schedule, address, `tamani://events/${event.id}`].join("\n");
+    Share.share({ message }).catch(() => showToast(t("discovery.event.shareFailed")));
+  }
+
+  return (
+    <Hero
+      imageId={event.coverImageId}
+      overlay={
+        <>
+          <BackButton />
+          <Row>
+            <IconButton icon={Share2} label={t("common.share")} onPress={shareEvent} />
+            <FavoriteButton event={event} />
+          </Row>
+        </>
+      }
+    >
+      <EventStatusPill event={event} />
+      <Text role="heading" variant="title">
+        {event.title}
+      </Text>
+      <InfoRow icon={Calendar} text={schedule} />
+      <InfoRow
+        icon={isOnline ? Video : MapPin}
+        text={[address, formatDistance(event)].filter(Boolean).join(" · ")}
+      />
+      {event.artists.length > 0 && <InfoRow icon={MicVocal} text={event.artists.join(", ")} />}
+    </Hero>
+  );
+}
