@@ -2,8 +2,11 @@ import { registerRootComponent } from "expo";
 import { createApp, loadRuntime } from "@/app/App";
 import { parseEnvironment } from "@/services/config";
 import { createCredentialServices } from "@/services/credentials/createCredentialServices";
+import { nativeDateTimePicker } from "@/services/dateTimePicker/nativeDateTimePicker";
 import { fileSharingService } from "@/services/fileSharing";
 import { createFirebaseClients, getProductionFunctionsUrl } from "@/services/firebase";
+import { createMapboxService } from "@/services/map/createMapboxService";
+import { expoPushService } from "@/services/push/expoPushService";
 
 // Expo inlines only variables that are spelled out as `process.env.NAME`.
 const environment = parseEnvironment({
@@ -28,7 +31,10 @@ const runtimePromise = loadRuntime({
     webClientId: environment.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     iosClientId: environment.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
   }),
+  dateTimePicker: nativeDateTimePicker,
   fileSharing: fileSharingService,
+  map: createMapboxService(environment.EXPO_PUBLIC_MAPBOX_TOKEN),
+  push: expoPushService,
 });
 
 registerRootComponent(createApp(runtimePromise));

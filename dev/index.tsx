@@ -3,11 +3,15 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createApp, loadRuntime } from "@/app/App";
 import { STORED_SETTINGS, type Settings } from "@/contexts/settings";
+import { nativeDateTimePicker } from "@/services/dateTimePicker/nativeDateTimePicker";
 import { fileSharingService } from "@/services/fileSharing";
 import { getFunctionsUrl } from "./addresses";
+import { browserDateTimePicker } from "./standIns/browserDateTimePicker";
 import { browserFileSharing } from "./standIns/browserFileSharing";
 import { CredentialPicker, testCredentials } from "./standIns/credentials";
 import { connectToEmulators } from "./standIns/emulators";
+import { outlineMapService } from "./standIns/map";
+import { fakePushService } from "./standIns/push";
 
 const isBrowser = Platform.OS === "web";
 const host = process.env.EXPO_PUBLIC_DEV_HOST ?? "127.0.0.1";
@@ -17,6 +21,9 @@ const runtimePromise = loadRuntime({
   functionsUrl: getFunctionsUrl(host),
   supportUrl: "mailto:support@example.com?body={message}",
   credentials: testCredentials,
+  dateTimePicker: isBrowser ? browserDateTimePicker : nativeDateTimePicker,
+  map: outlineMapService,
+  push: fakePushService,
   fileSharing: isBrowser ? browserFileSharing : fileSharingService,
 });
 

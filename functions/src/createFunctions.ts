@@ -1,12 +1,21 @@
+import { createAccountDeletionFunctions } from "./accountDeletion/functions";
 import { createAccountFunctions } from "./accounts/functions";
+import { createCompetitionEditingFunctions } from "./competitionEditing/functions";
+import { createCompetitionFunctions } from "./competitions/functions";
 import { createContext, type Context, type Dependencies } from "./context";
+import { createEventEditingFunctions } from "./eventEditing/functions";
 import { createEventFunctions } from "./events/functions";
 import { createImageFunctions } from "./images/functions";
+import { createMapFunctions } from "./map/functions";
+import { createNotificationFunctions } from "./notifications/functions";
 import { createOperatorFunctions } from "./operators/functions";
 import { createOrderFunctions } from "./orders/functions";
 import { createPaymentFunctions } from "./payments/functions";
 import { createTriggers } from "./runtime/triggers";
+import { createScanFunctions } from "./scans/functions";
 import { createTicketFunctions } from "./tickets/functions";
+import { createTransferFunctions } from "./transfers/functions";
+import { createWorkspaceFunctions } from "./workspace/functions";
 
 /** Returns every Cloud Function by its deployed name. Dependencies are created on first use. */
 export function createFunctions(createDependencies: () => Dependencies) {
@@ -20,5 +29,14 @@ export function createFunctions(createDependencies: () => Dependencies) {
     ...createOrderFunctions(triggers),
     ...createPaymentFunctions(triggers),
     ...createTicketFunctions(triggers),
+    ...createCompetitionEditingFunctions(triggers),
+    ...createCompetitionFunctions(triggers),
+    ...createScanFunctions(triggers),
+    ...createWorkspaceFunctions(triggers),
+    ...createEventEditingFunctions(triggers),
+    ...createNotificationFunctions(triggers),
+    ...createAccountDeletionFunctions(triggers),
+    ...createTransferFunctions(triggers),
+    ...createMapFunctions(triggers),
   };
 }

@@ -2,12 +2,19 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { DeleteAccountPage } from "./account/deleteAccount/page";
+import { InboxPage } from "./account/inbox/page";
 import { ProfilePage } from "./account/profile/page";
 import { SignInPage } from "./account/signIn/page";
 import { EventPage } from "./discovery/event/page";
 import { ExplorePage } from "./discovery/explore/page";
 import { FavoritesPage } from "./discovery/favorites/page";
 import { HomePage } from "./discovery/home/page";
+import { CompetitionEditorPage } from "./organizer/competitionEditor/page";
+import { CompetitionWorkspacePage } from "./organizer/competitionWorkspace/page";
+import { DashboardPage } from "./organizer/dashboard/page";
+import { EventEditorPage } from "./organizer/eventEditor/page";
+import { EventWorkspacePage } from "./organizer/eventWorkspace/page";
+import { ScannerPage } from "./organizer/scanner/page";
 import { ScreenBoundary } from "./shell/ScreenBoundary";
 import { TabBar } from "./shell/TabBar";
 import { TabsLayout } from "./shell/TabsLayout";
@@ -16,8 +23,11 @@ import { ClaimPage } from "./tickets/claim/page";
 import { PaymentPage } from "./tickets/payment/page";
 import { ReceiptPage } from "./tickets/receipt/page";
 import { TicketPage } from "./tickets/ticket/page";
+import { TransfersPage } from "./tickets/transfers/page";
 import { WalletPage } from "./tickets/wallet/page";
+import { CompetitionPage } from "./voting/competition/page";
 import { CompetitionsPage } from "./voting/competitions/page";
+import { LedgerPage } from "./voting/ledger/page";
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
@@ -47,6 +57,19 @@ export const RootStack = createNativeStackNavigator({
     Ticket: { screen: TicketPage, linking: "tickets/:ticketId" },
     Receipt: { screen: ReceiptPage, linking: "receipts/:orderId" },
     Claim: { screen: ClaimPage, linking: "claim/:purpose" },
+    Inbox: { screen: InboxPage, linking: "notifications" },
+    Transfers: { screen: TransfersPage, linking: "transfers" },
+    Competition: { screen: CompetitionPage, linking: "competitions/:competitionId" },
+    Ledger: { screen: LedgerPage, linking: "competitions/:competitionId/ledger" },
+    Dashboard: { screen: DashboardPage, linking: "organizer" },
+    EventEditor: { screen: EventEditorPage, linking: "organizer/event-editor" },
+    EventWorkspace: { screen: EventWorkspacePage, linking: "organizer/events/:eventId" },
+    Scanner: { screen: ScannerPage, linking: "scanner/:eventId" },
+    CompetitionEditor: { screen: CompetitionEditorPage, linking: "organizer/competition-editor" },
+    CompetitionWorkspace: {
+      screen: CompetitionWorkspacePage,
+      linking: "organizer/competitions/:competitionId",
+    },
   },
 });
 

@@ -1,4 +1,7 @@
 import type { Services } from "@/services";
+import { createDateTimePickerDouble } from "./dateTimePickerDouble";
+import { createMapDouble } from "./mapDouble";
+import { createPushDouble } from "./pushDouble";
 
 function createCredentialService() {
   return { isAvailable: jest.fn(async () => true), requestCredential: jest.fn(async () => null) };
@@ -10,6 +13,9 @@ export function createTestServices(): Services {
     functionsUrl: "https://functions.test",
     supportUrl: "mailto:support@example.com?body={message}",
     credentials: { google: createCredentialService(), apple: createCredentialService() },
+    dateTimePicker: createDateTimePickerDouble(),
+    map: createMapDouble(),
+    push: createPushDouble(),
     fileSharing: { shareCsv: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
   };
 }

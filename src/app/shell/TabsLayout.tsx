@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useSettings } from "@/contexts/settings";
 import { useSessionSync } from "@/lib/account/sessionSync";
+import { useScanQueueSync } from "@/lib/door/scanQueueSync";
+import { useNotificationSync } from "@/lib/notifications/notificationSync";
 import { usePendingOrderResume } from "@/lib/orders/pendingOrderResume";
 import { useWalletSync } from "@/lib/wallet/walletSync";
 import { OnboardingPage } from "../account/onboarding/page";
@@ -10,6 +12,8 @@ function BackgroundTasks() {
   useSessionSync();
   useWalletSync();
   usePendingOrderResume();
+  useNotificationSync();
+  useScanQueueSync();
   return null;
 }
 

@@ -1,0 +1,3 @@
+import type { DateTimePickerService } from "@/services/dateTimePicker";
+
+export const browserDateTimePicker: DateTimePickerService = {};

@@ -1,0 +1,3 @@
+import type { MapService } from "@/services/map";
+
+export const outlineMapService: MapService = {};

@@ -1,0 +1,1 @@
+export type CompetitionEditingErrorCode = never;

@@ -1,0 +1,5 @@
+import type { Triggers } from "../runtime/triggers";
+
+export function createCompetitionFunctions(_triggers: Triggers) {
+  return {};
+}

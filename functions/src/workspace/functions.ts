@@ -1,0 +1,5 @@
+import type { Triggers } from "../runtime/triggers";
+
+export function createWorkspaceFunctions(_triggers: Triggers) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function ConflictList(_props: { eventId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EventDetails(_props: { eventId: string }) {
+  return null;
+}

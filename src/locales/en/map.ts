@@ -1,0 +1,3 @@
+import type * as french from "../fr/map";
+
+export const map: typeof french.map = {};

@@ -1,0 +1,3 @@
+import type * as french from "../fr/notifications";
+
+export const notifications: typeof french.notifications = {};

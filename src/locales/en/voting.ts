@@ -1,0 +1,5 @@
+import type * as french from "../fr/voting";
+
+export const voting: typeof french.voting = {};
+
+export const votingErrors: typeof french.votingErrors = {};

@@ -1,0 +1,5 @@
+import type { CompetitionEditingErrorCode } from "@tamani/domain";
+
+export const competitionEditing = {};
+
+export const competitionEditingErrors: Record<CompetitionEditingErrorCode, string> = {};

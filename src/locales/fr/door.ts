@@ -1,0 +1,5 @@
+import type { ScanErrorCode } from "@tamani/domain";
+
+export const door = {};
+
+export const doorErrors: Record<ScanErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type { TransferErrorCode } from "@tamani/domain";
+
+export const transfers = {};
+
+export const transfersErrors: Record<TransferErrorCode, string> = {};

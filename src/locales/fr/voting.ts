@@ -1,0 +1,5 @@
+import type { CompetitionErrorCode } from "@tamani/domain";
+
+export const voting = {};
+
+export const votingErrors: Record<CompetitionErrorCode, string> = {};

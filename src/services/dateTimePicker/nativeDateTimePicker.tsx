@@ -1,0 +1,3 @@
+import type { DateTimePickerService } from ".";
+
+export const nativeDateTimePicker: DateTimePickerService = {};

@@ -1,0 +1,5 @@
+import type { MapService } from ".";
+
+export function createMapboxService(_accessToken: string): MapService {
+  return {};
+}

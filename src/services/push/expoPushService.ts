@@ -1,0 +1,3 @@
+import type { PushService } from ".";
+
+export const expoPushService: PushService = {};
