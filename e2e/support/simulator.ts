@@ -13,6 +13,15 @@ export async function listDebits(orderId: string): Promise<{ operator: string; a
   return debits.filter((debit) => debit.orderId === orderId);
 }
 
+/** Orange is not sent the payer's number, so no suffix can select its scenario. */
+export async function setNextOrangeScenario(scenario: Scenario): Promise<void> {
+  await fetch(`${getSimulatorUrl()}/control/next-scenario`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify({ operator: "orange", scenario }),
+  });
+}
+
 /** Returns false while the simulator has no pending payment for `orderId`. */
 export async function approvePayment(orderId: string): Promise<boolean> {
   const url = `${getSimulatorUrl()}/control/payments/${orderId}/approve`;

@@ -25,7 +25,8 @@ export function PaymentFields() {
 
   // The calling code of an international number overrides the picker.
   useEffect(() => {
-    if (country !== selectedCountry) setValue("payment.payerPhone", { text, country });
+    if (country !== selectedCountry)
+      setValue("payment.payerPhone", { text, country }, { shouldValidate: true });
   }, [country, selectedCountry, setValue, text]);
 
   useEffect(() => {

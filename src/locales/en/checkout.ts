@@ -12,7 +12,7 @@ export const checkout: typeof french.checkout = {
   quantity: "Quantity",
   addTicket: "Add a ticket",
   removeTicket: "Remove a ticket",
-  orderLimit: "Up to {{maxCount}} tickets per order, with no service fee.",
+  orderLimit: "Up to {{maxCount}} tickets per order.",
   stock: {
     on_sale_one: "Last ticket",
     on_sale_other: "{{count, integer}} left",

@@ -12,7 +12,7 @@ export const checkout = {
   quantity: "Quantité",
   addTicket: "Ajouter un billet",
   removeTicket: "Retirer un billet",
-  orderLimit: "{{maxCount}} billets au plus par commande, sans frais de service.",
+  orderLimit: "{{maxCount}} billets au plus par commande.",
   stock: {
     on_sale_one: "Dernière place",
     on_sale_other: "{{count, integer}} places restantes",

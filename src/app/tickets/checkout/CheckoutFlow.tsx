@@ -1,8 +1,8 @@
 import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { getErrorCode, getRemainingCount, type Event, type TicketType } from "@tamani/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, type ScrollView } from "react-native";
 import { ActionBar } from "@/components/ActionBar";
 import type { ButtonProps } from "@/components/Button";
 import { ErrorNotice } from "@/components/ErrorNotice";
@@ -36,6 +36,7 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const navigation = useNavigation();
+  const scrollRef = useRef<ScrollView>(null);
   const member = useMember();
   const isOnline = useIsOnline();
   const selection = useSelection(ticketTypes, selectionParams, now);
@@ -76,15 +77,19 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
     else navigation.dispatch(action);
   });
 
-  const submitForm = checkoutForm.form.handleSubmit(({ payment, ...holder }) => {
-    if (!ticketType) return;
-    Keyboard.dismiss();
-    submitOrder({
-      item: { kind: "ticket", eventId: event.id, ticketTypeId: ticketType.id, quantity, ...holder },
-      displayedAmountXof: amountXof,
-      payment,
-    });
-  });
+  function submitForm() {
+    void checkoutForm.form.handleSubmit(
+      ({ payment, ...holder }) => {
+        if (!ticketType) return;
+        Keyboard.dismiss();
+        const tickets = { eventId: event.id, ticketTypeId: ticketType.id, quantity };
+        const item = { kind: "ticket" as const, ...tickets, ...holder };
+        submitOrder({ item, displayedAmountXof: amountXof, payment });
+      },
+      // An invalid text field scrolls into view as it takes the focus, which a tile cannot do.
+      (errors) => errors.payment?.operator && scrollRef.current?.scrollTo({ y: 0 }),
+    )();
+  }
 
   function getAction(): ButtonProps {
     if (step === "tickets")
@@ -94,7 +99,7 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
     return {
       label: t(isFree ? "checkout.reserve" : "checkout.pay"),
       isLoading: isSubmitting,
-      onPress: () => void submitForm(),
+      onPress: submitForm,
     };
   }
 
@@ -133,7 +138,7 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
         </>
       }
     >
-      <ScrollContent key={step}>
+      <ScrollContent key={step} ref={scrollRef}>
         <StepStrip step={step} />
         {!isSubmitting && <PendingOrderNotices eventId={event.id} />}
         {step === "tickets" ? (

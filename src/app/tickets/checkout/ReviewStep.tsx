@@ -33,7 +33,7 @@ export function ReviewStep({ event, selection, checkoutForm, isFree, onEdit }: R
   const { formatTime } = useFormat();
   const isGuest = useMember() === null;
   const { form, isPaidByOther, setIsPaidByOther } = checkoutForm;
-  const date = formatTime(event.startsAt, event.timeZone, "shortDate");
+  const date = formatTime(event.startsAt, event.timeZone, "shortDate").replaceAll(" ", "\u00a0");
   const { ticketType, quantity } = selection;
 
   const nameField = (
