@@ -1,1 +1,2 @@
-export {};
+export * from "./notification";
+export * from "./reminders";
