@@ -1,12 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 import type { User } from "@tamani/domain";
 import { insertMember } from "../../dev/seed/members";
+import { getUsers } from "../../functions/src/accounts/collections";
 import { buildUser, createId } from "../../test/builders";
 import { openApp, pressButton } from "./app";
 import { serverContext } from "./backend";
-
-/** The first call of a function takes seconds in the emulator. */
-const SIGN_IN_TIMEOUT_MS = 45_000;
 
 /** Creates a member of the test's own, with a unique id and e-mail. */
 export async function createMember(overrides: Partial<User> = {}): Promise<User> {
@@ -14,6 +12,10 @@ export async function createMember(overrides: Partial<User> = {}): Promise<User>
   const user = buildUser({ id, email: `${id}@example.com`, locale: "en", ...overrides });
   await insertMember(serverContext, user);
   return user;
+}
+
+export async function readUser(userId: string): Promise<User | undefined> {
+  return (await getUsers(serverContext.firestore).doc(userId).get()).data();
 }
 
 /** Answers the provider's prompt, from a screen that shows the provider buttons. */
@@ -27,9 +29,7 @@ export async function continueWithProvider(page: Page, email: string, provider =
 export async function signInAs(page: Page, { email }: Pick<User, "email">): Promise<void> {
   await openApp(page, "/sign-in");
   await continueWithProvider(page, email!);
-  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible({
-    timeout: SIGN_IN_TIMEOUT_MS,
-  });
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 }
 
 export async function signInAsNewMember(page: Page, overrides: Partial<User> = {}): Promise<User> {

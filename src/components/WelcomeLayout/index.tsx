@@ -17,7 +17,7 @@ const STAGE_IMAGE = require("../../../assets/onboarding.webp");
 
 const { night } = THEMES.dark.colors;
 /** iOS fades "transparent" through black, so the gradient uses the page colour with alpha. */
-const FADE_COLORS = [`${night}00`, `${night}73`, night] as const;
+const FADE_COLORS = [`${night}00`, `${night}80`, night] as const;
 
 interface WelcomeLayoutProps {
   /** Shown at the top of the picture. */
@@ -31,18 +31,15 @@ export function WelcomeLayout({ backButton, children }: WelcomeLayoutProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View style={[styles.page, { paddingTop: insets.top }]}>
+    <ScrollView style={styles.page} contentContainerStyle={styles.content} bounces={false}>
       {isFocused && <StatusBar style="light" />}
-      <View aria-hidden style={styles.picture}>
-        <Image source={STAGE_IMAGE} contentFit="cover" style={StyleSheet.absoluteFill} />
-        <LinearGradient colors={FADE_COLORS} locations={[0.2, 0.6, 1]} style={styles.fade} />
-      </View>
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-      >
-        <Stack align="flex-start" style={styles.top}>
-          {backButton}
-        </Stack>
+      {/* The picture takes the height that the card leaves, so the brand is always on its fade. */}
+      <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Image source={STAGE_IMAGE} contentFit="cover" style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={FADE_COLORS} locations={[0.1, 0.6, 1]} style={styles.fade} />
+        </View>
+        <Stack align="flex-start">{backButton}</Stack>
         <Stack gap="sm" style={styles.brand}>
           <Row gap="md">
             <Logo size={48} />
@@ -54,17 +51,23 @@ export function WelcomeLayout({ backButton, children }: WelcomeLayoutProps) {
             {t("account.tagline")}
           </Text>
         </Stack>
-        <Card>{children}</Card>
-      </ScrollView>
-    </View>
+      </View>
+      <Card style={[styles.card, { marginBottom: insets.bottom + SPACING.lg }]}>{children}</Card>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: night },
-  picture: { position: "absolute", top: 0, left: 0, right: 0, height: "54%" },
+  page: { backgroundColor: night },
+  content: { flexGrow: 1 },
+  header: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.xl,
+  },
   fade: { flex: 1 },
-  content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
-  top: { flexGrow: 1 },
-  brand: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  brand: { paddingHorizontal: SPACING.xs },
+  card: { marginHorizontal: SPACING.lg },
 });

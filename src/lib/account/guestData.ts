@@ -9,6 +9,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useRuntime } from "@/contexts/runtime";
 import { useCallableQuery } from "../callableHooks";
 import { callFunction } from "../callFunction";
+import { moveGuestFavorites, useGuestFavorites } from "../favorites/favorites";
 
 export interface GuestData extends GuestPurchases {
   favoriteCount: number;
@@ -23,7 +24,7 @@ export function useGuestPurchases() {
 
 /** Returns what the device holds for its guest, or null if there is nothing or it is not known yet. */
 export function useGuestData(purchases: GuestPurchases | undefined): GuestData | null {
-  const favoriteCount = 0;
+  const favoriteCount = useGuestFavorites().length;
   if (!purchases) return null;
   const totalCount = purchases.ticketCount + purchases.orderCount + favoriteCount;
   return totalCount > 0 ? { ...purchases, favoriteCount } : null;
@@ -35,6 +36,7 @@ export function useMoveGuestData(onMoved: () => void) {
   return useMutation({
     async mutationFn(userId: string) {
       await callFunction(runtime, moveGuestPurchasesContract, {}, { userId });
+      await moveGuestFavorites(runtime, userId);
     },
     onSuccess: onMoved,
     // A failed move may have moved a part.

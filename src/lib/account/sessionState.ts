@@ -3,6 +3,9 @@ import { useEffect, useState } from "react";
 import { useRuntime } from "@/contexts/runtime";
 import { useMember } from "@/contexts/session";
 
+/** Sign-ins and sign-outs run one at a time, so that a late one cannot undo its successor. */
+export const SESSION_MUTATION_OPTIONS = { mutationKey: ["session"], scope: { id: "session" } };
+
 /** Returns undefined while Auth restores its session, and null when it has none. */
 export function useAuthUserId(): string | null | undefined {
   const { auth } = useRuntime().firebase;

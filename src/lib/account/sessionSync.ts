@@ -1,6 +1,5 @@
 import { userSchema, type User } from "@tamani/domain";
 import { useQueryClient } from "@tanstack/react-query";
-import { signOut } from "firebase/auth";
 import { doc, onSnapshot, updateDoc } from "firebase/firestore";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,8 +9,8 @@ import { STORED_SETTINGS } from "@/contexts/settings";
 import { useToast } from "@/contexts/toast";
 import type { DeviceStore } from "@/services/deviceStore";
 import { getUnsentChangesDefinition } from "./profile";
-import { useAuthUserId, useIsSessionLost } from "./sessionState";
-import { SIGN_IN_MUTATION_KEY } from "./signIn";
+import { SESSION_MUTATION_OPTIONS, useAuthUserId, useIsSessionLost } from "./sessionState";
+import { useSignOut } from "./signOut";
 
 /** Each synchronization runs again at the next launch or sign-in, and the stored copy stays usable. */
 function ignoreFailure(): void {}
@@ -63,14 +62,15 @@ function useProfileUpload(userId: string | null): void {
 
 /** Auth holds a user with no stored member when the app was closed during a sign-in or sign-out. */
 function useOrphanSessionCleanup(): void {
-  const { firebase, deviceStore } = useRuntime();
+  const { deviceStore } = useRuntime();
   const queryClient = useQueryClient();
   const authUserId = useAuthUserId();
+  const { mutate: signOut } = useSignOut();
   useEffect(() => {
-    const isSigningIn = queryClient.isMutating({ mutationKey: SIGN_IN_MUTATION_KEY }) > 0;
-    if (authUserId && !isSigningIn && deviceStore.get(STORED_MEMBER) === null)
-      signOut(firebase.auth).catch(ignoreFailure);
-  }, [authUserId, deviceStore, firebase, queryClient]);
+    const isSessionChanging = queryClient.isMutating(SESSION_MUTATION_OPTIONS) > 0;
+    if (authUserId && !isSessionChanging && deviceStore.get(STORED_MEMBER) === null)
+      signOut(authUserId);
+  }, [authUserId, deviceStore, queryClient, signOut]);
 }
 
 /** A toast, because nothing may stand between a member and a ticket at the door. */

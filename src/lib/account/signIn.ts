@@ -14,8 +14,7 @@ import { memberSchema, STORED_MEMBER } from "@/contexts/session";
 import { STORED_SETTINGS } from "@/contexts/settings";
 import type { ProviderSignIn } from "@/services/credentials";
 import { callFunction } from "../callFunction";
-
-export const SIGN_IN_MUTATION_KEY = ["signIn"];
+import { SESSION_MUTATION_OPTIONS } from "./sessionState";
 
 const PROVIDERS: Provider[] = ["google", "apple"];
 
@@ -80,9 +79,7 @@ export function useSignIn(onSignedIn: (guestPurchases: GuestPurchases) => void) 
   const runtime = useRuntime();
   const controllerRef = useRef<AbortController>(null);
   const { mutate, reset, isPending, error } = useMutation({
-    mutationKey: SIGN_IN_MUTATION_KEY,
-    // One attempt at a time, so that undoing a cancelled one cannot sign out its successor.
-    scope: { id: "signIn" },
+    ...SESSION_MUTATION_OPTIONS,
     mutationFn: ({ provider, signal }: { provider: Provider; signal: AbortSignal }) =>
       signIn(runtime, provider, signal).catch(throwSignInError),
   });

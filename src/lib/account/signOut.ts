@@ -5,6 +5,7 @@ import { deleteDoc, doc } from "firebase/firestore";
 import { Platform } from "react-native";
 import { useRuntime, type Runtime } from "@/contexts/runtime";
 import { getOwnerKeyPrefix, STORED_MEMBER } from "@/contexts/session";
+import { SESSION_MUTATION_OPTIONS } from "./sessionState";
 
 const PUSH_TOKEN_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -37,6 +38,7 @@ export function useSignOut() {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
   return useMutation({
+    ...SESSION_MUTATION_OPTIONS,
     async mutationFn(userId: string) {
       const { deviceStore, firebase } = runtime;
       await deletePushToken(runtime, userId);

@@ -1,7 +1,7 @@
 import type * as french from "../fr/account";
 
 export const account: typeof french.account = {
-  tagline: "Your outings, your tickets, your votes.",
+  tagline: "Your events, tickets and votes.",
   continueAsGuest: "Continue as guest",
   continueWith: { google: "Continue with Google", apple: "Continue with Apple" },
   guestHint: "You can buy and vote without an account.",
@@ -10,14 +10,14 @@ export const account: typeof french.account = {
     title: "Sign in",
     pending: "Signing in…",
     benefits: {
-      tickets: "Your tickets and favorites on every phone",
-      transfer: "Send a ticket to a friend in one step",
+      tickets: "Tickets and favorites on any phone",
+      transfer: "Send a ticket to a friend",
       organizer: "Put your own events on sale",
     },
   },
   sessionLost: {
     title: "Sign in again",
-    message: "The session of {{account}} has expired. Your tickets are still on this phone.",
+    message: "Your session has expired. Your tickets are still on this phone.",
     toast: "Session expired. Sign in again from Profile.",
     action: "Sign in again",
     later: "Later",

@@ -10,15 +10,14 @@ export const account = {
     title: "Connectez-vous",
     pending: "Connexion en cours…",
     benefits: {
-      tickets: "Vos billets et favoris sur tous vos téléphones",
-      transfer: "Un billet envoyé à un proche en un geste",
-      organizer: "Vos propres événements en vente",
+      tickets: "Retrouvez vos billets et favoris partout",
+      transfer: "Envoyez un billet à un proche",
+      organizer: "Organisez vos propres événements",
     },
   },
   sessionLost: {
     title: "Reconnectez-vous",
-    message:
-      "La session de {{account}} a expiré. Vos billets restent disponibles sur ce téléphone.",
+    message: "Votre session a expiré. Vos billets restent disponibles sur ce téléphone.",
     toast: "Session expirée. Reconnectez-vous dans Profil.",
     action: "Me reconnecter",
     later: "Plus tard",

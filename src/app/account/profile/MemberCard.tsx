@@ -44,7 +44,7 @@ export function MemberCard({ member }: { member: Member }) {
       {isSessionLost && (
         <Notice
           tone="warning"
-          message={t("account.sessionLost.message", { account: email ?? displayName })}
+          message={t("account.sessionLost.message")}
           action={{
             label: t("account.sessionLost.action"),
             onPress: () => navigation.navigate("SignIn"),

@@ -16,11 +16,17 @@ export function Introduction({ returningMember }: { returningMember: Member | nu
         {t(returningMember ? "account.sessionLost.title" : "account.signIn.title")}
       </Text>
       {returningMember ? (
-        <Text color="secondaryText">
-          {t("account.sessionLost.message", {
-            account: returningMember.email ?? returningMember.displayName,
-          })}
-        </Text>
+        <>
+          <Text color="secondaryText">{t("account.sessionLost.message")}</Text>
+          <Stack gap="none">
+            <Text variant="label">
+              {t(`account.profile.providers.${returningMember.provider}`)}
+            </Text>
+            <Text variant="metadata" color="secondaryText">
+              {returningMember.email ?? returningMember.displayName}
+            </Text>
+          </Stack>
+        </>
       ) : (
         <>
           <InfoRow icon={Ticket} text={t("account.signIn.benefits.tickets")} />

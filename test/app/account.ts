@@ -1,0 +1,26 @@
+import { registerMemberContract } from "@tamani/domain";
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { buildUser } from "../builders";
+import { mockFunction } from "./backend";
+
+export const NO_PURCHASES = { ticketCount: 0, orderCount: 0 };
+
+/** Lets a new user sign in with either provider. Pass `services` to `renderScreen`. */
+export function mockSignIn(guestPurchases = NO_PURCHASES) {
+  const user = buildUser();
+  const provider = {
+    isAvailable: async () => true,
+    requestCredential: jest.fn(async () => ({
+      credential: { idToken: user.id },
+      displayName: user.displayName,
+      authorizationCode: null,
+    })),
+  };
+  const registerMember = mockFunction(registerMemberContract, () => ({ user, guestPurchases }));
+  const services = { credentials: { google: provider, apple: provider } };
+  return { user, provider, registerMember, services };
+}
+
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
