@@ -1,1 +1,4 @@
+export * from "./contracts";
+export * from "./doorRow";
 export * from "./errorCodes";
+export * from "./scan";
