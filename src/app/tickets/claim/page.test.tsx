@@ -1,0 +1,81 @@
+import { claimTicketsContract, DomainError, requestClaimCodeContract } from "@tamani/domain";
+import { mockFunction } from "@test/app/backend";
+import { renderScreen } from "@test/app/renderScreen";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+const PHONE = "+2250501234567";
+
+async function submitField(label, text, buttonName) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await userEvent.press(screen.getByRole("button", { name: buttonName }));
+}
+
+async function submitPhone({ purpose = "recovery", phone = "05 01 23 45 67", buttonName = "Send me a code", respond = () => ({}) } = {}) {
+  const requestCode = mockFunction(requestClaimCodeContract, respond);
+  await renderScreen("Claim", { params: { purpose } });
+  await submitField("Phone number", phone, buttonName);
+  return requestCode;
+}
+
+async function submitCode(code, respond) {
+  const claimTickets = mockFunction(claimTicketsContract, respond);
+  await submitPhone();
+  await submitField("8-digit code", code, "Get my tickets");
+  return claimTickets;
+}
+
+test("requests a code for the number as typed", async () => {
+  const requestCode = await submitPhone();
+  await screen.findByText("Enter the code");
+  expect(requestCode.mock.calls).toEqual([[{ phone: PHONE, purpose: "recovery", locale: "en" }]]);
+});
+
+test("requests nothing for an invalid number", async () => {
+  const requestCode = await submitPhone({ phone: "05 01" });
+  expect(await screen.findByText(/number is not valid|isn’t valid/)).toBeOnTheScreen();
+  expect(requestCode).not.toHaveBeenCalled();
+});
+
+test("keeps the number when too many codes were requested", async () => {
+  await submitPhone({ respond: () => Promise.reject(new DomainError("TOO_MANY_CLAIM_CODES")) });
+  expect(await screen.findByText(/Too many codes requested/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("05 01 23 45 67");
+});
+
+test("delays a second request, which would replace the code on its way", async () => {
+  await submitPhone();
+  expect(await screen.findByRole("button", { name: /Send a new code in/ })).toBeDisabled();
+});
+
+test("sends a transfer's recipient a new code only on request", async () => {
+  const requestCode = await submitPhone({ purpose: "transfer", buttonName: "I already have a code" });
+  await userEvent.press(await screen.findByRole("button", { name: "Send a new code" }));
+  await screen.findByText("New code requested");
+  expect(requestCode.mock.calls).toEqual([[{ phone: PHONE, purpose: "transfer", locale: "en" }]]);
+});
+
+test("claims the tickets with a code typed in groups", async () => {
+  const claimTickets = await submitCode("0123 4567", () => ({ ticketCount: 2 }));
+  expect(await screen.findByText("2 tickets added")).toBeOnTheScreen();
+  expect(claimTickets).toHaveBeenCalledWith({ phone: PHONE, code: "01234567" });
+});
+
+test("spends no attempt on a code that is too short", async () => {
+  const claimTickets = await submitCode("0123", () => ({ ticketCount: 2 }));
+  expect(await screen.findByText(/Enter the 8 digits/)).toBeOnTheScreen();
+  expect(claimTickets).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["INVALID_CLAIM_CODE", /This code is wrong/],
+  ["NETWORK", /connection/],
+])("explains %s and keeps the typed code", async (errorCode, expectedText) => {
+  await submitCode("01234567", () => Promise.reject(new DomainError(errorCode)));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByLabelText("8-digit code")).toHaveDisplayValue("01234567");
+});
+
+test("says so when the code has no ticket left to move", async () => {
+  await submitCode("01234567", () => ({ ticketCount: 0 }));
+  expect(await screen.findByText("No tickets to add")).toBeOnTheScreen();
+});
