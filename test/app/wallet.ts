@@ -5,5 +5,8 @@ import { readWallet, updateWallet } from "@/lib/wallet/walletStore";
 /** Returns a `prepare` step that stores `tickets` for the device's guest, or the member `userId`. */
 export function storeTickets(tickets: Ticket[], userId: string | null = null) {
   return ({ deviceStore }: Pick<Runtime, "deviceStore">) =>
-    updateWallet(deviceStore, userId, { baseline: readWallet(deviceStore, userId), saved: tickets });
+    updateWallet(deviceStore, userId, {
+      baseline: readWallet(deviceStore, userId),
+      saved: tickets,
+    });
 }

@@ -22,7 +22,8 @@ async function createScenario() {
     return claimCodeSchema.parse(shop.sentSms.at(-1).text);
   }
   const code = await sendCode("recovery");
-  const claim = (typedCode, caller = claimant) => claimTickets(context, caller, { phone: PHONE, code: typedCode });
+  const claim = (typedCode, caller = claimant) =>
+    claimTickets(context, caller, { phone: PHONE, code: typedCode });
   const claimWithWrongCode = () => claim(code === "00000000" ? "00000001" : "00000000");
 
   async function expectRefusal(attempt) {
@@ -32,7 +33,18 @@ async function createScenario() {
   }
   const readTicket = async (id) => (await getTickets(context.firestore).doc(id).get()).data();
 
-  return { ...shop, buyer, orderId, claimant, code, sendCode, claim, claimWithWrongCode, expectRefusal, readTicket };
+  return {
+    ...shop,
+    buyer,
+    orderId,
+    claimant,
+    code,
+    sendCode,
+    claim,
+    claimWithWrongCode,
+    expectRefusal,
+    readTicket,
+  };
 }
 
 describe("recovery", () => {
@@ -42,15 +54,23 @@ describe("recovery", () => {
     clock.now += 1000;
     expect(await claim(code)).toEqual({ ticketCount: 2 });
     expect(await readTickets()).toEqual(
-      ticketsBefore.map((ticket) => ({ ...ticket, ownerKey: claimant.ownerKey, updatedAt: clock.now })),
+      ticketsBefore.map((ticket) => ({
+        ...ticket,
+        ownerKey: claimant.ownerKey,
+        updatedAt: clock.now,
+      })),
     );
   });
 
   test("brings the order's history row and receipt to the new phone", async () => {
     const { context, claim, code, claimant, orderId } = await createScenario();
     await claim(code);
-    expect((await listOrders(context, claimant, { cursor: null })).orders).toMatchObject([{ id: orderId }]);
-    expect(await getReceipt(context, claimant, { orderId })).toMatchObject({ operatorReference: `TX${orderId}` });
+    expect((await listOrders(context, claimant, { cursor: null })).orders).toMatchObject([
+      { id: orderId },
+    ]);
+    expect(await getReceipt(context, claimant, { orderId })).toMatchObject({
+      operatorReference: `TX${orderId}`,
+    });
   });
 
   test("gives the tickets and the order to a member who claims them", async () => {
@@ -122,7 +142,10 @@ describe("the code", () => {
   test("repeats its answer to the same caller and moves nothing more", async () => {
     const { context, claim, code, buyer, readTicket } = await createScenario();
     await claim(code);
-    const [laterTicket] = await insertTickets(context, { holderPhone: PHONE, ownerKey: buyer.ownerKey });
+    const [laterTicket] = await insertTickets(context, {
+      holderPhone: PHONE,
+      ownerKey: buyer.ownerKey,
+    });
     expect(await claim(code)).toEqual({ ticketCount: 2 });
     expect(await readTicket(laterTicket.id)).toEqual(laterTicket);
   });

@@ -10,7 +10,11 @@ async function createScenario({ event = {}, ticket = {}, onlineUrl = ONLINE_URL 
   const holder = createTestCaller();
   const { id, organizerId } = (await insertEvent(context, { mode: "online", ...event })).event;
   await getEventSecrets(context.firestore).doc(id).set({ organizerId, onlineUrl });
-  const [{ id: ticketId }] = await insertTickets(context, { eventId: id, ownerKey: holder.ownerKey, ...ticket });
+  const [{ id: ticketId }] = await insertTickets(context, {
+    eventId: id,
+    ownerKey: holder.ownerKey,
+    ...ticket,
+  });
   return { holder, getLink: (caller = holder) => getOnlineLink(context, caller, { ticketId }) };
 }
 
@@ -21,7 +25,9 @@ test("gives the link to the holder", async () => {
 
 test("gives the link to a member whose device holds the ticket as a guest", async () => {
   const { holder, getLink } = await createScenario();
-  expect(await getLink({ ...holder, userId: "awa", ownerKey: "user:awa" })).toEqual({ onlineUrl: ONLINE_URL });
+  expect(await getLink({ ...holder, userId: "awa", ownerKey: "user:awa" })).toEqual({
+    onlineUrl: ONLINE_URL,
+  });
 });
 
 test("refuses anyone else", async () => {

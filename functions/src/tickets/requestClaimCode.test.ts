@@ -13,7 +13,12 @@ async function createScenario(ticket, dependencies = {}) {
   const scenario = createTestContext(dependencies);
   if (ticket) await insertTickets(scenario.context, { holderPhone: PHONE, ...ticket });
   const requestCode = (request = {}, caller = createTestCaller()) =>
-    requestClaimCode(scenario.context, caller, { phone: PHONE, purpose: "recovery", locale: "fr", ...request });
+    requestClaimCode(scenario.context, caller, {
+      phone: PHONE,
+      purpose: "recovery",
+      locale: "fr",
+      ...request,
+    });
   async function requestCodes(requestCount) {
     for (let index = 0; index < requestCount; index++) await requestCode();
   }
@@ -83,7 +88,8 @@ test("refuses the eleventh request in a day for a phone", async () => {
 test("refuses a caller's eleventh request in an hour, whatever the phone", async () => {
   const { requestCode, sentSms } = await createScenario(GUEST_TICKET);
   const caller = createTestCaller();
-  for (let index = 0; index < 10; index++) await requestCode({ phone: `+225070000000${index}` }, caller);
+  for (let index = 0; index < 10; index++)
+    await requestCode({ phone: `+225070000000${index}` }, caller);
   await expect(requestCode({}, caller)).rejects.toMatchObject(LIMIT_REFUSAL);
   expect(sentSms).toEqual([]);
 });

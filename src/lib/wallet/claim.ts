@@ -16,8 +16,9 @@ export function useClaimTickets() {
   return useCallableMutation(claimTicketsContract, {
     // Also after a failure: the tickets may have moved although the response was lost.
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: [listTicketsContract.name] });
-      void queryClient.invalidateQueries({ queryKey: [listOrdersContract.name] });
+      // A reset makes an empty wallet show as loading, not as empty, until the tickets arrive.
+      void queryClient.resetQueries({ queryKey: [listTicketsContract.name] });
+      void queryClient.resetQueries({ queryKey: [listOrdersContract.name] });
     },
   });
 }

@@ -55,7 +55,9 @@ test("writes nothing when the tickets have not changed", async () => {
 
 test("stores nothing for a member who has signed out", async () => {
   const { deviceStore } = await createStore([]);
-  await expect(storeTickets([buildTicket()], "awa")({ deviceStore })).rejects.toMatchObject({ code: "SIGN_IN_REQUIRED" });
+  await expect(storeTickets([buildTicket()], "awa")({ deviceStore })).rejects.toMatchObject({
+    code: "SIGN_IN_REQUIRED",
+  });
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
@@ -63,6 +65,8 @@ test("keeps every entry below Android's limit with 6,000 tickets", async () => {
   await createStore(Array.from({ length: 6000 }, () => buildTicket({ orderId: createId() })));
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const byteCounts = entries.map(([, json]) => Buffer.byteLength(json));
-  expect(byteCounts.reduce((sum, byteCount) => sum + byteCount)).toBeGreaterThan(ANDROID_ENTRY_LIMIT_BYTES);
+  expect(byteCounts.reduce((sum, byteCount) => sum + byteCount)).toBeGreaterThan(
+    ANDROID_ENTRY_LIMIT_BYTES,
+  );
   expect(Math.max(...byteCounts)).toBeLessThan(ANDROID_ENTRY_LIMIT_BYTES);
 });

@@ -1,6 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DomainError, listTicketsContract } from "@tamani/domain";
-import { focusManager, onlineManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from "@tanstack/react-query";
 import { createTestRuntime } from "@test/app/renderScreen";
 import { storeTickets } from "@test/app/wallet";
 import { buildTicket, buildUser } from "@test/builders";
@@ -72,7 +77,9 @@ describe("useWalletSync", () => {
   });
 
   test("removes nothing and keeps the first page when the second fails", async () => {
-    answerWith(({ cursor }) => (cursor ? failWithNetworkError() : createPage([buildTicket()], "second")));
+    answerWith(({ cursor }) =>
+      cursor ? failWithNetworkError() : createPage([buildTicket()], "second"),
+    );
     expect((await syncWallet({ guestTickets: [TICKET] })).result.current.tickets).toHaveLength(2);
   });
 
@@ -111,7 +118,10 @@ describe("useWalletSync", () => {
   test.each([
     ["invalidation", invalidateTickets],
     ["reconnection", () => [false, true].forEach((isOnline) => onlineManager.setOnline(isOnline))],
-    ["return to the app", () => [false, true].forEach((isActive) => focusManager.setFocused(isActive))],
+    [
+      "return to the app",
+      () => [false, true].forEach((isActive) => focusManager.setFocused(isActive)),
+    ],
     ["sign-in", ({ runtime }) => runtime.deviceStore.set(STORED_MEMBER, MEMBER)],
   ])("syncs again on %s", async (_trigger, raiseTrigger) => {
     answerWith(() => createPage([]));

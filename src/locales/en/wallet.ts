@@ -83,7 +83,7 @@ export const wallet: typeof french.wallet = {
     changePhone: "Change number",
     successTitle_one: "{{count}} ticket added",
     successTitle_other: "{{count}} tickets added",
-    successMessage: "You will find everything in My tickets.",
+    successMessage: "Your ticket list is being updated on this phone.",
     noneTitle: "No tickets to add",
     noneMessage: "The transfer was cancelled, or the tickets now belong to an account.",
   },

@@ -84,7 +84,7 @@ export const wallet = {
     changePhone: "Changer de numéro",
     successTitle_one: "{{count}} billet récupéré",
     successTitle_other: "{{count}} billets récupérés",
-    successMessage: "Retrouvez tout dans Mes billets.",
+    successMessage: "Votre liste de billets se met à jour sur ce téléphone.",
     noneTitle: "Aucun billet à récupérer",
     noneMessage: "Le transfert a été annulé, ou les billets sont maintenant liés à un compte.",
   },

@@ -8,7 +8,11 @@ import { Linking } from "react-native";
 
 function renderReceipt(overrides = {}, tickets = []) {
   const order = buildOrder({ id: "order", status: "paid", ...overrides });
-  mockFunction(getReceiptContract, () => ({ order, payerPhone: "+2250501234567", operatorReference: "4100223344" }));
+  mockFunction(getReceiptContract, () => ({
+    order,
+    payerPhone: "+2250501234567",
+    operatorReference: "4100223344",
+  }));
   return renderScreen("Receipt", { params: { orderId: order.id }, prepare: storeTickets(tickets) });
 }
 
@@ -18,7 +22,10 @@ test("shows the operator's reference", async () => {
 });
 
 test.each([
-  [{ status: "refund_pending", refundReason: "LATE_PAYMENT" }, /too late\. Your refund is on its way/],
+  [
+    { status: "refund_pending", refundReason: "LATE_PAYMENT" },
+    /too late\. Your refund is on its way/,
+  ],
   [{ status: "refunded", refundReason: "CANCELLED" }, /cancelled\. The amount was sent back/],
   [{ status: "expired", isUnderReview: true }, /Our team is checking it/],
   [{ amountXof: 0, operator: null }, /This order is free/],
@@ -31,7 +38,9 @@ test("passes the order reference to support", async () => {
   Linking.openURL.mockResolvedValue(true);
   await renderReceipt({ id: "A1b2C3" });
   await userEvent.press(await screen.findByRole("button", { name: "Get help" }));
-  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^mailto:support@example\.com\?body=Hello%2C\S+A1b2C3/));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringMatching(/^mailto:support@example\.com\?body=Hello%2C\S+A1b2C3/),
+  );
 });
 
 test("opens the order's tickets", async () => {

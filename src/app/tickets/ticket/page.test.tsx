@@ -1,4 +1,11 @@
-import { createEntryCode, createQrPayload, DomainError, formatCode, getOnlineLinkContract, listTicketsContract } from "@tamani/domain";
+import {
+  createEntryCode,
+  createQrPayload,
+  DomainError,
+  formatCode,
+  getOnlineLinkContract,
+  listTicketsContract,
+} from "@tamani/domain";
 import { focusManager } from "@tanstack/react-query";
 import { mockFunction } from "@test/app/backend";
 import { renderScreen } from "@test/app/renderScreen";
@@ -23,7 +30,10 @@ const SECOND_TICKET = buildTicket({ id: "second" });
 const ONLINE_TICKET = buildTicket({ event: { ...TICKET.event, mode: "online", venue: null } });
 
 function renderTicket(...tickets) {
-  return renderScreen("Ticket", { params: { ticketId: tickets[0].id }, prepare: storeTickets(tickets) });
+  return renderScreen("Ticket", {
+    params: { ticketId: tickets[0].id },
+    prepare: storeTickets(tickets),
+  });
 }
 
 function pressButton(name) {
@@ -36,7 +46,9 @@ function getEntryCode({ id, qrSecret }) {
 
 test("shows a stored ticket's codes without calling the server", async () => {
   await renderTicket(TICKET);
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(createQrPayload(TICKET.id, TICKET.qrSecret));
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(
+    createQrPayload(TICKET.id, TICKET.qrSecret),
+  );
   expect(screen.getByText(getEntryCode(TICKET))).toBeOnTheScreen();
   expect(httpsCallable).not.toHaveBeenCalled();
 });
@@ -110,7 +122,9 @@ test("shows why the online link is refused", async () => {
 test("keeps users' text as text in the PDF", async () => {
   const markup = "<script>alert(1)</script>";
   const event = { ...TICKET.event, title: markup, venue: markup };
-  const { runtime } = await renderTicket(buildTicket({ event, holderName: markup, ticketTypeName: markup }));
+  const { runtime } = await renderTicket(
+    buildTicket({ event, holderName: markup, ticketTypeName: markup }),
+  );
   await pressButton("Share as PDF");
   await waitFor(() => expect(runtime.fileSharing.sharePdf).toHaveBeenCalled());
   const [, html] = runtime.fileSharing.sharePdf.mock.calls[0];

@@ -4,13 +4,16 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/Notice";
 import { PagedList } from "@/components/PagedList";
 import { useOrderHistory } from "@/lib/history/orderHistory";
+import { useIsOnline } from "@/lib/network";
 import { EmptyWallet } from "./EmptyWallet";
 import { HistoryRow } from "./HistoryRow";
 
 export function HistoryList() {
   const { t } = useTranslation();
   const query = useOrderHistory(useIsFocused());
-  const isOutdated = query.data !== undefined && query.isError && !query.isFetchNextPageError;
+  const isOnline = useIsOnline();
+  const isOutdated =
+    isOnline && query.data !== undefined && query.isError && !query.isFetchNextPageError;
   return (
     <PagedList
       query={query}

@@ -7,10 +7,11 @@ import { Notice } from "@/components/Notice";
 import { PagedList } from "@/components/PagedList";
 import { useCurrentTime } from "@/lib/clock";
 import { useFormat } from "@/lib/format";
+import { useIsOnline } from "@/lib/network";
 import { useWalletSync } from "@/lib/wallet/walletSync";
 import { useWalletTickets } from "@/lib/wallet/walletTickets";
 import { EmptyWallet } from "./EmptyWallet";
-import { TicketRow } from "./TicketRow";
+import { TicketRow, TicketRowSkeletons } from "./TicketRow";
 import { createWalletRows, type Period } from "./walletRows";
 
 export function TicketList({ period }: { period: Period }) {
@@ -18,6 +19,7 @@ export function TicketList({ period }: { period: Period }) {
   const { formatError } = useFormat();
   const tickets = useWalletTickets();
   const { data: syncState, error, refetch } = useWalletSync();
+  const isOnline = useIsOnline();
   const now = useCurrentTime();
   const rows = useMemo(() => createWalletRows(tickets, period, now), [now, period, tickets]);
   // An empty store does not mean "no tickets" until the server has said so.
@@ -29,8 +31,10 @@ export function TicketList({ period }: { period: Period }) {
       keyExtractor={({ ticket }) => ticket.orderId}
       getItemType={({ isFirstOfEvent }) => (isFirstOfEvent ? "event" : "order")}
       renderItem={({ item }) => <TicketRow row={item} />}
+      skeleton={<TicketRowSkeletons />}
       header={
         isKnown &&
+        isOnline &&
         error && (
           <Notice
             tone="warning"

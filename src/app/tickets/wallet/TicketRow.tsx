@@ -10,12 +10,15 @@ import { Divider } from "@/components/Divider";
 import { TicketEventInfo } from "@/components/TicketEventInfo";
 import { Icon } from "@/components/Icon";
 import { IconBadge } from "@/components/IconBadge";
+import { Skeleton } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TicketStatusPill } from "@/components/TicketStatusPill";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/layout";
 import type { WalletRow } from "./walletRows";
+
+const COVER_HEIGHT = 104;
 
 function EventHeading({ event }: { event: EventSummary }) {
   return (
@@ -65,8 +68,26 @@ export function TicketRow({ row }: { row: WalletRow }) {
   );
 }
 
+export function TicketRowSkeletons() {
+  return (
+    <Stack>
+      {[0, 1].map((index) => (
+        <Card key={index} isFlush>
+          <Skeleton height={COVER_HEIGHT} radius={0} />
+          <Stack style={styles.section}>
+            <Skeleton width="65%" height={18} />
+            <Skeleton width="50%" />
+            <Skeleton width="60%" />
+            <Skeleton height={40} />
+          </Stack>
+        </Card>
+      ))}
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({
-  cover: { height: 104 },
+  cover: { height: COVER_HEIGHT },
   section: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   // Each order is a list item of its own, so that an event with many orders is virtualized too.
   // The negative margin covers the list's separator.

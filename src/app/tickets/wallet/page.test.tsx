@@ -11,8 +11,13 @@ function renderHistory(orders) {
 }
 
 test("opens a stored ticket while offline", async () => {
-  await renderScreen("Wallet", { isOnline: false, prepare: storeTickets([buildTicket(), buildTicket()]) });
-  await userEvent.press(await screen.findByRole("button", { name: "Nuit du Zouglou, 2 tickets, Standard, Valid" }));
+  await renderScreen("Wallet", {
+    isOnline: false,
+    prepare: storeTickets([buildTicket(), buildTicket()]),
+  });
+  await userEvent.press(
+    await screen.findByRole("button", { name: "Nuit du Zouglou, 2 tickets, Standard, Valid" }),
+  );
   expect(await screen.findByText("Ticket 1 of 2")).toBeOnTheScreen();
 });
 
@@ -45,7 +50,9 @@ test("renders only the visible rows of 1,000 tickets", async () => {
 test("shows an order's date, event, amount, operator and status in History", async () => {
   await renderHistory([buildOrder({ status: "paid", createdAt: Date.UTC(2027, 2, 6, 12) })]);
   expect(
-    await screen.findByRole("button", { name: /^Nuit du Zouglou, 6 Mar 2027 · MTN MoMo, 10,000\sF\sCFA, Paid$/ }),
+    await screen.findByRole("button", {
+      name: /^Nuit du Zouglou, 6 Mar 2027 · MTN MoMo, 10,000\sF\sCFA, Paid$/,
+    }),
   ).toBeOnTheScreen();
 });
 
@@ -62,7 +69,10 @@ test.each([
   const order = buildOrder({ status });
   const { navigation } = await renderHistory([order]);
   await userEvent.press(await screen.findByRole("button", { name: /Nuit du Zouglou/ }));
-  expect(navigation.getCurrentRoute()).toMatchObject({ name: routeName, params: { orderId: order.id } });
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: routeName,
+    params: { orderId: order.id },
+  });
 });
 
 test("shows History again after a restart without a connection", async () => {

@@ -15,7 +15,9 @@ test.each([
   const tickets = Object.entries({ later: 200, earlier: 10, running: 95, justEnded: 90 }).map(
     ([eventId, startsAt]) => buildEventTicket(eventId, startsAt),
   );
-  expect(createWalletRows(tickets, period, NOW).map(({ ticket }) => ticket.eventId)).toEqual(expectedEventIds);
+  expect(createWalletRows(tickets, period, NOW).map(({ ticket }) => ticket.eventId)).toEqual(
+    expectedEventIds,
+  );
 });
 
 test("keeps an event's orders together when another event starts at the same time", () => {
@@ -28,6 +30,10 @@ test("keeps an event's orders together when another event starts at the same tim
 });
 
 test("opens an order on its first valid ticket", () => {
-  const tickets = ["used", "valid", "valid"].map((status) => buildEventTicket("a", 200, { orderId: "order", status }));
-  expect(createWalletRows(tickets, "upcoming", NOW)).toMatchObject([{ ticket: tickets[1], ticketCount: 3 }]);
+  const tickets = ["used", "valid", "valid"].map((status) =>
+    buildEventTicket("a", 200, { orderId: "order", status }),
+  );
+  expect(createWalletRows(tickets, "upcoming", NOW)).toMatchObject([
+    { ticket: tickets[1], ticketCount: 3 },
+  ]);
 });
