@@ -1,3 +1,6 @@
 import type { MapService } from "@/services/map";
+import { OutlineMarkerMap } from "./OutlineMarkerMap";
+import { OutlinePinMap } from "./OutlinePinMap";
 
-export const outlineMapService: MapService = {};
+/** Draws Natural Earth outlines, so that development needs no Mapbox token. */
+export const outlineMapService: MapService = { MarkerMap: OutlineMarkerMap, PinMap: OutlinePinMap };

@@ -1,4 +1,13 @@
 import type { Coordinates } from "@tamani/domain";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinCheck from "lucide-react-native/icons/map-pin-check";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Modal } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { Field } from "../Field";
+import { SelectButton } from "../SelectButton";
+import { PinPicker } from "./PinPicker";
 
 interface VenuePinFieldProps {
   label: string;
@@ -9,6 +18,58 @@ interface VenuePinFieldProps {
   errorCode?: string;
 }
 
-export function VenuePinField(_props: VenuePinFieldProps) {
-  return null;
+/** Opens the map full screen, because a map inside a form would compete with its scrolling. */
+export function VenuePinField({
+  label,
+  defaultCenter,
+  value,
+  onChange,
+  errorCode,
+}: VenuePinFieldProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isMotionReduced = useReducedMotion();
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function confirmPin(pin: Coordinates) {
+    onChange(pin);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Field
+        label={label}
+        hint={value ? `${value.lat.toFixed(5)}, ${value.lng.toFixed(5)}` : undefined}
+        errorCode={errorCode}
+      >
+        <SelectButton
+          label={label}
+          text={t(value ? "map.pin.placed" : "map.pin.empty")}
+          icon={value ? MapPinCheck : MapPin}
+          isEmpty={!value}
+          isInvalid={errorCode !== undefined}
+          onPress={openPicker}
+        />
+      </Field>
+      <Modal
+        visible={isOpen}
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType={isMotionReduced ? "none" : "slide"}
+        onRequestClose={() => setIsOpen(false)}
+      >
+        <PinPicker
+          cityCenter={defaultCenter}
+          initialPin={value}
+          onConfirm={confirmPin}
+          onClose={() => setIsOpen(false)}
+        />
+      </Modal>
+    </>
+  );
 }

@@ -1,3 +1,36 @@
 import type * as french from "../fr/map";
 
-export const map: typeof french.map = {};
+export const map: typeof french.map = {
+  label: "Event map",
+  recenter: "Centre on my location",
+  searching: "Looking for events…",
+  count_one: "{{count}} event in this area",
+  count_other: "{{count}} events in this area",
+  truncated: "These are the next {{eventCount}}. Zoom in to see the others.",
+  showMore: "Show more",
+  emptyTitle: "No events in this area",
+  emptyMessage: "Move the map or widen the view.",
+  showRegion: "See the whole region",
+  venueCount: "{{eventCount}} events at this venue",
+  offline: "The map will return with the network. Here are the events already loaded.",
+  loadFailedTitle: "The map won’t load",
+  loadFailed: "Here are the events as a list.",
+  emptyListTitle: "No events to show",
+  emptyListMessage: "No in-person event is announced around here yet.",
+  location: {
+    denied: "Location is turned off for Tamani.",
+    unavailable: "Your location can’t be found right now.",
+    far: "You are outside the area that Tamani covers.",
+  },
+  pin: {
+    label: "Venue map",
+    title: "Venue location",
+    empty: "Place on the map",
+    placed: "Pin placed",
+    hint: "Tap the map at the venue’s entrance. To adjust, hold the pin and drag it.",
+    confirm: "Confirm this location",
+    locate: "Use my location",
+    useCityCenter: "Use the city centre",
+    loadFailed: "Choose an approximate location. You can adjust it later.",
+  },
+};

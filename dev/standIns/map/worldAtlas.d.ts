@@ -1,0 +1,5 @@
+// Without this declaration tsc would infer a type from 3.6 MB of JSON.
+declare module "world-atlas/countries-10m.json" {
+  const topology: Parameters<typeof import("topojson-client").feature>[0];
+  export default topology;
+}
