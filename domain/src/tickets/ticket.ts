@@ -3,7 +3,6 @@ import { idSchema, timeSchema } from "../common";
 import { eventSummarySchema } from "../events";
 
 export const ticketStatusSchema = z.enum(["valid", "used", "transferred", "cancelled"]);
-export type TicketStatus = z.infer<typeof ticketStatusSchema>;
 
 /** A ticket as its holder receives and stores it: everything that its screen needs. */
 export const ticketSchema = z.object({

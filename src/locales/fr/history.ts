@@ -11,7 +11,7 @@ export const history = {
     free: "Confirmé",
     failed: "Échoué",
     expired: "Expiré",
-    refund_pending: "Remboursement en cours",
+    refund_pending: "Remb. en cours",
     refunded: "Remboursé",
     under_review: "En vérification",
   },
