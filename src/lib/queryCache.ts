@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { DAY_MS, getErrorCode, MINUTE_MS } from "@tamani/domain";
+import { getErrorCode, MINUTE_MS } from "@tamani/domain";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
+import { CACHE_LIFETIME_MS, deserializeCache, serializeCache } from "./queryCacheFormat";
 
 const MAX_RETRY_COUNT = 2;
-const CACHE_LIFETIME_MS = 14 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -24,8 +24,12 @@ export function createQueryClient(): QueryClient {
 
 export function createPersistOptions(): PersistQueryClientProviderProps["persistOptions"] {
   return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "tamani.cache.v1" }),
-    maxAge: CACHE_LIFETIME_MS,
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: "tamani.cache.v1",
+      serialize: serializeCache,
+      deserialize: deserializeCache,
+    }),
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,

@@ -1,0 +1,116 @@
+import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
+import {
+  chooseOption,
+  denyLocation,
+  getEventCard,
+  interceptFunction,
+  presetCity,
+  waitForCachedText,
+} from "./support/discovery";
+import { expect, test } from "./support/fixtures";
+import { captureState } from "./support/screenshots";
+
+const MAX_COLD_HOME_BYTES = 300_000;
+const DAKAR = { latitude: 14.6937, longitude: -17.4441 };
+const PARIS = { latitude: 48.8566, longitude: 2.3522 };
+
+test("Home gives its reason for the location, then lists nearby events with their distance", async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await expect(getVisibleText(page, "What’s on near you?")).toBeVisible();
+  await expect(getEventCard(page, "Masques et mémoires")).toBeVisible();
+  await captureState(page, "home-location-prompt");
+
+  await context.setGeolocation(DAKAR);
+  await context.grantPermissions(["geolocation"]);
+  await pressButton(page, "Use my location");
+
+  await expect(page.getByRole("button", { name: "Dakar, Change city" })).toBeVisible();
+  await expect(getEventCard(page, "Fils d’indigo")).toContainText("1.7 km");
+  await captureState(page, "home-located");
+});
+
+test("@check-08 with location denied, Home shows the city picker", async ({ page }) => {
+  await denyLocation(page);
+  await openApp(page);
+  await expect(getVisibleText(page, "Location is turned off for Tamani")).toBeVisible();
+  await captureState(page, "home-location-denied");
+
+  await page.getByRole("searchbox", { name: "City or country" }).fill("bouake");
+  await chooseOption(page, "Bouaké");
+
+  await expect(getEventCard(page, "Pagnes baoulé, de fil en fil")).toBeVisible();
+});
+
+test("far from every city, Home shows the picker, and a city without events says so", async ({
+  page,
+  context,
+}) => {
+  await context.setGeolocation(PARIS);
+  await context.grantPermissions(["geolocation"]);
+  await openApp(page);
+  await expect(getVisibleText(page, "You are far from Tamani’s cities")).toBeVisible();
+
+  await chooseOption(page, "Agadez");
+
+  await expect(getVisibleText(page, "No events yet in this city.")).toBeVisible();
+  await captureState(page, "home-empty");
+  await pressButton(page, "Change city");
+  await expect(page.getByRole("radio", { name: "Agadez" })).toBeChecked();
+  await captureState(page, "home-city-sheet");
+});
+
+test("a cold Home features a festival and transfers under 300 KB", async ({ page }) => {
+  const bodies: Promise<Buffer>[] = [];
+  page.on("response", (response) => {
+    if (/\/(listEvents|getImage\/.*)$/.test(response.url())) bodies.push(response.body());
+  });
+  await presetCity(page, "abidjan");
+  const release = await interceptFunction(page, "listEvents", "hold");
+  await openApp(page);
+  await expect(page.getByRole("progressbar").first()).toBeVisible();
+  await captureState(page, "home-loading");
+  await release();
+
+  await expect(getEventCard(page, "Featured")).toContainText(/Festival/);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+
+  expect(Buffer.concat(await Promise.all(bodies)).length).toBeLessThan(MAX_COLD_HOME_BYTES);
+  await captureState(page, "home-abidjan");
+});
+
+test("See all opens Search with Home's city and category", async ({ page }) => {
+  await presetCity(page, "dakar");
+  await openApp(page);
+  await chooseOption(page, "Parties");
+
+  await pressButton(page, "See all");
+
+  await expect(page.getByRole("button", { name: "Dakar area" })).toBeVisible();
+  await expect(getEventCard(page, "Ngor Sunset")).toBeVisible();
+  await expect(getEventCard(page, "Sabar sur la Corniche")).toBeHidden();
+});
+
+test("a failed load offers a retry, and the list then outlasts a restart without the backend", async ({
+  page,
+  context,
+}) => {
+  await presetCity(page, "bamako");
+  const restore = await interceptFunction(page, "listEvents", "abort");
+  await openApp(page);
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureState(page, "home-error");
+  await restore();
+  await pressButton(page, "Try again");
+  await waitForCachedText(page, "Kora au bord du Djoliba");
+
+  await blockBackend(page);
+  await page.reload();
+  await expect(getEventCard(page, "Kora au bord du Djoliba")).toBeVisible();
+  await context.setOffline(true);
+
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+  await captureState(page, "home-offline");
+});
