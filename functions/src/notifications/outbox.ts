@@ -1,5 +1,6 @@
 // Builds outbox entries. The caller writes each one in the commit of the change that it announces:
 // `batch.set(entry.reference, entry.data)`. Ids are deterministic, so a repeated write adds nothing.
+import { createHash } from "node:crypto";
 import {
   DAY_MS,
   type EventNotification,
@@ -14,6 +15,8 @@ import type { Context } from "../context";
 import { getCollection } from "../runtime/collection";
 
 const RETENTION_MS = 90 * DAY_MS;
+/** In hexadecimal digits. */
+const ID_LENGTH = 32;
 
 type NotificationDocument = Notification & { deleteAt: Timestamp };
 
@@ -36,9 +39,10 @@ function createEntry({ firestore }: Context, notification: Notification) {
   return { reference: getNotifications(firestore).doc(notification.id), data };
 }
 
-/** The user id comes first, which spreads the writes of one announcement over the key range. */
+/** The hash bounds the id's length, and spreads one announcement's writes over the key range. */
 function createCommonFields(context: Context, userId: string, key: string) {
-  return { id: `${userId}_${key}`, userId, createdAt: context.getCurrentTime() };
+  const id = createHash("sha256").update(`${userId}/${key}`).digest("hex").slice(0, ID_LENGTH);
+  return { id, userId, createdAt: context.getCurrentTime() };
 }
 
 /** One entry per member and change, however many tickets the member holds. */

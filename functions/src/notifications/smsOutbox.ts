@@ -7,7 +7,7 @@ import type { EventAnnouncement } from "./outbox";
 import { createSmsText } from "./smsText";
 
 /** The job gives a message up after this time, and deletes the phone number with it. */
-export const SMS_LIFETIME_MS = 2 * DAY_MS;
+const SMS_LIFETIME_MS = 2 * DAY_MS;
 
 /** `smsOutbox/{id}`: deleted as soon as the gateway accepts the message. */
 export interface SmsDocument {

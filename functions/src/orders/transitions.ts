@@ -1,6 +1,7 @@
 // The order's state machine. Each function runs inside a transaction step.
 import { randomUUID } from "node:crypto";
-import { getDayKey, type FailureCode } from "@tamani/domain";
+import { getDayKey, type FailureCode, type OrderNotification } from "@tamani/domain";
+import { createOrderEntry } from "../notifications/outbox";
 import { createStateFields, getOperatorAccess } from "../payments/paymentDocument";
 import type { Deltas } from "../runtime/optimisticTransaction";
 import type { PurchaseChange, PurchaseStep } from "./changeOrder";
@@ -22,11 +23,22 @@ function addToTotals(step: PurchaseStep, paidAt: number, total: Deltas): void {
   );
 }
 
+/** The write has no precondition, so a notification can never make a payment's commit fail. */
+function notifyBuyer(
+  { context, transaction, order }: PurchaseStep,
+  kind: OrderNotification["kind"],
+): void {
+  if (order.userId === null) return;
+  const { reference, data } = createOrderEntry(context, order.userId, kind, order);
+  transaction.increment(reference, {}, data);
+}
+
 /** Delivers the order and counts the sale. */
 export function markPaid(step: PurchaseStep): PurchaseChange {
   const { order, payment, product, now } = step;
   const deliveredFields = product.deliver(order, payment, now);
   addToTotals(step, now, { soldCount: order.quantity, grossXof: order.amountXof });
+  notifyBuyer(step, "order_paid");
   return {
     order: { ...deliveredFields, status: "paid", paidAt: now, failureCode: null },
     payment: createStateFields("succeeded", now),
@@ -39,6 +51,7 @@ export function markForRefund(step: PurchaseStep, refundReason: RefundReason): P
   if (order.paidAt !== null)
     addToTotals(step, order.paidAt, { soldCount: -order.quantity, refundedXof: order.amountXof });
   if (order.amountXof === 0) return { order: { status: "refunded", refundReason } };
+  notifyBuyer(step, "refund_pending");
   const hasRefundApi = getOperatorAccess(context, payment)?.adapter.refundPayment !== undefined;
   return {
     order: { status: "refund_pending", refundReason, failureCode: null },
@@ -49,10 +62,11 @@ export function markForRefund(step: PurchaseStep, refundReason: RefundReason): P
   };
 }
 
-export function markRefunded({ now }: PurchaseStep): PurchaseChange {
+export function markRefunded(step: PurchaseStep): PurchaseChange {
+  notifyBuyer(step, "refund_done");
   return {
     order: { status: "refunded", isUnderReview: false },
-    payment: createStateFields("refunded", now),
+    payment: createStateFields("refunded", step.now),
   };
 }
 

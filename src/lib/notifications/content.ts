@@ -1,0 +1,64 @@
+import type { EventNotification, Notification, OrderNotification } from "@tamani/domain";
+import type { PushMessage, Subject } from "@/services/push";
+import { formatZonedTime } from "../wallet/zonedTime";
+import type { Wording } from "./wording";
+
+export interface NotificationContent {
+  headline: string;
+  /** The event's title or the competition's name. */
+  title: string;
+  detail: string;
+  subject: Subject;
+}
+
+export function formatSchedule(
+  { t, locale }: Wording,
+  { startsAt, timeZone, venue }: Pick<EventNotification, "startsAt" | "timeZone" | "venue">,
+): string {
+  const time = formatZonedTime(startsAt, timeZone, "shortDateTime", locale);
+  return `${time} · ${venue ?? t("common.online")}`;
+}
+
+function formatPurchase({ t }: Wording, { orderKind, quantity, amountXof }: OrderNotification) {
+  const items = t(`notifications.items.${orderKind}`, { count: quantity });
+  return amountXof === 0 ? items : t("notifications.details.order_paid", { items, amountXof });
+}
+
+function formatDetail(wording: Wording, notification: Notification): string {
+  switch (notification.kind) {
+    case "reminder_24h":
+    case "reminder_2h":
+    case "event_changed":
+      return formatSchedule(wording, notification);
+    case "order_paid":
+      return formatPurchase(wording, notification);
+    case "refund_pending":
+      return wording.t("notifications.details.refund_pending", {
+        amountXof: notification.amountXof,
+      });
+    default:
+      return wording.t(`notifications.details.${notification.kind}`);
+  }
+}
+
+function getSubject(notification: Notification): Subject {
+  if ("ticketId" in notification) return { type: "ticket", id: notification.ticketId };
+  if ("orderId" in notification) return { type: "order", id: notification.orderId };
+  return { type: "event", id: notification.eventId };
+}
+
+export function createContent(wording: Wording, notification: Notification): NotificationContent {
+  return {
+    headline: wording.t(`notifications.headlines.${notification.kind}`),
+    title: notification.title,
+    detail: formatDetail(wording, notification),
+    subject: getSubject(notification),
+  };
+}
+
+export function createPushMessage(
+  id: string,
+  { headline, title, detail, subject }: NotificationContent,
+): PushMessage {
+  return { id, title: headline, body: `${title}\n${detail}`, subject };
+}
