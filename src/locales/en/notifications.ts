@@ -1,6 +1,6 @@
-import type * as fr from "../fr/notifications";
+import type * as french from "../fr/notifications";
 
-export const notifications: typeof fr.notifications = {
+export const notifications: typeof french.notifications = {
   title: "Notifications",
   unreadTitle: "Notifications, unread",
   unread: "Unread",
