@@ -43,7 +43,7 @@ const DRAWN_BOUNDS: Bounds = { south: -36, west: -48, north: 54, east: 46 };
 /** A bundle of its own, so that only a page with a map loads it, and it can fail like a tile. */
 export async function loadOutlines(): Promise<Outline[]> {
   const { default: topology } = await import("world-atlas/countries-10m.json");
-  const countries = feature(topology, "countries") as unknown as GeoJSON.FeatureCollection<
+  const countries = feature(topology, topology.objects.countries) as GeoJSON.FeatureCollection<
     GeoJSON.Polygon | GeoJSON.MultiPolygon
   >;
   return (

@@ -1,1 +1,4 @@
 export * from "./bounds";
+export * from "./contracts";
+export * from "./geohashCells";
+export * from "./venues";

@@ -1,10 +1,15 @@
-import { createGeohash, createSearchTokens, getEventPosition, type Event } from "@tamani/domain";
+import {
+  createSearchTokens,
+  getContainingCells,
+  getEventPosition,
+  type Event,
+} from "@tamani/domain";
 
 /** `events/{id}`: the event and the fields that queries need. */
 export interface EventDocument extends Event {
   searchTokens: string[];
-  /** Null for an online event. */
-  geohash: string | null;
+  /** Empty for an online event, which keeps it off the map. */
+  geohashCells: string[];
 }
 
 /** Every write of an event goes through this function, which derives the query fields. */
@@ -13,6 +18,6 @@ export function createEventDocument(event: Event): EventDocument {
   return {
     ...event,
     searchTokens: createSearchTokens([event.title, event.venue ?? "", ...event.artists]),
-    geohash: position && createGeohash(position),
+    geohashCells: position ? getContainingCells(position) : [],
   };
 }

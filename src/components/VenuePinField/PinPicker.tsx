@@ -42,7 +42,7 @@ export function PinPicker({ cityCenter, initialPin, onConfirm, onClose }: PinPic
   );
 
   async function pinUserPosition() {
-    const position = await requestPosition();
+    const { position } = await requestPosition();
     if (!position) return;
     if (hasLoadError) return onConfirm(position);
     setPin(position);

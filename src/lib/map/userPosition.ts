@@ -1,27 +1,24 @@
-import { isWithinBounds, REGION_BOUNDS, type Coordinates } from "@tamani/domain";
+import { isWithinBounds, REGION_BOUNDS } from "@tamani/domain";
 import type { DeviceLocation } from "@/services/location";
 import { useLocation, useLocationRequest } from "../discovery/location";
 
-function getMapPosition(location: DeviceLocation | undefined): Coordinates | null {
-  const position = location?.position;
-  return position && isWithinBounds(position, REGION_BOUNDS) ? position : null;
+/** Returns a position that the map can show, or the reason that there is none. */
+function resolveLocation({ status, position }: DeviceLocation) {
+  if (!position)
+    return { position, problem: status === "unavailable" ? status : "denied" } as const;
+  if (!isWithinBounds(position, REGION_BOUNDS)) return { position: null, problem: "far" } as const;
+  return { position, problem: null };
 }
 
-function getProblem({ status }: DeviceLocation) {
-  if (status === "found") return "far";
-  return status === "unavailable" ? status : "denied";
-}
-
-/** The device's position, which is null unless it lies where the map can go. */
 export function useUserPosition() {
+  const location = useLocation();
   const request = useLocationRequest();
   return {
-    position: getMapPosition(useLocation()),
+    position: location ? resolveLocation(location).position : null,
     isLocating: request.isPending,
-    /** Why the last `requestPosition` gave null. */
-    problem: request.data && !getMapPosition(request.data) ? getProblem(request.data) : null,
-    clearProblem: request.reset,
+    /** Why the last `requestPosition` gave no position. */
+    problem: request.data ? resolveLocation(request.data).problem : null,
     /** Asks for the permission if needed. */
-    requestPosition: async () => getMapPosition(await request.mutateAsync()),
-  } as const;
+    requestPosition: async () => resolveLocation(await request.mutateAsync()),
+  };
 }

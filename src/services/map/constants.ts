@@ -1,4 +1,4 @@
-export const ZOOM_LEVELS = { min: 3, region: 3.5, city: 10.5, district: 13, street: 15, max: 18 };
+export const ZOOM_LEVELS = { min: 3, region: 3.3, city: 10.5, district: 13, street: 15, max: 18 };
 
 /** Above this zoom level every marker stands alone. */
 export const MAX_CLUSTER_ZOOM = 16;
