@@ -31,6 +31,16 @@ async function placeOrder(page: Page, scenario: Scenario, operator = "MTN MoMo")
   };
 }
 
+async function waitForOperatorPage(page: Page): Promise<Page> {
+  const findOperatorPage = () =>
+    page
+      .context()
+      .pages()
+      .find((tab) => tab.url().includes("/pay/"));
+  await expect.poll(() => findOperatorPage() !== undefined).toBe(true);
+  return findOperatorPage()!;
+}
+
 for (const [operator, name] of [
   ["mtn", "MTN MoMo"],
   ["moov", "Moov Money"],
@@ -45,24 +55,21 @@ for (const [operator, name] of [
   });
 }
 
-test("Wave opens in the browser, and can be reopened to pay", async ({ page, context }) => {
-  const firstPopup = context.waitForEvent("page");
+test("Wave opens in the browser, and can be reopened to pay", async ({ page }) => {
   const { orderId } = await placeOrder(page, "no_action", "Wave");
-  await (await firstPopup).close();
+  await (await waitForOperatorPage(page)).close();
   await captureState(page, "payment-pending-wave");
 
-  const secondPopup = context.waitForEvent("page");
   await pressButton(page, "Open Wave");
-  await pressButton(await secondPopup, "Approve");
+  await pressButton(await waitForOperatorPage(page), "Approve");
   await waitForTicket(page);
   expect(await listDebits(orderId)).toMatchObject([{ operator: "wave", amount: 10_000 }]);
 });
 
 test("Orange's return link delivers the tickets after the app was killed", async ({ page }) => {
   await setNextOrangeScenario("no_action");
-  const popupPromise = page.context().waitForEvent("page");
   const { orderId } = await placeOrder(page, "success", "Orange Money");
-  await expect(await popupPromise).toHaveURL(/\/pay\//);
+  await waitForOperatorPage(page);
   await captureState(page, "payment-pending-orange");
   await page.goto("about:blank");
   await approvePayment(orderId);

@@ -4,7 +4,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type ScrollView } from "react-native";
 import { ActionBar } from "@/components/ActionBar";
-import type { ButtonProps } from "@/components/Button";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
@@ -91,17 +90,18 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
     )();
   }
 
-  function getAction(): ButtonProps {
-    if (step === "tickets")
-      return { label: t("common.continue"), onPress: () => setStep("review") };
-    if (isFree && !member)
-      return { label: t("checkout.signIn"), onPress: () => navigation.navigate("SignIn") };
-    return {
-      label: t(isFree ? "checkout.reserve" : "checkout.pay"),
-      isLoading: isSubmitting,
-      onPress: submitForm,
-    };
-  }
+  const continueAction = { label: t("common.continue"), onPress: () => setStep("review") };
+  const signInAction = {
+    label: t("checkout.signIn"),
+    onPress: () => navigation.navigate("SignIn"),
+  };
+  const submitAction = {
+    label: t(isFree ? "checkout.reserve" : "checkout.pay"),
+    isLoading: isSubmitting,
+    onPress: submitForm,
+  };
+  const reviewAction = isFree && !member ? signInAction : submitAction;
+  const stepAction = step === "tickets" ? continueAction : reviewAction;
 
   function renderNotice() {
     if (stockProblem) {
@@ -133,7 +133,7 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
             caption={t("checkout.total", { count: quantity })}
             amount={formatPrice(amountXof)}
             note={isOnline ? undefined : t("checkout.offline")}
-            action={{ ...getAction(), isDisabled: !isOnline || stockProblem !== null }}
+            action={{ ...stepAction, isDisabled: !isOnline || stockProblem !== null }}
           />
         </>
       }
