@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DomainError } from "@tamani/domain";
 import { setDocument } from "@test/app/backend";
 import { buildAttempt, mockOrderFunctions, setOrder, storeAttempt } from "@test/app/orders";
@@ -173,8 +172,8 @@ describe("submitting", () => {
   });
 
   test("no order is sent when the key cannot be stored", async () => {
-    await renderFilledReview();
-    AsyncStorage.setItem.mockImplementationOnce(() => Promise.reject(new Error("disk full")));
+    const { runtime } = await renderFilledReview();
+    jest.spyOn(runtime.deviceStore, "update").mockRejectedValue(new DomainError("STORAGE_FAILED"));
     await pressButton("Pay");
     await screen.findByText(/space/);
     expect(functions.createOrder).not.toHaveBeenCalled();
