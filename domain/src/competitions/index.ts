@@ -1,1 +1,4 @@
+export * from "./competition";
 export * from "./errorCodes";
+export * from "./ranking";
+export * from "./voteRow";
