@@ -69,12 +69,16 @@ function createAttemptStore(deviceStore: DeviceStore, userId: string | null) {
         attempts.filter((attempt) => attempt.idempotencyKey !== idempotencyKey),
       ),
 
-    markOutcomeShown: (orderId: string) =>
-      deviceStore.update(definition, (attempts) =>
-        attempts.map((attempt) =>
-          attempt.orderId === orderId ? { ...attempt, isOutcomeShown: true } : attempt,
-        ),
-      ),
+    /** The order may have been placed as a guest, before signing in. */
+    async markOutcomeShown(orderId: string): Promise<void> {
+      for (const ownerId of new Set([userId, null])) {
+        await deviceStore.update(getStoredAttempts(ownerId), (attempts) =>
+          attempts.map((attempt) =>
+            attempt.orderId === orderId ? { ...attempt, isOutcomeShown: true } : attempt,
+          ),
+        );
+      }
+    },
   };
 }
 
@@ -84,9 +88,17 @@ export function useAttemptStore() {
   return useMemo(() => createAttemptStore(deviceStore, userId), [deviceStore, userId]);
 }
 
-/** The recent attempts of the member or guest on this device, newest first. */
+/** The recent attempts of the member and of this device's guest, newest first. */
 export function useOrderAttempts(): OrderAttempt[] {
-  return useStoredValue(getStoredAttempts(useMember()?.id ?? null));
+  const ownAttempts = useStoredValue(getStoredAttempts(useMember()?.id ?? null));
+  const guestAttempts = useStoredValue(getStoredAttempts(null));
+  return useMemo(
+    () =>
+      [...new Set([...ownAttempts, ...guestAttempts])].sort(
+        (left, right) => right.createdAt - left.createdAt,
+      ),
+    [guestAttempts, ownAttempts],
+  );
 }
 
 /** Whether the attempt made an order whose outcome the buyer has not seen. */

@@ -2,7 +2,7 @@ import { DomainError, HOUR_MS, listTicketsContract, MINUTE_MS } from "@tamani/do
 import { mockFunction, setDocument } from "@test/app/backend";
 import { buildAttempt, mockOrderFunctions, setOrder, storeAttempt } from "@test/app/orders";
 import { renderScreen } from "@test/app/renderScreen";
-import { buildEvent, buildOrder, buildTicket, buildTicketType } from "@test/builders";
+import { buildEvent, buildOrder, buildTicket, buildTicketType, buildUser } from "@test/builders";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { getStoredAttempts } from "@/lib/orders/attempts";
@@ -148,6 +148,15 @@ describe("at launch", () => {
     await renderScreen("Home", { prepare: storeAttempt() });
     await screen.findByText("Payment not started");
     expect(functions.startPayment).not.toHaveBeenCalled();
+  });
+
+  test("a guest's pending order resumes after signing in", async () => {
+    setOrder(buildOrder({ id: "order" }));
+    const { navigation } = await renderScreen("Home", {
+      member: buildUser(),
+      prepare: storeAttempt(),
+    });
+    expect(navigation.getCurrentRoute().name).toBe("Payment");
   });
 
   test.each([
