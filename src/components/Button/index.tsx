@@ -15,6 +15,17 @@ const VARIANTS = {
   destructiveLink: { text: "error", fill: null, border: null },
 } satisfies Record<string, { text: ColorName; fill: ColorName | null; border: ColorName | null }>;
 
+export const BUTTON_FRAME = {
+  minHeight: CONTROL_HEIGHT,
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  gap: SPACING.sm,
+  paddingHorizontal: SPACING.lg,
+  paddingVertical: SPACING.xs,
+  borderRadius: RADII.button,
+} as const;
+
 export interface ButtonProps extends Pick<
   TouchableProps,
   "label" | "isDisabled" | "style" | "aria-label"
@@ -67,16 +78,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.button,
-  },
+  button: BUTTON_FRAME,
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
   link: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: 0 },
 });

@@ -29,7 +29,7 @@ export function Notice({ tone, message, title, icon = CircleAlert, action }: Not
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <Icon icon={icon} color={text} />
-      <Stack gap="none" align="flex-start" isFlexible>
+      <Stack gap="none" isFlexible>
         {title !== undefined && (
           <Text variant="label" weight="bold">
             {title}
@@ -44,5 +44,5 @@ export function Notice({ tone, message, title, icon = CircleAlert, action }: Not
 
 const styles = StyleSheet.create({
   notice: { borderRadius: RADII.button, padding: SPACING.md },
-  action: { marginBottom: -SPACING.sm },
+  action: { alignSelf: "flex-start", marginBottom: -SPACING.sm },
 });

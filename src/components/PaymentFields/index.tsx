@@ -1,4 +1,3 @@
-import { normalizePhoneNumber } from "@tamani/domain";
 import { useEffect } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,19 +14,11 @@ export function PaymentFields() {
   const { formatError } = useFormat();
   const { control, setValue } = useFormContext<{ payment: PaymentFormValues }>();
   const { field, fieldState } = useController({ control, name: "payment.operator" });
-  const { text, country: selectedCountry } = useWatch({ control, name: "payment.payerPhone" });
+  const { country } = useWatch({ control, name: "payment.payerPhone" });
   const operatorsQuery = useOperators();
 
-  const phone = normalizePhoneNumber(text, selectedCountry);
-  const country = "country" in phone ? phone.country : selectedCountry;
   const operators = operatorsQuery.data?.operatorsByCountry[country];
   const operator = field.value;
-
-  // The calling code of an international number overrides the picker.
-  useEffect(() => {
-    if (country !== selectedCountry)
-      setValue("payment.payerPhone", { text, country }, { shouldValidate: true });
-  }, [country, selectedCountry, setValue, text]);
 
   useEffect(() => {
     if (operator && operators && !operators.includes(operator)) setValue("payment.operator", null);

@@ -1,4 +1,10 @@
-import { countrySchema, getCallingCode, type Country, type PhoneInput } from "@tamani/domain";
+import {
+  countrySchema,
+  getCallingCode,
+  normalizePhoneNumber,
+  type Country,
+  type PhoneInput,
+} from "@tamani/domain";
 import { useState } from "react";
 import {
   useController,
@@ -36,8 +42,14 @@ export function PhoneField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const phone: PhoneInput = value;
 
+  /** The calling code of an international number overrides the picker. */
+  function changePhone({ text, country }: PhoneInput) {
+    const result = normalizePhoneNumber(text, country);
+    onChange({ text, country: "country" in result ? result.country : country });
+  }
+
   function selectCountry(country: Country) {
-    onChange({ ...phone, country });
+    changePhone({ ...phone, country });
     setIsPickerOpen(false);
   }
 
@@ -53,7 +65,7 @@ export function PhoneField<Values extends FieldValues, Output>({
           ref={ref}
           label={label}
           value={phone.text}
-          onChangeText={(text) => onChange({ ...phone, text })}
+          onChangeText={(text) => changePhone({ ...phone, text })}
           onBlur={onBlur}
           isInvalid={error !== undefined}
           inputMode="tel"

@@ -36,6 +36,7 @@ export function Pill({ label, tone, icon }: PillProps) {
 const styles = StyleSheet.create({
   pill: {
     alignSelf: "flex-start",
+    maxWidth: "100%",
     borderRadius: RADII.pill,
     paddingHorizontal: 10,
     paddingVertical: 5,

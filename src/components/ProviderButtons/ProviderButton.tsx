@@ -2,8 +2,9 @@ import type { Provider } from "@tamani/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { CONTROL_HEIGHT, RADII, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/theme";
+import { BUTTON_FRAME } from "../Button";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { PROVIDER_BRANDS } from "./brands";
@@ -41,16 +42,4 @@ export function ProviderButton({ provider, onPress }: ProviderButtonProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.button,
-    borderWidth: 1,
-  },
-});
+const styles = StyleSheet.create({ button: { ...BUTTON_FRAME, gap: SPACING.md, borderWidth: 1 } });
