@@ -1,2 +1,4 @@
+export * from "./attendees";
+export * from "./csvPage";
 export * from "./errorCodes";
 export * from "./staffGrant";
