@@ -17,7 +17,8 @@ test("a guest's favorites are readable after a restart without the backend", asy
   await captureState(page, "favorites-empty");
   await pressButton(page, "Find an event");
   await addFavorite(page, TITLE);
-  await addFavorite(page, "Fils d’indigo");
+  await page.getByRole("searchbox").fill("baobab");
+  await addFavorite(page, "Festival du Baobab");
   await openTab(page, "Home");
   await pressButton(page, "Favorites");
   await captureState(page, "favorites-list");

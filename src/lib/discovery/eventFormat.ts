@@ -68,7 +68,7 @@ export function useEventFormat() {
       }
       const day = formatTime(startsAt, timeZone, isDistant(schedule) ? "dateWithYear" : "longDate");
       const hours = [startsAt, endsAt].map((time) => formatTime(time, timeZone, "time"));
-      return `${capitalizeText(day)} · ${hours.join("\u00a0–\u00a0")} (${zone})`;
+      return `${capitalizeText(day)}\n${hours.join(" – ")} (${zone})`;
     },
 
     /** Returns null for an online event, and while the user's position is unknown. */

@@ -15,8 +15,11 @@ import { useCurrentTime } from "../clock";
 const selectPage = (page: ResponseOf<typeof listEventsContract>) => [page.events];
 
 /** Lists events by start time, and keeps them readable offline. */
-export function useEventList(filters: EventFilters) {
-  const query = useCallablePages(listEventsContract, filters, selectPage, { isPersisted: true });
+export function useEventList(filters: EventFilters, { enabled = true } = {}) {
+  const query = useCallablePages(listEventsContract, filters, selectPage, {
+    isPersisted: true,
+    enabled,
+  });
   const { data: pages, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
   const now = useCurrentTime();
 
@@ -39,7 +42,11 @@ export function useEventList(filters: EventFilters) {
 }
 
 /** Lists the events in and around a city, or everywhere when `cityId` is null. */
-export function useNearbyEvents(cityId: string | null, category: Category | null = null) {
+export function useNearbyEvents(
+  cityId: string | null,
+  category: Category | null = null,
+  options?: { enabled: boolean },
+) {
   const cityIds = cityId === null ? null : getNearbyCityIds(cityId);
-  return useEventList({ ...EMPTY_EVENT_FILTERS, cityIds, category });
+  return useEventList({ ...EMPTY_EVENT_FILTERS, cityIds, category }, options);
 }

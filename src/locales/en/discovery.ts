@@ -79,7 +79,7 @@ export const discovery: typeof french.discovery = {
   },
   event: {
     title: "Event",
-    period: "{{start}} to {{end}} ({{zone}})",
+    period: "{{start}}\nto {{end}} ({{zone}})",
     tickets: "Tickets",
     remaining_one: "{{count, integer}} ticket left",
     remaining_many: "{{count, integer}} tickets left",

@@ -64,7 +64,7 @@ export const discovery = {
       in_person: "Sur place",
       online: "En ligne",
     },
-    anyDate: "Toutes les dates",
+    anyDate: "Toutes",
     today: "Aujourd’hui",
     weekend: "Ce week-end",
     rangeHint: "Ou touchez le premier jour, puis le dernier.",
@@ -78,7 +78,7 @@ export const discovery = {
   },
   event: {
     title: "Événement",
-    period: "Du {{start}} au {{end}} ({{zone}})",
+    period: "Du {{start}}\nau {{end}} ({{zone}})",
     tickets: "Billets",
     remaining_one: "{{count, integer}} place restante",
     remaining_many: "{{count, integer}} de places restantes",

@@ -17,6 +17,9 @@ import { Text } from "@/components/Text";
 import { useToast } from "@/contexts/toast";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 
+/** A longer title is set smaller, so that the date stays in view on a small screen. */
+const LONG_TITLE_LENGTH = 40;
+
 export function EventHero({ event }: { event: Event }) {
   const { t } = useTranslation();
   const { formatFullSchedule, formatDistance } = useEventFormat();
@@ -47,7 +50,7 @@ export function EventHero({ event }: { event: Event }) {
       }
     >
       <EventStatusPill event={event} />
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={event.title.length > LONG_TITLE_LENGTH ? "price" : "title"}>
         {event.title}
       </Text>
       <InfoRow icon={Calendar} text={schedule} />

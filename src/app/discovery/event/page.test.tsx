@@ -23,7 +23,7 @@ test("shows the time in the event's time zone", async () => {
     endsAt: Date.parse("2037-03-06T02:00Z"),
   });
 
-  expect(await screen.findByText("6 Mar 2037 · 00:30 – 03:00 (GMT+1)")).toBeOnTheScreen();
+  expect(await screen.findByText("6 Mar 2037 00:30 – 03:00 (GMT+1)")).toBeOnTheScreen();
 });
 
 test("the buy bar shows the lowest price that is still on sale", async () => {

@@ -67,13 +67,12 @@ function EventDetail({ event }: { event: Event }) {
     availability.reason === null ? (
       <BuyBar eventId={event.id} {...availability} />
     ) : (
-      <Card isRaised>
+      <Card isRaised isFlush>
         <Notice
           tone={NOTICE_TONES[availability.reason]}
           title={t(`discovery.event.unavailable.${availability.reason}.title`)}
           message={t(`discovery.event.unavailable.${availability.reason}.message`)}
         />
-        <Button variant="secondary" isCompact {...searchAction} />
       </Card>
     );
 
@@ -88,6 +87,7 @@ function EventDetail({ event }: { event: Event }) {
           </QueryView>
         )}
         <AboutCard event={event} />
+        {reason && <Button {...searchAction} />}
       </ScrollContent>
     </Screen>
   );

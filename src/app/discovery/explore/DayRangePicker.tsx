@@ -2,13 +2,18 @@ import { getDayRangeTimes, type DayRange } from "@tamani/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
-import { Row } from "@/components/Stack";
+import { ChipGroup } from "@/components/ChipGroup";
 import { Text } from "@/components/Text";
 import { useCurrentTime } from "@/lib/clock";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 import { getShortcutRanges, selectDay } from "./dayRanges";
 import { MonthCalendar } from "./MonthCalendar";
+
+const SHORTCUT_NAMES = ["anyDate", "today", "weekend"] as const;
+
+function isSameRange(left: DayRange | null, right: DayRange | null): boolean {
+  return left?.firstDay === right?.firstDay && left?.lastDay === right?.lastDay;
+}
 
 export function useDayRangeFormat() {
   const { formatDays } = useEventFormat();
@@ -29,19 +34,15 @@ export function DayRangePicker({ value, onChange }: DayRangePickerProps) {
   const shortcuts = { anyDate: null, ...getShortcutRanges(now) };
   return (
     <>
-      <Row role="radiogroup" isWrapping>
-        {(["anyDate", "today", "weekend"] as const).map((name) => (
-          <Chip
-            key={name}
-            label={t(`discovery.search.${name}`)}
-            isSelected={
-              shortcuts[name]?.firstDay === range?.firstDay &&
-              shortcuts[name]?.lastDay === range?.lastDay
-            }
-            onPress={() => onChange(shortcuts[name])}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        layout="fill"
+        options={SHORTCUT_NAMES.map((name) => ({
+          value: name,
+          label: t(`discovery.search.${name}`),
+        }))}
+        value={SHORTCUT_NAMES.find((name) => isSameRange(shortcuts[name], range))}
+        onChange={(name) => name && onChange(shortcuts[name])}
+      />
       <Text variant="metadata" color="secondaryText">
         {t("discovery.search.rangeHint")}
       </Text>

@@ -10,40 +10,25 @@ import { PagedList } from "@/components/PagedList";
 import { SectionHeader } from "@/components/SectionHeader";
 import { Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
-import { useCurrentTime } from "@/lib/clock";
-import { useNearbyEvents } from "@/lib/discovery/eventList";
 import { FeaturedCompetitions } from "../../voting/featured/FeaturedCompetitions";
 import { BannerSkeleton, FeaturedBanner } from "./FeaturedBanner";
+import { useHomeEvents } from "./useHomeEvents";
 
 /** At the end of a list that keeps paging, the competitions would never be reached. */
 const EVENT_COUNT_BEFORE_COMPETITIONS = 2;
 
 interface EventFeedProps {
-  /** Null lists every city. */
+  /** Null lists every city, with no banner. */
   cityId: string | null;
-  /** Shown in place of the banner. */
   prompt?: ReactNode;
   onChangeCity: () => void;
-}
-
-/** The next festival around the city or, failing that, the next event. */
-function CityBanner({ cityId }: Pick<EventFeedProps, "cityId">) {
-  const festivals = useNearbyEvents(cityId, "festival");
-  const allEvents = useNearbyEvents(cityId);
-  const now = useCurrentTime();
-  if (festivals.isLoading || allEvents.isLoading) return <BannerSkeleton />;
-  const event =
-    festivals.data?.[0] ??
-    allEvents.data?.find(({ startsAt }) => startsAt > now) ??
-    allEvents.data?.[0];
-  return event && <FeaturedBanner event={event} />;
 }
 
 export function EventFeed({ cityId, prompt, onChangeCity }: EventFeedProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [category, setCategory] = useState<Category | null>(null);
-  const query = useNearbyEvents(cityId, category);
+  const { query, featuredEvent, isFeaturedLoading } = useHomeEvents(cityId, category);
   const competitionsIndex = Math.min(query.data?.length ?? 0, EVENT_COUNT_BEFORE_COMPETITIONS) - 1;
 
   const categoryOptions = [null, ...categorySchema.options].map((value) => ({
@@ -93,7 +78,9 @@ export function EventFeed({ cityId, prompt, onChangeCity }: EventFeedProps) {
       }
       header={
         <>
-          {prompt ?? <CityBanner cityId={cityId} />}
+          {prompt}
+          {isFeaturedLoading && <BannerSkeleton />}
+          {featuredEvent && <FeaturedBanner event={featuredEvent} />}
           <Stack gap="xs">
             <ChipGroup options={categoryOptions} value={category} onChange={setCategory} />
             <SectionHeader

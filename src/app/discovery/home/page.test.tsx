@@ -89,3 +89,12 @@ test("hides a listed event that has ended since", async () => {
 
   expect(await screen.findByText("No events yet in this city.")).toBeOnTheScreen();
 });
+
+test("does not repeat the featured event in the card under the banner", async () => {
+  mockEventList([{ title: "Zouglou" }, { title: "Baobab" }]);
+
+  await renderHome();
+
+  await findEventCard("Featured, Zouglou");
+  expect(screen.getAllByText("Zouglou")).toHaveLength(1);
+});
