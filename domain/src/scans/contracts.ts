@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { countSchema, cursorSchema, emptySchema, idSchema, timeSchema } from "../common";
-import { eventSchema } from "../events";
+import { doorEventSchema } from "./doorEvent";
 import {
   doorTicketSchema,
   offlineScanSchema,
@@ -10,16 +10,6 @@ import {
 } from "./scan";
 
 export const MAX_UPLOADED_SCAN_COUNT = 100;
-
-export const doorEventSchema = eventSchema.pick({
-  id: true,
-  title: true,
-  startsAt: true,
-  endsAt: true,
-  timeZone: true,
-  status: true,
-});
-export type DoorEvent = z.infer<typeof doorEventSchema>;
 
 /** Admits a ticket at most once. A repeat with the same `scanId` returns the same verdict. */
 export const scanTicketContract = {
@@ -65,13 +55,11 @@ export const doorAttendeeSchema = doorTicketSchema.extend({
 });
 export type DoorAttendee = z.infer<typeof doorAttendeeSchema>;
 
-export const MAX_DOOR_SEARCH_LENGTH = 80;
-
 export const searchDoorAttendeesContract = {
   name: "searchDoorAttendees",
   request: z.object({
     eventId: idSchema,
-    searchText: z.string().trim().min(1).max(MAX_DOOR_SEARCH_LENGTH),
+    searchText: z.string().trim().min(1).max(100),
     cursor: cursorSchema,
   }),
   response: z.object({ attendees: z.array(doorAttendeeSchema), nextCursor: cursorSchema }),

@@ -44,13 +44,16 @@ export function encodeDoorRow(ticket: DoorTicket, labels: string[]): string {
   ].join(SEPARATOR);
 }
 
+/** Reads only what an index of the rows needs, so that a list of 50,000 opens quickly. */
+export function decodeDoorRowKeys(row: string) {
+  const [qrDigest = "", entryCodeDigest = "", status] = row.split(SEPARATOR, 3);
+  return { qrDigest, entryCodeDigest, status: STATUSES[Number(status)] ?? "cancelled" };
+}
+
 export function decodeDoorRow(row: string, labels: string[]): DoorTicket {
-  const [qrDigest = "", entryCodeDigest = "", status, holderName = "", type, usedAt, gate] =
-    row.split(SEPARATOR);
+  const [holderName = "", type, usedAt, gate] = row.split(SEPARATOR).slice(3);
   return {
-    qrDigest,
-    entryCodeDigest,
-    status: STATUSES[Number(status)] ?? "cancelled",
+    ...decodeDoorRowKeys(row),
     holderName,
     ticketTypeName: labels[Number(type)] ?? "",
     usedAt: usedAt ? parseInt(usedAt, 36) : null,

@@ -1,1 +1,1 @@
-export type ScanErrorCode = never;
+export type ScanErrorCode = "MALFORMED_ENTRY_CODE" | "DOOR_LIST_INCOMPLETE" | "DOOR_LIST_TOO_LARGE";

@@ -1,12 +1,18 @@
 import { z } from "zod";
 import { createLineSchema, idSchema, timeSchema } from "../common";
-import { ticketStatusSchema } from "../tickets";
+import { normalizeCode, ticketStatusSchema } from "../tickets";
 
-export const MAX_GATE_NAME_LENGTH = 24;
-export const gateNameSchema = createLineSchema(MAX_GATE_NAME_LENGTH);
+export const gateNameSchema = createLineSchema(24);
 
 /** Longer than any code that Tamani issues. */
-export const MAX_SCANNED_CODE_LENGTH = 200;
+const MAX_SCANNED_CODE_LENGTH = 200;
+
+/** An entry code as typed. Outputs its canonical form. */
+export const entryCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .min(1, "REQUIRED")
+  .regex(/^[0-9A-HJKMNP-TV-Z]{12}$/, "MALFORMED_ENTRY_CODE");
 
 /** What identifies the ticket: its QR payload, its entry code, or its id from a search. */
 export const scannedCodeSchema = z.discriminatedUnion("kind", [

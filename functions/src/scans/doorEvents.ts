@@ -1,5 +1,5 @@
 import {
-  getEventStatus,
+  selectOpenDoors,
   type getDoorEventContract,
   type listDoorEventsContract,
 } from "@tamani/domain";
@@ -34,9 +34,6 @@ export const listDoorEvents: Handler<typeof listDoorEventsContract> = async (con
       context.readDocument(getEvents(firestore).doc(grant.data().eventId)),
     ),
   );
-  const events = snapshots
-    .flatMap((snapshot) => snapshot.data() ?? [])
-    .filter((event) => getEventStatus(event, context.getCurrentTime()) === "published")
-    .sort((left, right) => left.startsAt - right.startsAt);
-  return { events };
+  const events = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+  return { events: selectOpenDoors(events, context.getCurrentTime()) };
 };

@@ -1,3 +1,91 @@
-export function ConflictList(_props: { eventId: string }) {
-  return null;
+import type { ScanConflict } from "@tamani/domain";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/Card";
+import { InfoRow } from "@/components/InfoRow";
+import { Notice } from "@/components/Notice";
+import { PagedList } from "@/components/PagedList";
+import { Pill } from "@/components/Pill";
+import { Row, Stack } from "@/components/Stack";
+import { StateCard } from "@/components/StateCard";
+import { Text } from "@/components/Text";
+import { useScanConflicts } from "@/lib/door/doorQueries";
+import { useEvent } from "@/lib/event";
+import { useFormat } from "@/lib/format";
+
+function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone: string }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { reason, ticket } = conflict;
+
+  function describeScan(time: number, gateName: string | null): string {
+    return [formatTime(time, timeZone, "shortDateTime"), gateName].filter(Boolean).join(" · ");
+  }
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <Stack gap="none" isFlexible>
+          <Text variant="cardTitle">{ticket.holderName}</Text>
+          <Text variant="metadata" color="secondaryText">
+            {ticket.ticketTypeName}
+          </Text>
+        </Stack>
+        <Pill
+          tone={reason === "duplicate" ? "warning" : "error"}
+          label={t(`door.conflicts.reasons.${reason}`)}
+        />
+      </Row>
+      <Stack gap="xs">
+        {ticket.usedAt !== null && (
+          <InfoRow
+            icon={CircleCheck}
+            text={t("door.result.firstScan", {
+              firstScan: describeScan(ticket.usedAt, ticket.gateName),
+            })}
+          />
+        )}
+        <InfoRow
+          icon={WifiOff}
+          text={t(reason === "duplicate" ? "door.conflicts.laterScan" : "door.conflicts.scan", {
+            scan: describeScan(conflict.scannedAt, conflict.gateName),
+          })}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+/** The admissions that the server would have refused, for the event's organizer. */
+export function ConflictList({ eventId }: { eventId: string }) {
+  const { t } = useTranslation();
+  const conflicts = useScanConflicts(eventId);
+  const event = useEvent(eventId);
+  const timeZone = event.data?.timeZone;
+  const query = timeZone
+    ? conflicts
+    : { ...conflicts, data: undefined, error: conflicts.error ?? event.error };
+  return (
+    <PagedList
+      query={query}
+      extraData={timeZone}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) =>
+        timeZone ? <ConflictCard conflict={item} timeZone={timeZone} /> : null
+      }
+      header={
+        query.data?.length ? <Notice tone="info" message={t("door.conflicts.explanation")} /> : null
+      }
+      emptyState={
+        <StateCard
+          icon={ShieldCheck}
+          tone="success"
+          title={t("door.conflicts.emptyTitle")}
+          message={t("door.conflicts.emptyMessage")}
+        />
+      }
+    />
+  );
 }
