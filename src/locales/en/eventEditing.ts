@@ -1,6 +1,123 @@
 import type * as french from "../fr/eventEditing";
 
 export const eventEditing: typeof french.eventEditing = {
+  titles: {
+    new: "New event",
+    draft: "Draft",
+    published: "Edit event",
+  },
+  sections: {
+    overview: "Overview",
+    artists: "Artists",
+    location: "Location",
+    schedule: "Date and time",
+    tickets: "Tickets",
+  },
+  fields: {
+    cover: "Cover photo (optional)",
+    title: "Title",
+    category: "Category",
+    description: "Description",
+    cityId: "City",
+    venue: "Venue name",
+    address: "Address",
+    position: "Map pin",
+    onlineUrl: "Event link",
+    startsAt: "Start",
+    endsAt: "End",
+  },
+  placeholders: {
+    title: "The name of your event",
+    description: "Programme, atmosphere, practical details…",
+    city: "Choose a city",
+    venue: "Hall, stadium, beach…",
+    address: "District, street, landmark",
+    ticketTypeName: "Standard, VIP, early bird…",
+    salesEndAt: "When the event ends",
+  },
+  hints: {
+    onlineCity: "It sets the event’s time zone.",
+    onlineUrl: "Only ticket holders will see it.",
+    timeZone: "Local time in {{city}} ({{timeZone}})",
+    unknownTimeZone: "Local time in the event’s city",
+    price: "Enter 0 for a free ticket.",
+    priceAfterSales: "A new price applies only to future sales.",
+  },
+  inPerson: "In person",
+  salesNotice:
+    "Tickets have been sold. If you change the time, the city or the venue name, their holders get an SMS.",
+  artists: {
+    hint: "Optional. People can find your event by searching for their names.",
+    label: "Artist {{number}}",
+    add: "Add an artist",
+    remove: "Remove artist {{number}}",
+  },
+  ticketType: {
+    title: "Ticket type {{number}}",
+    name: "Ticket name",
+    price: "Price",
+    capacity: "Capacity",
+    salesEndAt: "Sales end",
+    clearSalesEnd: "Sell until the event ends",
+    allocated_one: "{{count, integer}} taken",
+    allocated_other: "{{count, integer}} taken",
+    add: "Add a ticket type",
+    remove: "Remove ticket type {{number}}",
+    restore: "Restore it",
+  },
+  toasts: {
+    draftSaved: "Draft saved",
+    published: "Your event is published",
+    updated: "Changes saved",
+  },
+  deleteDraft: {
+    open: "Delete draft",
+    title: "Delete this draft?",
+    message: "Everything you entered in it will be erased.",
+    confirm: "Delete",
+  },
+  closed: {
+    title: "This event can’t be edited",
+    action: "Open its workspace",
+  },
+  notOrganizer: {
+    title: "For organizers",
+    message: "Turn on the organizer space in your profile to create an event.",
+    action: "Open my profile",
+  },
+  details: {
+    status: {
+      published: "Published",
+      cancelled: "Cancelled",
+      ended: "Ended",
+    },
+    edit: "Edit event",
+    viewPage: "View the public page",
+    stock_one: "{{count, integer}} of {{capacity, integer}} taken",
+    stock_other: "{{count, integer}} of {{capacity, integer}} taken",
+    salesEnd: "Until {{time}}",
+  },
+  cancel: {
+    open: "Cancel event",
+    title: "Cancel this event?",
+    message:
+      "Sales and admissions stop at once. Every ticket is cancelled, its holder is told and each payment is refunded. This can’t be undone.",
+    holders: "Ticket holders affected",
+    refunds: "Amount to refund",
+    pending_one:
+      "{{count, integer}} more ticket is being paid for. If the payment goes through, it is refunded too.",
+    pending_other:
+      "{{count, integer}} more tickets are being paid for. Any payment that goes through is refunded too.",
+    confirm: "Cancel permanently",
+    keep: "Keep the event",
+  },
+  progress: {
+    title: "Cancellation in progress",
+    doneTitle: "Cancellation complete",
+    orders: "Sales have stopped, and we are starting the refunds. You can leave this screen.",
+    tickets: "We are cancelling the tickets and telling their holders. You can leave this screen.",
+    done: "Every ticket is cancelled, and messages to the holders are on their way. Each payment will be refunded to the account that paid.",
+  },
   image: {
     choose: "Choose a photo",
     change: "Change photo",
@@ -22,9 +139,28 @@ export const eventEditing: typeof french.eventEditing = {
   footer: {
     saveDraft: "Save draft",
     publish: "Publish",
+    saveChanges: "Save changes",
     invalidFields_one: "{{count}} field to check",
     invalidFields_other: "{{count}} fields to check",
   },
 };
 
-export const eventEditingErrors: typeof french.eventEditingErrors = {};
+export const eventEditingErrors: typeof french.eventEditingErrors = {
+  INVALID_ONLINE_URL: "Enter a link that starts with https://.",
+  INVALID_CAPACITY: "Enter a whole number from 1 to 200,000.",
+  EVENT_ENDS_BEFORE_START: "The end must be after the start.",
+  EVENT_ENDS_IN_PAST: "The event’s end is in the past.",
+  EVENT_TOO_LONG: "An event can’t last more than a year.",
+  SALES_END_AFTER_EVENT: "Sales must end by the end of the event.",
+  SALES_END_IN_PAST: "The end of sales is in the past.",
+  NO_TICKET_TYPE: "Add at least one ticket type.",
+  DUPLICATE_TICKET_TYPE_NAME: "Another ticket type has this name.",
+  CAPACITY_BELOW_ALLOCATED:
+    "The minimum capacity is {{minimum, integer}}: the tickets already sold or being paid for.",
+  TICKET_TYPE_HAS_ORDERS: "“{{name}}” has orders, so it can’t be deleted.",
+  TOO_MANY_EVENT_DRAFTS: "You already have {{maximum}} drafts. Publish or delete one.",
+  TOO_MANY_SCHEDULE_CHANGES:
+    "The time or venue has already changed {{maximum}} times in 24 hours. Try again tomorrow.",
+  EVENT_ALREADY_PUBLISHED: "This event is already published. Press Publish to save your changes.",
+  EVENT_ALREADY_ENDED: "This event has ended.",
+};
