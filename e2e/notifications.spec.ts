@@ -136,13 +136,14 @@ test("the inbox is paged, remembers what was read, and shows offline", async ({
 
 test("the inbox shows its loading, error and offline states", async ({ page, context }) => {
   await signInAsNewMember(page);
-  const failure = Promise.withResolvers<void>();
-  await page.route(INBOX_URL, (route) => failure.promise.then(() => route.abort()));
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(INBOX_URL, (route) => failure.then(() => route.abort()));
   await pressButton(page, "Notifications");
   await pressButton(page, "Allow notifications");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "inbox-loading");
-  failure.resolve();
+  failRequests();
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureState(page, "inbox-error");
 

@@ -16,7 +16,7 @@ export function formatSchedule(
   { startsAt, timeZone, venue }: Pick<EventNotification, "startsAt" | "timeZone" | "venue">,
 ): string {
   const time = formatZonedTime(startsAt, timeZone, "shortDateTime", locale);
-  return `${time} · ${venue ?? t("common.online")}`;
+  return `${time}\n${venue ?? t("common.online")}`;
 }
 
 function formatPurchase({ t }: Wording, { orderKind, quantity, amountXof }: OrderNotification) {
