@@ -1,1 +1,2 @@
-export type WorkspaceErrorCode = never;
+export type WorkspaceErrorCode =
+  "STAFF_EMAIL_INVALID" | "STAFF_ACCOUNT_NOT_FOUND" | "STAFF_IS_ORGANIZER" | "STAFF_LIMIT_REACHED";

@@ -1,6 +1,95 @@
 import type * as french from "../fr/workspace";
 
 export const workspace: typeof french.workspace = {
+  scan: "Scan tickets",
+  percentage: "{{value}}%",
+  soldOfCapacity_one: "{{count, integer}} of {{capacity, integer}} sold",
+  soldOfCapacity_other: "{{count, integer}} of {{capacity, integer}} sold",
+  unavailableTitle: "Event unavailable",
+  unavailableMessage: "This event does not exist, or another account organizes it.",
+  tabs: {
+    statistics: "Statistics",
+    attendees: "Attendees",
+    staff: "Staff",
+    conflicts: "Conflicts",
+    details: "Details",
+  },
+  become: {
+    title: "Become an organizer",
+    subtitle: "Sell tickets and run competitions",
+    guestSubtitle: "Sign in to sell your own tickets",
+    sell: {
+      title: "Publish and sell",
+      message: "Your audience pays for tickets and votes by mobile money.",
+    },
+    scan: { title: "Check people in", message: "Your staff scan tickets, even with no network." },
+    payout: {
+      title: "Receive your revenue",
+      message: "It is paid to you after the event, outside the app.",
+    },
+    name: "Organizer name",
+    nameHint: "It is shown on your events and becomes your profile name.",
+    confirm: "Open my space",
+  },
+  dashboard: {
+    title: "Organizer space",
+    subtitle: "Your events, competitions and revenue",
+    events: "Events",
+    competitions: "Competitions",
+    create: "Create an event",
+    emptyTitle: "Your first event",
+    emptyMessage: "Add a date, a venue and your tickets. Publish when everything is ready.",
+    untitled: "Untitled event",
+    draftHint: "Only you can see it",
+    statuses: { draft: "Draft", published: "Published", ended: "Ended", cancelled: "Cancelled" },
+  },
+  statistics: {
+    revenue: "Revenue",
+    byDay: "Tickets sold per day",
+    byType: "Revenue by ticket",
+    sold_one: "{{count, integer}} sold",
+    sold_other: "{{count, integer}} sold",
+    checkIns: "Check-ins",
+    checkInCount: "{{admittedCount, integer}} of {{soldCount, integer}}",
+    votes: "Votes",
+    votesHint: "Linked competitions",
+    noCompetition: "No linked competition",
+    emptyTitle: "No sales yet",
+    emptyMessage: "Spread the word about your event. Charts appear with the first ticket.",
+    cancelled: "This event is cancelled. Its sales move to refunds.",
+    stale: "These figures are not up to date",
+  },
+  attendees: {
+    search: "Name or phone",
+    export: "Export all attendees",
+    filters: { all: "All", used: "Checked in", valid: "Expected" },
+    statuses: { valid: "Expected", used: "Checked in", cancelled: "Cancelled" },
+    scannedAt: "Scanned on {{time}}",
+    unnamed: "No name given",
+    emptyTitle: "No attendees yet",
+    emptyMessage: "Each ticket appears here as soon as it is paid.",
+    noMatchTitle: "No results",
+    noMatchMessage: "Type the start of a name, or a complete phone number.",
+    noStatusMessage: "No ticket has this status for now.",
+    showAll: "Show all attendees",
+  },
+  staff: {
+    title: "Add door staff",
+    explanation:
+      "Door staff scan this event’s tickets. They cannot see your revenue or export anything.",
+    email: "Account e-mail",
+    emailHint: "It is shown in their Profile tab.",
+    grant: "Give access",
+    granted: "{{name}} can scan tickets",
+    unnamed: "Staff member",
+    emptyTitle: "No door staff yet",
+    emptyMessage: "For now, only you can scan tickets.",
+    revokeLabel: "Remove {{name}}",
+    revokeTitle: "Remove access?",
+    revokeMessage:
+      "{{name}} will no longer be able to scan online or upload offline scans. First check that their phone has synced.",
+    revoke: "Remove access",
+  },
   export: {
     running: "Exporting",
     preparing: "Preparing the file…",
@@ -20,4 +109,9 @@ export const workspace: typeof french.workspace = {
   },
 };
 
-export const workspaceErrors: typeof french.workspaceErrors = {};
+export const workspaceErrors: typeof french.workspaceErrors = {
+  STAFF_EMAIL_INVALID: "Enter a complete address, such as awa@example.com.",
+  STAFF_ACCOUNT_NOT_FOUND: "No Tamani account uses this e-mail. Ask the person to sign in once.",
+  STAFF_IS_ORGANIZER: "This is your own account. You can already scan tickets.",
+  STAFF_LIMIT_REACHED: "An event has at most {{maxCount}} door staff. Remove one first.",
+};

@@ -1,0 +1,100 @@
+import type { Event, EventStatistics } from "@tamani/domain";
+import Ticket from "lucide-react-native/icons/ticket";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/Card";
+import { DailySalesChart } from "@/components/DailySalesChart";
+import { Notice } from "@/components/Notice";
+import { QueryView } from "@/components/QueryView";
+import { OperatorBreakdown, SalesBreakdown } from "@/components/SalesBreakdown";
+import { SalesStatement } from "@/components/SalesStatement";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Skeleton } from "@/components/Skeleton";
+import { Stack } from "@/components/Stack";
+import { StateCard } from "@/components/StateCard";
+import { useFormat } from "@/lib/format";
+import { useEventStatistics } from "@/lib/workspace/dashboard";
+import { AttendanceTiles, RevenueCard } from "./summaryCards";
+
+export function StatisticsSkeleton() {
+  return (
+    <Stack>
+      <Card>
+        <Skeleton width="30%" />
+        <Skeleton width="70%" height={32} />
+        <Skeleton height={6} />
+        <Skeleton width="50%" />
+      </Card>
+      <Card>
+        <Skeleton width="60%" height={18} />
+        <Skeleton height={120} />
+      </Card>
+    </Stack>
+  );
+}
+
+function SalesCards({ event, statistics }: { event: Event; statistics: EventStatistics }) {
+  const { t } = useTranslation();
+  const { totals, ticketTypes } = statistics;
+  const items = ticketTypes.map(({ id, name }) => ({
+    id,
+    name,
+    caption: t("workspace.statistics.sold", { count: totals.byItem[id]?.soldCount ?? 0 }),
+  }));
+  return (
+    <>
+      <DailySalesChart
+        title={t("workspace.statistics.byDay")}
+        byDay={totals.byDay}
+        timeZone={event.timeZone}
+        endsAt={event.endsAt}
+      />
+      <SalesBreakdown
+        title={t("workspace.statistics.byType")}
+        totals={totals.byItem}
+        items={items}
+      />
+      <AttendanceTiles statistics={statistics} />
+      <OperatorBreakdown totals={totals.byOperator} />
+      <SalesStatement totals={totals} />
+    </>
+  );
+}
+
+export function StatisticsTab({ event }: { event: Event }) {
+  const { t } = useTranslation();
+  const { formatError } = useFormat();
+  const query = useEventStatistics(event.id);
+  return (
+    <ScrollContent onRefresh={query.refetch}>
+      {event.status === "cancelled" && (
+        <Notice tone="warning" message={t("workspace.statistics.cancelled")} />
+      )}
+      {query.isRefetchError && (
+        <Notice
+          tone="warning"
+          title={t("workspace.statistics.stale")}
+          message={formatError(query.error)}
+        />
+      )}
+      <QueryView query={query} skeleton={<StatisticsSkeleton />}>
+        {(statistics) => (
+          <>
+            <RevenueCard statistics={statistics} />
+            {Object.keys(statistics.totals.byDay).length > 0 ? (
+              <SalesCards event={event} statistics={statistics} />
+            ) : (
+              <>
+                {statistics.voteCount !== null && <AttendanceTiles statistics={statistics} />}
+                <StateCard
+                  icon={Ticket}
+                  title={t("workspace.statistics.emptyTitle")}
+                  message={t("workspace.statistics.emptyMessage")}
+                />
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
+    </ScrollContent>
+  );
+}
