@@ -1,5 +1,5 @@
 import { CITIES, getDistanceKm } from "@tamani/domain";
-import Svg, { Circle, ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
+import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Rect, Stop, Text } from "react-native-svg";
 import type { ColorScheme } from "@/constants/colors";
 import { FONTS } from "@/constants/typography";
 import { getVisibleLabels } from "./labels";
@@ -32,7 +32,7 @@ const PALETTES = {
     district: "#A9B4C6",
   },
 };
-const URBAN_RADIUS_DEGREES = 0.11;
+const URBAN_RADIUS_DEGREES = 0.15;
 const MAX_SCALE_BAR_WIDTH = 90;
 
 /** Returns the largest of 1, 2 and 5 times a power of ten that does not exceed `value`. */
@@ -92,13 +92,17 @@ export function Basemap({ viewport, colorScheme, outlines }: BasemapProps) {
         <ClipPath id="land">
           <Path {...land} />
         </ClipPath>
+        <RadialGradient id="urban">
+          <Stop offset={0.55} stopColor={palette.urban} />
+          <Stop offset={1} stopColor={palette.urban} stopOpacity={0} />
+        </RadialGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={outlines.length > 0 ? palette.water : palette.land} />
       <Path {...land} fill={palette.land} stroke={palette.border} strokeWidth={1 / scale} />
       <G clipPath="url(#land)">
         {CITIES.map((city) => {
           const { x, y } = projectToScreen(city, viewport);
-          return <Circle key={city.id} cx={x} cy={y} r={urbanRadius} fill={palette.urban} />;
+          return <Circle key={city.id} cx={x} cy={y} r={urbanRadius} fill="url(#urban)" />;
         })}
       </G>
       <Path d={createGraticulePath(viewport)} stroke={palette.grid} />

@@ -2,7 +2,7 @@ import type { Bounds, Coordinates } from "@tamani/domain";
 import { useQuery } from "@tanstack/react-query";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Stack } from "@/components/Stack";
@@ -56,9 +56,11 @@ export function OutlineView({
     moveCamera(camera);
   }
 
+  // A resize is not reported: the screenshot run resizes the page and must find the same state.
+  const reportBounds = useEffectEvent(() => onBoundsChange?.(getVisibleBounds(viewport)));
   useEffect(() => {
-    if (hasSize && !isDragging) onBoundsChange?.(getVisibleBounds(viewport));
-  }, [hasSize, isDragging, onBoundsChange, viewport]);
+    if (hasSize && !isDragging) reportBounds();
+  }, [hasSize, isDragging, viewport.center, viewport.zoom]);
 
   const dragHandlers = useDragHandlers({
     onMove(offset, scale) {

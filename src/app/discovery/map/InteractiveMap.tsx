@@ -39,7 +39,14 @@ export function InteractiveMap({ city, onLoadError }: InteractiveMapProps) {
   const [camera, setCamera] = useState(() => getInitialCamera(city, position));
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
+  const [appliedCity, setAppliedCity] = useState(city);
   const mapEvents = useMapEvents(bounds);
+
+  // The tab stays mounted while the user changes city on Home.
+  if (city !== appliedCity) {
+    setAppliedCity(city);
+    setCamera(getInitialCamera(city, position));
+  }
 
   const venues = useMemo(() => groupEventsByVenue(mapEvents.events), [mapEvents.events]);
   const markers = useMemo(() => venues.map(createMarker), [venues]);
