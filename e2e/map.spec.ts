@@ -2,11 +2,18 @@ import { randomInt } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { DAY_MS, HOUR_MS, MAP_PAGE_SIZE } from "@tamani/domain";
 import { insertEvent } from "../test/functions/insertEvent";
+import { signInAsNewMember } from "./support/account";
 import { getVisibleText, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { createUniqueWord, interceptFunction, presetCity } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
-import { expectEventOnMap, getMarker, openMap, setDevicePosition } from "./support/map";
+import {
+  expectEventOnMap,
+  getMarker,
+  openMap,
+  placeVenuePin,
+  setDevicePosition,
+} from "./support/map";
 import { captureState } from "./support/screenshots";
 
 const AREA_SUMMARY = /^\d+ events? in this area$|^The next \d+ events$/;
@@ -59,7 +66,8 @@ test("the map opens on the selected city and widens to the region", async ({ pag
 
 test("a cluster zooms in to its venues, and a venue shows each of its events", async ({ page }) => {
   const position = createPosition();
-  const longTitle = "Grande nuit des masques, des tambours et des danses sacrées du pays mossi, 12e édition";
+  const longTitle =
+    "Grande nuit des masques, des tambours et des danses sacrées du pays mossi, 12e édition";
   const events = [
     { title: longTitle, coverImageId: null },
     { title: "Bal des tisserands", category: "party", startsAt: STARTS_AT + HOUR_MS },
@@ -133,4 +141,45 @@ test("the list replaces the map when tiles fail, and stays offline", async ({ pa
   await page.unroute(/countries-10m/);
   await context.setOffline(false);
   await expect(getVisibleText(page, AREA_SUMMARY)).toBeVisible();
+});
+
+test.describe("the venue pin", () => {
+  async function openEditor(page: Page) {
+    await signInAsNewMember(page, { isOrganizer: true });
+    await page.goto("/organizer/event-editor");
+  }
+
+  async function readPin(page: Page) {
+    const text = await getVisibleText(page, /^\d+\.\d{5}, -?\d+\.\d{5}$/).innerText();
+    const [lat, lng] = text.split(", ").map(Number);
+    return { lat, lng };
+  }
+
+  test("is placed by a tap and moved by a drag", async ({ page }) => {
+    await openEditor(page);
+    await placeVenuePin(page);
+    const tappedPin = await readPin(page);
+
+    await pressButton(page, /, Pin placed$/);
+    const pin = page.getByRole("img", { name: "Pin", exact: true });
+    await pin.dragTo(page.getByRole("img", { name: "Venue map" }), {
+      targetPosition: { x: 120, y: 150 },
+      force: true,
+    });
+    await captureState(page, "map-pin-picker");
+    await pressButton(page, "Confirm this location");
+    const draggedPin = await readPin(page);
+    expect(draggedPin.lat).toBeGreaterThan(tappedPin.lat);
+    expect(draggedPin.lng).toBeLessThan(tappedPin.lng);
+  });
+
+  test("can be the city centre when tiles fail", async ({ page }) => {
+    await page.route(/countries-10m/, (route) => route.abort());
+    await openEditor(page);
+    await pressButton(page, /, Place on the map$/);
+    await expect(getVisibleText(page, "The map won’t load")).toBeVisible();
+    await captureState(page, "map-pin-tiles-failed");
+    await pressButton(page, "Use the city centre");
+    expect(await readPin(page)).toEqual({ lat: 5.345, lng: -4.024 });
+  });
 });

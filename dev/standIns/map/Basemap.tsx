@@ -1,5 +1,15 @@
 import { CITIES, getDistanceKm } from "@tamani/domain";
-import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Rect, Stop, Text } from "react-native-svg";
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+  Text,
+} from "react-native-svg";
 import type { ColorScheme } from "@/constants/colors";
 import { FONTS } from "@/constants/typography";
 import { getVisibleLabels } from "./labels";

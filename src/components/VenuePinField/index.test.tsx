@@ -15,7 +15,12 @@ async function openPicker(value = null) {
   const onChange = jest.fn();
   await renderAsync(
     <Providers runtime={await createTestRuntime()}>
-      <VenuePinField label="Pin" defaultCenter={getCity("abidjan")} value={value} onChange={onChange} />
+      <VenuePinField
+        label="Pin"
+        defaultCenter={getCity("abidjan")}
+        value={value}
+        onChange={onChange}
+      />
     </Providers>,
   );
   fireEvent.press(await screen.findByRole("button", { name: /^Pin, / }));

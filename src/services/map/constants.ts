@@ -7,4 +7,5 @@ export const MAX_CLUSTER_ZOOM = 16;
 export const CLUSTER_RADIUS = 48;
 export const MARKER_RADII = { marker: 17, selected: 21, cluster: 21, user: 7 };
 export const MARKER_BORDER_WIDTH = 2.5;
-export const MARKER_ICON_SIZE = 18;
+/** A multiple of 4: on iOS, Mapbox pads any other size, which moves the icon off centre. */
+export const MARKER_ICON_SIZE = 20;

@@ -142,6 +142,8 @@ test("places the pin at a tap", async () => {
 test("moves the pin to the end of a drag", async () => {
   const { onPinChange } = await renderMap("PinMap", { pin: ABIDJAN.center });
   expect(getNativeProps("RNMBXPointAnnotation").draggable).toBe(true);
-  await emitNativeEvent("RNMBXPointAnnotation", "onMapboxPointAnnotationDragEnd", { geometry: POINT });
+  await emitNativeEvent("RNMBXPointAnnotation", "onMapboxPointAnnotationDragEnd", {
+    geometry: POINT,
+  });
   expect(onPinChange).toHaveBeenCalledWith({ lat: 5.31, lng: -4.01 });
 });
