@@ -70,9 +70,6 @@ export function PinPicker({ cityCenter, initialPin, onConfirm, onClose }: PinPic
       />
     </>
   );
-  const confirmButton = (
-    <Button label={t("map.pin.confirm")} isDisabled={!pin} onPress={() => pin && onConfirm(pin)} />
-  );
 
   if (hasLoadError) {
     return (
@@ -85,7 +82,7 @@ export function PinPicker({ cityCenter, initialPin, onConfirm, onClose }: PinPic
             message={t("map.pin.loadFailed")}
             secondaryAction={{ label: t("common.retry"), onPress: () => setHasLoadError(false) }}
           >
-            {pin && confirmButton}
+            {pin && <Button label={t("map.pin.keep")} onPress={() => onConfirm(pin)} />}
             {locationControls}
             <Button
               variant="secondary"
@@ -102,7 +99,11 @@ export function PinPicker({ cityCenter, initialPin, onConfirm, onClose }: PinPic
   const footer = (
     <Card isRaised style={styles.footer}>
       {locationControls}
-      {confirmButton}
+      <Button
+        label={t("map.pin.confirm")}
+        isDisabled={!pin}
+        onPress={() => pin && onConfirm(pin)}
+      />
     </Card>
   );
   return (

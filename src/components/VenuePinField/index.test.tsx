@@ -58,6 +58,14 @@ test("says why the user's location cannot be used", async () => {
   expect(await screen.findByText("Location is turned off for Tamani.")).toBeOnTheScreen();
 });
 
+test("keeps a pin that was placed before tiles failed", async () => {
+  const { onChange, map } = await openPicker();
+  fireEvent(map, "pinChange", POSITION);
+  fireEvent(map, "loadError");
+  pressButton("Keep the pin I placed");
+  expect(onChange.mock.calls).toEqual([[POSITION]]);
+});
+
 test("takes the city centre when tiles fail", async () => {
   const { onChange, map } = await openPicker();
   fireEvent(map, "loadError");

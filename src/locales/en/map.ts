@@ -30,6 +30,7 @@ export const map: typeof french.map = {
     placed: "Pin placed",
     hint: "Tap the map at the venue’s entrance. To adjust, hold the pin and drag it.",
     confirm: "Confirm this location",
+    keep: "Keep the pin I placed",
     locate: "Use my location",
     useCityCenter: "Use the city centre",
     loadFailed: "Choose an approximate location. You can adjust it later.",

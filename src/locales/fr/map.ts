@@ -28,6 +28,7 @@ export const map = {
     placed: "Repère placé",
     hint: "Touchez la carte à l’entrée du lieu. Pour ajuster, maintenez le repère et faites-le glisser.",
     confirm: "Valider cette position",
+    keep: "Garder le repère placé",
     locate: "Utiliser ma position",
     useCityCenter: "Utiliser le centre-ville",
     loadFailed: "Choisissez une position approximative. Vous pourrez l’ajuster plus tard.",
