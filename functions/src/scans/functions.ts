@@ -4,6 +4,7 @@ import {
   listDoorEventsContract,
   listScanConflictsContract,
   scanTicketContract,
+  searchDoorAttendeesContract,
   uploadScansContract,
 } from "@tamani/domain";
 import type { Triggers } from "../runtime/triggers";
@@ -11,12 +12,14 @@ import { getDoorEvent, listDoorEvents } from "./doorEvents";
 import { getDoorList } from "./getDoorList";
 import { listScanConflicts } from "./listScanConflicts";
 import { scanTicket } from "./scanTicket";
+import { searchDoorAttendees } from "./searchDoorAttendees";
 import { uploadScans } from "./uploadScans";
 
 export function createScanFunctions(triggers: Triggers) {
   return {
     scanTicket: triggers.createCallable(scanTicketContract, scanTicket),
     uploadScans: triggers.createCallable(uploadScansContract, uploadScans),
+    searchDoorAttendees: triggers.createCallable(searchDoorAttendeesContract, searchDoorAttendees),
     getDoorEvent: triggers.createCallable(getDoorEventContract, getDoorEvent),
     getDoorList: triggers.createCallable(getDoorListContract, getDoorList),
     listDoorEvents: triggers.createCallable(listDoorEventsContract, listDoorEvents),

@@ -1,10 +1,9 @@
 import type { listScanConflictsContract } from "@tamani/domain";
-import { requireData } from "../runtime/collection";
 import { readPage } from "../runtime/page";
 import type { Handler } from "../runtime/triggers";
 import { requireOwnEvent } from "../workspace/access";
 import { getConflicts } from "./conflictDocument";
-import { createDoorTicket, getScannedTickets } from "./scannedTicket";
+import { createDoorTicket, readScannedTicket } from "./scannedTicket";
 
 const PAGE_SIZE = 30;
 
@@ -20,8 +19,7 @@ export const listScanConflicts: Handler<typeof listScanConflictsContract> = asyn
   );
   const conflicts = await Promise.all(
     items.map(async (conflict) => {
-      const reference = getScannedTickets(context.firestore).doc(conflict.ticketId);
-      const ticket = requireData(await context.readDocument(reference));
+      const ticket = await readScannedTicket(context, conflict.ticketId);
       return { ...conflict, ticket: createDoorTicket(ticket) };
     }),
   );

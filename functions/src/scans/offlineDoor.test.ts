@@ -56,14 +56,12 @@ test("with a server that never answers, the list decides after 2 seconds", async
   const venue = await createVenue();
   const device = await createDevice(venue);
   device.callServer.mockReturnValue(new Promise(() => {}));
-  jest.useFakeTimers();
-  const onResult = jest.fn();
+  const startTimer = jest.spyOn(globalThis, "setTimeout");
 
-  void device.scanTicket(venue.ticket).then(onResult);
-  await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
-  jest.useRealTimers();
+  expect(await device.scanTicket(venue.ticket)).toMatchObject({ outcome: "admitted" });
 
-  expect(onResult).toHaveBeenCalledWith(expect.objectContaining({ outcome: "admitted" }));
+  expect(startTimer).toHaveBeenCalledWith(expect.any(Function), 2 * SECOND_MS);
+  startTimer.mockRestore();
   expect(await device.scanTicket(venue.ticket)).toMatchObject({ outcome: "alreadyUsed" });
   expect(device.countQueued()).toBe(1);
 });

@@ -9,7 +9,7 @@ import {
 import { timingSafeEqual } from "node:crypto";
 import type { Firestore } from "firebase-admin/firestore";
 import type { Context } from "../context";
-import { getCollection } from "../runtime/collection";
+import { getCollection, requireData } from "../runtime/collection";
 import { getTickets, type TicketDocument } from "../tickets/ticketDocument";
 
 /** The scan that admitted a ticket. */
@@ -25,6 +25,11 @@ export type ScannedTicket = TicketDocument & Partial<Omit<Admission, "usedAt">>;
 
 export function getScannedTickets(firestore: Firestore) {
   return getCollection<ScannedTicket>(firestore, getTickets(firestore).path);
+}
+
+/** Concurrent reads share one request. */
+export async function readScannedTicket(context: Context, id: string): Promise<ScannedTicket> {
+  return requireData(await context.readDocument(getScannedTickets(context.firestore).doc(id)));
 }
 
 export function createDoorTicket(ticket: ScannedTicket): DoorTicket {

@@ -12,7 +12,9 @@ const buildTickets = (count) => Array.from({ length: count }, () => buildTicket(
 async function downloadEvent(storage, { event = buildEvent(), soldCount = 1, getPage }) {
   const list = await DoorList.load(storage, getListPrefix("staff", event.id));
   const callServer = async (contract, { cursor }) =>
-    contract === getDoorEventContract ? { event, soldCount, serverTime: START_TIME } : getPage(cursor);
+    contract === getDoorEventContract
+      ? { event, soldCount, serverTime: START_TIME }
+      : getPage(cursor);
   const options = { userId: "staff", eventId: event.id, storage, callServer };
   await downloadList({ ...options, getDeviceTime: () => START_TIME }, list, () => {});
   return list;
@@ -89,7 +91,9 @@ describe("the list", () => {
 
     await removeStaleLists(storage, "staff", laterEvent.endsAt);
 
-    expect(await readListHeaders(storage, "staff")).toMatchObject([{ event: { id: laterEvent.id } }]);
+    expect(await readListHeaders(storage, "staff")).toMatchObject([
+      { event: { id: laterEvent.id } },
+    ]);
   });
 
   test("evicts another list when both would not fit", async () => {

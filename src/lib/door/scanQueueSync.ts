@@ -48,6 +48,7 @@ export function useScanQueueSync(): void {
     enabled: userId !== null,
     refetchInterval: UPLOAD_INTERVAL_MS,
     retry: false,
+    notifyOnChangeProps: [],
     staleTime: 0,
     gcTime: 0,
   });

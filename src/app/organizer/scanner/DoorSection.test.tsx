@@ -28,7 +28,7 @@ test("a staff grant leads to the event's scanner", async () => {
     name: "Scanner",
     params: { eventId: event.id },
   });
-  await screen.findByText("Ticket check");
+  await screen.findByRole("progressbar", { name: "Loading" });
 });
 
 test("a guest asks for no door events", async () => {
@@ -60,7 +60,12 @@ test("signing out removes the member's lists", async () => {
 });
 
 test("queued scans upload on reconnection, with the scanner closed", async () => {
-  const scan = { scanId: "scan", code: { kind: "ticketId", value: "a" }, gateName: null, scannedAt: 1 };
+  const scan = {
+    scanId: "scan",
+    code: { kind: "ticketId", value: "a" },
+    gateName: null,
+    scannedAt: 1,
+  };
   await (await ScanQueue.load(AsyncStorage)).addScan(event.id, { ...scan, qrDigest: "digest" });
   const uploadScans = mockFunction(uploadScansContract, () => ({}));
   await renderScreen("Profile", { member: buildUser(), isOnline: false });

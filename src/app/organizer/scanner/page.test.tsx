@@ -9,7 +9,7 @@ import {
   searchDoorAttendeesContract,
 } from "@tamani/domain";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { notificationAsync } from "expo-haptics";
 import { Linking } from "react-native";
@@ -47,7 +47,11 @@ function setPermission(status, canAskAgain = true) {
 }
 
 function renderScanner(options = {}) {
-  return renderScreen("Scanner", { params: { eventId: event.id }, member: buildUser(), ...options });
+  return renderScreen("Scanner", {
+    params: { eventId: event.id },
+    member: buildUser(),
+    ...options,
+  });
 }
 
 async function openScanner() {
@@ -58,7 +62,7 @@ async function openScanner() {
 
 const queryCamera = () => screen.queryByTestId("camera", { includeHiddenElements: true });
 const showCode = (data) => act(async () => queryCamera().props.onBarcodeScanned({ data }));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const pressButton = async (name) => fireEventAsync.press(await screen.findByRole("button", { name }));
 const goOffline = () => act(async () => onlineManager.setOnline(false));
 
 async function enterCode(code) {
@@ -101,7 +105,11 @@ test("a used ticket shows its gate, and its time in the event's time zone", asyn
 });
 
 test("an invalid ticket shows the reason", async () => {
-  mockFunction(scanTicketContract, () => ({ outcome: "invalid", reason: "otherEvent", ticket: null }));
+  mockFunction(scanTicketContract, () => ({
+    outcome: "invalid",
+    reason: "otherEvent",
+    ticket: null,
+  }));
   await openScanner();
 
   await showCode(qrPayload);
@@ -126,7 +134,9 @@ test("offline, a code that is not listed says when the list was downloaded", asy
 
   await enterCode("000000000000");
 
-  expect(await screen.findByText(/not in the list downloaded on .+ at \d\d:\d\d/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/not in the list downloaded on .+ at \d\d:\d\d/),
+  ).toBeOnTheScreen();
 });
 
 test("a code of the wrong length is explained and not sent", async () => {
