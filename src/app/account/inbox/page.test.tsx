@@ -96,7 +96,7 @@ describe("when notifications cannot reach the phone", () => {
   test("a permission that was never granted can be requested", async () => {
     await renderInbox({ services: { push: createPushDouble("requestable") } });
     await pressButton("Allow notifications");
-    await waitFor(() => expect(screen.queryByText("Be reminded in time")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Be reminded in time")).not.toBeOnTheScreen());
   });
 
   test("a blocked permission links to the system settings", async () => {
@@ -112,12 +112,14 @@ describe("when notifications cannot reach the phone", () => {
     await screen.findByText("Notifications are blocked");
     push.state.permission = "granted";
     await act(async () => focusManager.onFocus());
-    await waitFor(() => expect(screen.queryByText("Notifications are blocked")).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText("Notifications are blocked")).not.toBeOnTheScreen(),
+    );
   });
 
   test("the Settings switch can be turned on again", async () => {
     await renderInbox({ settings: { notificationsEnabled: false } });
     await pressButton("Turn on notifications");
-    await waitFor(() => expect(screen.queryByText("Reminders are off")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Reminders are off")).not.toBeOnTheScreen());
   });
 });
