@@ -1,1 +1,1 @@
-export type AccountDeletionErrorCode = never;
+export type AccountDeletionErrorCode = "ACCOUNT_HAS_OPEN_SALES" | "TICKET_COUNT_CHANGED";

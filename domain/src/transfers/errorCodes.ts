@@ -1,1 +1,9 @@
-export type TransferErrorCode = never;
+export type TransferErrorCode =
+  | "INVALID_RECIPIENT"
+  | "RECIPIENT_NOT_FOUND"
+  | "RECIPIENT_IS_SENDER"
+  | "TICKET_ALREADY_USED"
+  | "TRANSFER_PERIOD_ENDED"
+  | "TRANSFER_ALREADY_CLAIMED"
+  | "TOO_MANY_TRANSFERS"
+  | "TOO_MANY_TRANSFER_SMS";

@@ -1,1 +1,4 @@
+export * from "./contracts";
 export * from "./errorCodes";
+export * from "./recipient";
+export * from "./transferRefusal";

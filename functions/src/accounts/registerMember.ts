@@ -7,6 +7,7 @@ import {
   type User,
 } from "@tamani/domain";
 import type { FirebaseAuthError } from "firebase-admin/auth";
+import { refuseDeletedAccount } from "../accountDeletion/refuseDeletedAccount";
 import type { Context } from "../context";
 import { requireMember } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
@@ -47,6 +48,7 @@ function saveUser(
 ): Promise<User> {
   const reference = getUsers(firestore).doc(identity.id);
   return firestore.runTransaction(async (transaction) => {
+    await refuseDeletedAccount(firestore, transaction, identity.id);
     const storedUser = (await transaction.get(reference)).data();
     const { locale, theme } = preferences;
     const user = storedUser

@@ -1,12 +1,14 @@
 import { claimPurposeSchema, DomainError, type claimTicketsContract } from "@tamani/domain";
 import type { Transaction } from "firebase-admin/firestore";
+import { refuseDeletedAccount } from "../accountDeletion/refuseDeletedAccount";
+import { getUsers } from "../accounts/collections";
 import type { Context } from "../context";
 import { getOrders } from "../orders/orderDocument";
 import type { Caller } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
 import { readClaimableTickets } from "./claimableTickets";
 import { getClaimCodeReference, hashClaimCode } from "./claimCodeDocument";
-import { getTickets, type TicketDocument } from "./ticketDocument";
+import { createHolderNameFields, getTickets, type TicketDocument } from "./ticketDocument";
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -38,6 +40,17 @@ async function readBuyerOrders(
   return orders.filter((order) => order.data()?.ownerKey === ownerKeys.get(order.id));
 }
 
+/** Returns the profile name of a member, and an empty name for a guest. */
+async function readClaimantName(
+  { firestore }: Context,
+  transaction: Transaction,
+  userId: string | null,
+): Promise<string> {
+  if (userId === null) return "";
+  await refuseDeletedAccount(firestore, transaction, userId);
+  return (await transaction.get(getUsers(firestore).doc(userId))).data()?.displayName ?? "";
+}
+
 /** Keeps each ticket's id, secret and status, so that the lists of offline scanners stay right. */
 async function moveTickets(
   context: Context,
@@ -45,10 +58,13 @@ async function moveTickets(
   tickets: TicketDocument[],
   { ownerKey, userId }: Caller,
 ): Promise<void> {
+  const claimantName = await readClaimantName(context, transaction, userId);
   const orders = await readBuyerOrders(context, transaction, tickets);
   for (const order of orders) transaction.update(order.ref, { ownerKey, userId });
-  for (const { id } of tickets) {
+  for (const { id, holderName } of tickets) {
     transaction.update(getTickets(context.firestore).doc(id), {
+      // A ticket that was transferred to a phone has no name yet.
+      ...createHolderNameFields(holderName || claimantName),
       ownerKey,
       holderUserId: userId,
       updatedAt: context.getCurrentTime(),

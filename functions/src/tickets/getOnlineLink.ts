@@ -3,12 +3,10 @@ import { getEvents, getEventSecrets } from "../events/collections";
 import type { Caller } from "../runtime/caller";
 import { requireData } from "../runtime/collection";
 import type { Handler } from "../runtime/triggers";
-import { getTickets, type TicketDocument } from "./ticketDocument";
+import { getTickets, isOwnedBy, type TicketDocument } from "./ticketDocument";
 
-/** A member's wallet also shows the device's guest tickets. */
-function isHeldBy({ ownerKey, status }: TicketDocument, caller: Caller): boolean {
-  const isOwner = ownerKey === caller.ownerKey || ownerKey === caller.deviceOwnerKey;
-  return isOwner && (status === "valid" || status === "used");
+function isHeldBy(ticket: TicketDocument, caller: Caller): boolean {
+  return isOwnedBy(ticket, caller) && (ticket.status === "valid" || ticket.status === "used");
 }
 
 export const getOnlineLink: Handler<typeof getOnlineLinkContract> = async (

@@ -1,5 +1,19 @@
+import {
+  cancelTransferContract,
+  listUnclaimedTransfersContract,
+  transferTicketContract,
+} from "@tamani/domain";
 import type { Triggers } from "../runtime/triggers";
+import { transferTicket } from "./transferTicket";
+import { cancelTransfer, listUnclaimedTransfers } from "./unclaimedTransfers";
 
-export function createTransferFunctions(_triggers: Triggers) {
-  return {};
+export function createTransferFunctions(triggers: Triggers) {
+  return {
+    transferTicket: triggers.createCallable(transferTicketContract, transferTicket),
+    listUnclaimedTransfers: triggers.createCallable(
+      listUnclaimedTransfersContract,
+      listUnclaimedTransfers,
+    ),
+    cancelTransfer: triggers.createCallable(cancelTransferContract, cancelTransfer),
+  };
 }

@@ -1,0 +1,81 @@
+import { setTimeout } from "node:timers/promises";
+import { claimCodeSchema, type Recipient } from "@tamani/domain";
+import type { Firestore } from "firebase-admin/firestore";
+import { claimTickets } from "../../functions/src/tickets/claimTickets";
+import { transferTicket } from "../../functions/src/transfers/transferTicket";
+import { scanTicket } from "../../functions/src/scans/scanTicket";
+import { createId } from "../builders";
+import { createTestCaller, insertUser } from "./context";
+import { createShop } from "./shop";
+
+export const BUYER_PHONE = "+2250501234567";
+export const FRIEND_EMAIL: Recipient = { kind: "email", identifier: "moussa@example.com" };
+export const FRIEND_PHONE: Recipient = { kind: "phone", identifier: "+2250701020304" };
+
+/** A member has bought the only ticket of an event, and a friend has an account. */
+export async function createTransferScenario() {
+  const shop = await createShop({ capacity: 1 });
+  const { context, event } = shop;
+  const sender = await insertUser(context);
+  const friend = await insertUser(context, {
+    displayName: "Moussa Diop",
+    email: FRIEND_EMAIL.identifier,
+  });
+  const { orderId } = await shop.buyTickets({ caller: sender.caller, payerPhone: BUYER_PHONE });
+  const [ticket] = await shop.readTickets();
+
+  return {
+    ...shop,
+    sender,
+    friend,
+    orderId,
+    ticket,
+    transfer: (recipient: Recipient, caller = sender.caller, ticketId = ticket.id) =>
+      transferTicket(context, caller, { ticketId, recipient, locale: "en" }),
+    /** Claims with the code of the last SMS. */
+    claim: (caller = createTestCaller()) =>
+      claimTickets(context, caller, {
+        phone: shop.sentSms.at(-1).phone,
+        code: claimCodeSchema.parse(shop.sentSms.at(-1).text),
+      }),
+    scan: ({ entryCode }) =>
+      scanTicket(context, createTestCaller(event.organizerId), {
+        eventId: event.id,
+        scanId: createId(),
+        code: { kind: "entryCode", value: entryCode },
+        gateName: null,
+      }),
+    readValidTickets: async () =>
+      (await shop.readTickets()).filter(({ status }) => status === "valid"),
+  };
+}
+
+/**
+ * Holds the next transaction that writes to `collectionId` between its reads and its commit, and
+ * runs `rival` meanwhile. The returned promise settles like `rival`, and only if both overlapped.
+ */
+export function raceNextCommit<T>(
+  firestore: Firestore,
+  collectionId: string,
+  rival: () => Promise<T>,
+): Promise<PromiseSettledResult<T>> {
+  const HOLD_MS = 500;
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  let hasStarted = false;
+  return new Promise((resolve) => {
+    jest.spyOn(firestore, "runTransaction").mockImplementation((body, options) =>
+      runTransaction(async (transaction) => {
+        const update = jest.spyOn(transaction, "update");
+        const result = await body(transaction);
+        const isTarget = update.mock.calls.some(([{ parent }]) => parent.id === collectionId);
+        if (isTarget && !hasStarted) {
+          hasStarted = true;
+          const rivalResult = Promise.allSettled([rival()]).then(([outcome]) => resolve(outcome));
+          // The rival usually waits for this transaction's locks.
+          await Promise.race([rivalResult, setTimeout(HOLD_MS)]);
+        }
+        return result;
+      }, options),
+    );
+  });
+}
