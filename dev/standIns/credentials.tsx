@@ -40,7 +40,8 @@ function createService(provider: Provider): CredentialService {
 
 export const testCredentials: CredentialServices = {
   google: createService("google"),
-  apple: createService("apple"),
+  // Apple issued nothing, so there is nothing to revoke.
+  apple: { ...createService("apple"), revokeAuthorization: async () => {} },
 };
 
 export function CredentialPicker() {

@@ -104,6 +104,7 @@ export const authDouble = {
     setAuthUser(user);
     return { user };
   }),
+  reauthenticateWithCredential: jest.fn(async (user) => ({ user })),
   updateProfile: jest.fn(async () => {}),
   signOut: jest.fn(async () => setAuthUser(null)),
   GoogleAuthProvider: { credential: (idToken) => ({ providerId: "google.com", idToken }) },

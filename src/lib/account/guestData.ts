@@ -7,6 +7,7 @@ import {
 } from "@tamani/domain";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useRuntime } from "@/contexts/runtime";
+import { getOwnerKeyPrefix } from "@/contexts/session";
 import { useCallableQuery } from "../callableHooks";
 import { callFunction } from "../callFunction";
 import { moveGuestFavorites, useGuestFavorites } from "../favorites/favorites";
@@ -36,6 +37,8 @@ export function useMoveGuestData(onMoved: () => void) {
   return useMutation({
     async mutationFn(userId: string) {
       await callFunction(runtime, moveGuestPurchasesContract, {}, { userId });
+      // Otherwise the moved orders would show offline after the member signs out.
+      await runtime.deviceStore.removeAll(`${getOwnerKeyPrefix(null)}history`);
       await moveGuestFavorites(runtime, userId);
     },
     onSuccess: onMoved,

@@ -8,6 +8,7 @@ import { memberSchema, STORED_MEMBER, useMember } from "@/contexts/session";
 import { STORED_SETTINGS } from "@/contexts/settings";
 import { useToast } from "@/contexts/toast";
 import type { DeviceStore } from "@/services/deviceStore";
+import { getDeletionRequestDefinition } from "./deleteAccount";
 import { getUnsentChangesDefinition } from "./profile";
 import { SESSION_MUTATION_OPTIONS, useAuthUserId, useIsSessionLost } from "./sessionState";
 import { useSignOut } from "./signOut";
@@ -30,19 +31,25 @@ async function storeUser(deviceStore: DeviceStore, serverUser: User): Promise<vo
   }));
 }
 
+/** Signs out when the document disappears: the account was deleted, here or on another device. */
 function useUserDocumentListener(userId: string | null): void {
   const { firebase, deviceStore } = useRuntime();
+  const { mutate: signOut } = useSignOut();
+
   useEffect(() => {
     if (userId === null) return;
+    let hasExisted = false;
     return onSnapshot(
       doc(firebase.firestore, "users", userId),
       (snapshot) => {
         if (snapshot.exists())
           storeUser(deviceStore, userSchema.parse(snapshot.data())).catch(ignoreFailure);
+        else if (hasExisted) signOut(userId);
+        hasExisted = snapshot.exists();
       },
       ignoreFailure,
     );
-  }, [deviceStore, firebase, userId]);
+  }, [deviceStore, firebase, signOut, userId]);
 }
 
 function useProfileUpload(userId: string | null): void {
@@ -73,6 +80,14 @@ function useOrphanSessionCleanup(): void {
   }, [authUserId, deviceStore, queryClient, signOut]);
 }
 
+/** The session ends without an answer when the app was closed during the account's deletion. */
+function useDeletedAccountCleanup(deletedUserId: string | null): void {
+  const { mutate: signOut } = useSignOut();
+  useEffect(() => {
+    if (deletedUserId !== null) signOut(deletedUserId);
+  }, [deletedUserId, signOut]);
+}
+
 /** A toast, because nothing may stand between a member and a ticket at the door. */
 function useLostSessionToast(isSessionLost: boolean): void {
   const { t } = useTranslation();
@@ -83,13 +98,16 @@ function useLostSessionToast(isSessionLost: boolean): void {
   }, [isSessionLost]);
 }
 
-/** Keeps the stored member, the user document and Auth in agreement. It never removes a ticket. */
+/** Keeps the stored member, the user document and Auth in agreement. Only a deletion signs out. */
 export function useSessionSync(): void {
   const member = useMember();
   const isSessionLost = useIsSessionLost();
   const userId = member && !isSessionLost ? member.id : null;
+  const lostUserId = member && isSessionLost ? member.id : null;
+  const isDeleted = useStoredValue(getDeletionRequestDefinition(lostUserId));
   useUserDocumentListener(userId);
   useProfileUpload(userId);
   useOrphanSessionCleanup();
-  useLostSessionToast(isSessionLost);
+  useDeletedAccountCleanup(isDeleted ? lostUserId : null);
+  useLostSessionToast(isSessionLost && !isDeleted);
 }

@@ -60,3 +60,32 @@ test("is unavailable where the device has no Apple sign-in", async () => {
   nativeModule.isAvailableAsync.mockResolvedValue(false);
   expect(await appleCredentialService.isAvailable()).toBe(false);
 });
+
+describe("revocation", () => {
+  const REQUEST = { apiKey: "key", idToken: "id-token", authorizationCode: "code" };
+
+  test("declares the token as an authorization code", async () => {
+    jest.spyOn(globalThis, "fetch").mockResolvedValueOnce({ ok: true });
+    await appleCredentialService.revokeAuthorization(REQUEST);
+    const [url, { body }] = fetch.mock.calls[0];
+    expect(url).toBe("https://identitytoolkit.googleapis.com/v2/accounts:revokeToken?key=key");
+    expect(JSON.parse(body)).toEqual({
+      providerId: "apple.com",
+      tokenType: "CODE",
+      token: "code",
+      idToken: "id-token",
+    });
+  });
+
+  test("rejects when it is refused", async () => {
+    jest.spyOn(globalThis, "fetch").mockResolvedValueOnce({ ok: false, status: 400 });
+    await expect(appleCredentialService.revokeAuthorization(REQUEST)).rejects.toThrow("400");
+  });
+
+  test("reports a lost connection as a network error", async () => {
+    jest.spyOn(globalThis, "fetch").mockRejectedValueOnce(new TypeError("Network request failed"));
+    await expect(appleCredentialService.revokeAuthorization(REQUEST)).rejects.toMatchObject({
+      code: "NETWORK",
+    });
+  });
+});

@@ -3,7 +3,8 @@ import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { AppleAuthenticationScope, isAvailableAsync, signInAsync } from "expo-apple-authentication";
 import { getRandomValues } from "expo-crypto";
 import { OAuthProvider } from "firebase/auth";
-import type { CredentialService } from ".";
+import type { AppleCredentialService } from ".";
+import { revokeAppleAuthorization } from "./revokeAppleAuthorization";
 
 const NONCE_BYTE_COUNT = 32;
 
@@ -18,8 +19,9 @@ function requestAuthorization(rawNonce: string) {
   });
 }
 
-export const appleCredentialService: CredentialService = {
+export const appleCredentialService: AppleCredentialService = {
   isAvailable: isAvailableAsync,
+  revokeAuthorization: revokeAppleAuthorization,
 
   async requestCredential() {
     const rawNonce = bytesToHex(getRandomValues(new Uint8Array(NONCE_BYTE_COUNT)));

@@ -1,4 +1,3 @@
-import type { Provider } from "@tamani/domain";
 import type { AuthCredential } from "firebase/auth";
 
 export interface ProviderSignIn {
@@ -16,4 +15,19 @@ export interface CredentialService {
   requestCredential(): Promise<ProviderSignIn | null>;
 }
 
-export type CredentialServices = Record<Provider, CredentialService>;
+export interface RevocationRequest {
+  apiKey: string;
+  /** The Firebase ID token of the member. */
+  idToken: string;
+  authorizationCode: string;
+}
+
+export interface AppleCredentialService extends CredentialService {
+  /** Withdraws the app's access to the member's Apple Account. */
+  revokeAuthorization(request: RevocationRequest): Promise<void>;
+}
+
+export interface CredentialServices {
+  google: CredentialService;
+  apple: AppleCredentialService;
+}

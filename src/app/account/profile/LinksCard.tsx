@@ -3,26 +3,16 @@ import Heart from "lucide-react-native/icons/heart";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { ListRow } from "@/components/ListRow";
-import { useRuntime } from "@/contexts/runtime";
-import { useToast } from "@/contexts/toast";
+import { useContactSupport } from "@/lib/support";
 import { APP_VERSION } from "./appVersion";
 
 export function LinksCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { supportUrl } = useRuntime();
-  const showToast = useToast();
-
-  function contactSupport(): void {
-    const message = t("account.profile.helpMessage", { version: APP_VERSION });
-    Linking.openURL(supportUrl.replace("{message}", encodeURIComponent(message))).catch(() =>
-      showToast(t("account.profile.helpUnavailable")),
-    );
-  }
+  const contactSupport = useContactSupport();
 
   return (
     <Card isFlush>
@@ -39,7 +29,11 @@ export function LinksCard() {
         onPress={() => navigation.navigate("Claim", { purpose: "recovery" })}
       />
       <Divider />
-      <ListRow icon={LifeBuoy} title={t("account.profile.help")} onPress={contactSupport} />
+      <ListRow
+        icon={LifeBuoy}
+        title={t("account.profile.help")}
+        onPress={() => contactSupport(t("account.profile.helpMessage", { version: APP_VERSION }))}
+      />
     </Card>
   );
 }

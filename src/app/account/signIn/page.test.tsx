@@ -1,9 +1,15 @@
-import { DomainError, listTicketsContract, moveGuestPurchasesContract } from "@tamani/domain";
+import {
+  DomainError,
+  listTicketsContract,
+  moveGuestPurchasesContract,
+  orderSchema,
+} from "@tamani/domain";
 import { mockSignIn, pressControl } from "@test/app/account";
 import { mockFunction } from "@test/app/backend";
 import { renderScreen } from "@test/app/renderScreen";
-import { buildUser } from "@test/builders";
+import { buildOrder, buildUser } from "@test/builders";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { z } from "zod";
 import { STORED_MEMBER } from "@/contexts/session";
 import { getFavoriteIds, getStoredFavorites } from "@/lib/favorites/favoriteState";
 
@@ -53,6 +59,18 @@ test("accepting the offer moves the favorites", async () => {
   await waitForProfile();
   const readIds = (userId) => getFavoriteIds(runtime.deviceStore.get(getStoredFavorites(userId)));
   expect([readIds(null), readIds(user.id)]).toEqual([[], ["concert"]]);
+});
+
+test("accepting the offer removes the guest's offline history", async () => {
+  mockFunction(moveGuestPurchasesContract, () => ({}));
+  const history = { key: "guest/history.v1", schema: z.array(orderSchema), defaultValue: [] };
+  const { runtime, waitForProfile } = await signIn({
+    services: mockSignIn(GUEST_PURCHASES).services,
+    prepare: ({ deviceStore }) => deviceStore.set(history, [buildOrder()]),
+  });
+  await pressControl("Add to my account");
+  await waitForProfile();
+  expect(runtime.deviceStore.get(history)).toEqual([]);
 });
 
 test("declining the offer moves nothing", async () => {

@@ -1,11 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  claimCodeSchema,
-  formatPhoneNumber,
-  getErrorCode,
-  SECOND_MS,
-  type ClaimPurpose,
-} from "@tamani/domain";
+import { claimCodeSchema, getErrorCode, SECOND_MS, type ClaimPurpose } from "@tamani/domain";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -19,6 +13,7 @@ import { FONTS } from "@/constants/typography";
 import { useSettings } from "@/contexts/settings";
 import { useToast } from "@/contexts/toast";
 import { useCurrentTime } from "@/lib/clock";
+import { formatUnbrokenPhone } from "@/lib/transfers/recipientFormat";
 import { useClaimTickets, useRequestClaimCode } from "@/lib/wallet/claim";
 import { playHaptic } from "@/services/haptics";
 import { StepCard } from "./StepCard";
@@ -102,7 +97,7 @@ export function CodeStep({
       icon={MessageSquareText}
       heading={t("wallet.claim.codeHeading")}
       message={t("wallet.claim.codeMessage", {
-        phone: formatPhoneNumber(phone).replace(/ /g, "\u00a0"),
+        phone: formatUnbrokenPhone(phone),
       })}
     >
       <TextField

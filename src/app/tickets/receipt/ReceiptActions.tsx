@@ -3,25 +3,15 @@ import type { Order } from "@tamani/domain";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { Button } from "@/components/Button";
-import { useRuntime } from "@/contexts/runtime";
-import { useToast } from "@/contexts/toast";
+import { useContactSupport } from "@/lib/support";
 import { useWalletTickets } from "@/lib/wallet/walletTickets";
 
 export function ReceiptActions({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const { supportUrl } = useRuntime();
+  const contactSupport = useContactSupport();
   const ticket = useWalletTickets().find(({ orderId }) => orderId === order.id);
-
-  function contactSupport() {
-    const message = t("history.receipt.helpMessage", { orderId: order.id });
-    Linking.openURL(supportUrl.replace("{message}", encodeURIComponent(message))).catch(() =>
-      showToast(t("history.receipt.helpFailed")),
-    );
-  }
 
   return (
     <>
@@ -42,7 +32,7 @@ export function ReceiptActions({ order }: { order: Order }) {
         variant="secondary"
         icon={LifeBuoy}
         label={t("history.receipt.help")}
-        onPress={contactSupport}
+        onPress={() => contactSupport(t("history.receipt.helpMessage", { orderId: order.id }))}
       />
     </>
   );

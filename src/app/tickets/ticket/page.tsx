@@ -1,7 +1,13 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { getTransferRefusal, type Ticket } from "@tamani/domain";
+import Send from "lucide-react-native/icons/send";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { useCurrentTime } from "@/lib/clock";
+import { useTransferTicket } from "@/lib/transfers/transfers";
 import { useWalletTickets } from "@/lib/wallet/walletTickets";
 import { FullBrightness } from "./FullBrightness";
 import { MissingTicket } from "./MissingTicket";
@@ -9,13 +15,21 @@ import { OnlineLinkButton } from "./OnlineLinkButton";
 import { PagerControls } from "./PagerControls";
 import { SharePdfButton } from "./SharePdfButton";
 import { TicketPager } from "./TicketPager";
+import { TransferOutcome } from "./TransferOutcome";
+import { TransferSheet } from "./TransferSheet";
 
 /** Reads only the device's store, so a ticket shows without the network or Auth. */
 export function TicketPage({ route }: StaticScreenProps<{ ticketId: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const walletTickets = useWalletTickets();
+  const now = useCurrentTime();
+  const transfer = useTransferTicket();
+  const storedTickets = useWalletTickets();
+  // Set while the transfer sheet is open, because the ticket leaves the store before the outcome shows.
+  const [ticketsSnapshot, setTicketsSnapshot] = useState<Ticket[] | null>(null);
+  const walletTickets = ticketsSnapshot ?? storedTickets;
   const ticket = walletTickets.find(({ id }) => id === route.params.ticketId);
+  if (transfer.isSuccess) return <TransferOutcome recipient={transfer.variables.recipient} />;
   if (!ticket) return <MissingTicket />;
 
   const tickets = walletTickets.filter(({ orderId }) => orderId === ticket.orderId);
@@ -46,11 +60,25 @@ export function TicketPage({ route }: StaticScreenProps<{ ticketId: string }>) {
           {ticket.event.mode === "online" && ticket.status !== "cancelled" && (
             <OnlineLinkButton key={ticket.id} ticketId={ticket.id} />
           )}
+          {getTransferRefusal(ticket, now) === null && (
+            <Button
+              variant={ticket.event.mode === "online" ? "secondary" : "primary"}
+              icon={Send}
+              label={t("transfers.action")}
+              onPress={() => setTicketsSnapshot(storedTickets)}
+            />
+          )}
         </>
       }
     >
       {isValid && <FullBrightness />}
       <TicketPager tickets={tickets} index={index} onSelect={selectIndex} />
+      <TransferSheet
+        ticket={ticket}
+        transfer={transfer}
+        isOpen={ticketsSnapshot !== null}
+        onClose={() => setTicketsSnapshot(null)}
+      />
     </Screen>
   );
 }
