@@ -30,6 +30,9 @@ const CONTRACTS = Object.values(domain).flatMap(
 const LIVE_SCHEMAS: [RegExp, z.ZodType][] = [
   [/^events\/[^/]+$/, domain.eventSchema.nullable()],
   [/^events\/[^/]+\/ticketTypes$/, z.array(domain.ticketTypeSchema)],
+  [/^competitions\/[^/]+$/, domain.competitionSchema.nullable()],
+  [/^competitions\/[^/]+\/contestants$/, z.array(domain.contestantSchema)],
+  [/^competitions\/[^/]+\/votePacks$/, z.array(domain.votePackSchema)],
 ];
 
 /** A key starts with a contract's name, or with "live" and a Firestore path. */
