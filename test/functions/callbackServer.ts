@@ -8,8 +8,10 @@ import { handlePaymentCallback } from "../../functions/src/payments/paymentCallb
 /** Serves the callback endpoint in this process. `getInstance` is called for each request. */
 export async function startCallbackServer(getInstance: () => Context) {
   const statusCodes: number[] = [];
+  const arrivals: { path: string; time: number }[] = [];
   const server = createServer({ keepAliveTimeout: 60_000 }, async (request, response) => {
     const { method = "", url: path = "", headers } = request;
+    arrivals.push({ path, time: performance.now() });
     const callback = { method, path, headers, rawBody: await buffer(request) };
     const statusCode = await handlePaymentCallback(getInstance(), callback).catch(() => 500);
     statusCodes.push(statusCode);
@@ -20,6 +22,8 @@ export async function startCallbackServer(getInstance: () => Context) {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     /** The status code of each answer, in order. */
     statusCodes,
+    /** When each request arrived, by `performance.now()`. */
+    arrivals,
     close: () => server.close().closeAllConnections(),
   };
 }

@@ -7,13 +7,13 @@ import { expireOrders } from "../../functions/src/orders/expireOrders";
 import { refreshOrder } from "../../functions/src/orders/refreshOrder";
 import { reconcilePayments } from "../../functions/src/payments/reconcilePayments";
 import { startPayment } from "../../functions/src/payments/startPayment";
-import type { Shop } from "./shop";
+import type { VoteShop } from "./voteShop";
 
 const ACTION_WEIGHTS = {
-  order: 14,
+  order: 20,
   orderWithoutPayment: 2,
   startPayment: 2,
-  approveWithCallback: 8,
+  approveWithCallback: 11,
   approveWithoutCallback: 4,
   decline: 2,
   repeatCallback: 3,
@@ -36,6 +36,14 @@ const actionArbitrary = fc.record({
   /** Counted from the newest order, so that concurrent actions often meet on one order. */
   orderOffset: fc.nat(9),
   quantity: fc.integer({ min: 1, max: 4 }),
+  /** Null orders tickets. */
+  vote: fc.option(
+    fc.record({
+      contestantId: fc.constantFrom("aicha", "moussa"),
+      votePackId: fc.constantFrom("one", "ten"),
+    }),
+    { freq: 2 },
+  ),
   operator: fc.constantFrom("mtn" as const, "orange" as const),
 });
 
@@ -48,7 +56,7 @@ const roundArbitrary = fc.record({
 export const scenarioArbitrary = fc.record({
   capacity: fc.integer({ min: 10, max: 110 }),
   rounds: fc.array(roundArbitrary, { minLength: 15, maxLength: 20 }),
-  /** The round in which the event is cancelled; most scenarios end before it. */
+  /** The round in which the event and the competition are cancelled; most scenarios end before it. */
   cancellationIndex: fc.integer({ min: 10, max: 40 }),
 });
 
@@ -56,7 +64,7 @@ type ValueOf<A> = A extends fc.Arbitrary<infer Value> ? Value : never;
 
 class CrashError extends Error {}
 
-function createCrashingInstance(shop: Shop, isCommitApplied: boolean): Context {
+function createCrashingInstance(shop: VoteShop, isCommitApplied: boolean): Context {
   const firestore = Object.create(shop.context.firestore);
   firestore.batch = () => {
     const batch = shop.context.firestore.batch();
@@ -71,7 +79,7 @@ function createCrashingInstance(shop: Shop, isCommitApplied: boolean): Context {
 }
 
 /** Returns a function that plays one round. The operator answers only prompts that it received. */
-export function createRoundPlayer(shop: Shop) {
+export function createRoundPlayer(shop: VoteShop) {
   const { script } = shop;
   const instances = [
     shop.context,
@@ -79,16 +87,17 @@ export function createRoundPlayer(shop: Shop) {
     createCrashingInstance(shop, false),
     createCrashingInstance(shop, true),
   ];
-  const purchases: Awaited<ReturnType<Shop["placeOrder"]>>[] = [];
+  const purchases: Awaited<ReturnType<VoteShop["placeOrder"]>>[] = [];
 
   async function performAction(action: ValueOf<typeof actionArbitrary>): Promise<unknown> {
-    const { name, quantity, operator } = action;
+    const { name, quantity, operator, vote } = action;
     const instance = instances[action.instanceIndex]!;
     if (name === "expire") return expireOrders(instance);
     if (name === "reconcile") return reconcilePayments(instance);
     if (name === "toggleOutage") return (script.isAvailable = quantity > 1);
     if (name === "order" || name === "orderWithoutPayment") {
-      const purchase = await shop.placeOrder({ quantity, operator }, instance);
+      const selection = vote ? shop.selectVotes(vote) : undefined;
+      const purchase = await shop.placeOrder({ quantity, operator, selection }, instance);
       purchases.push(purchase);
       return name === "order" && startPayment(instance, purchase.caller, purchase);
     }

@@ -4,6 +4,7 @@ import { createContext, type Dependencies } from "../../functions/src/context";
 import { getEvents, getTicketTypes } from "../../functions/src/events/collections";
 import { createOrder } from "../../functions/src/orders/createOrder";
 import { getOrders, getSalesTotals } from "../../functions/src/orders/orderDocument";
+import type { OrderItem } from "../../functions/src/orders/product";
 import { handlePaymentCallback } from "../../functions/src/payments/paymentCallback";
 import { getPayments } from "../../functions/src/payments/paymentDocument";
 import { startPayment } from "../../functions/src/payments/startPayment";
@@ -14,8 +15,15 @@ import { createScriptedOperator } from "./scriptedOperator";
 
 const NO_PAUSES = { stockIntervalMs: 0, settlementIntervalMs: 0, operatorRequestIntervalMs: 0 };
 
+export interface Selection {
+  item: OrderItem;
+  displayedAmountXof: number;
+}
+
 interface OrderOptions {
   quantity?: number;
+  /** Replaces the shop's tickets. */
+  selection?: Selection;
   operator?: Operator;
   payerPhone?: string;
   caller?: Caller;
@@ -40,15 +48,10 @@ export async function createShop(
   const { event, ticketType } = await insertEvent(context, {}, ticketTypeOverrides);
   const ticketTypeReference = getTicketTypes(firestore, event.id).doc(ticketType.id);
 
-  function buildRequest({
-    quantity = 1,
-    operator = "mtn",
-    payerPhone = `+22505${randomInt(1000, 10_000)}${randomInt(1000, 9000)}`,
-  }: OrderOptions = {}) {
+  function selectTickets(quantity: number): Selection {
     return {
-      idempotencyKey: randomUUID(),
       item: {
-        kind: "ticket" as const,
+        kind: "ticket",
         eventId: event.id,
         ticketTypeId: ticketType.id,
         quantity,
@@ -56,7 +59,19 @@ export async function createShop(
         holderPhone: null,
       },
       displayedAmountXof: ticketType.priceXof * quantity,
-      payment: ticketType.priceXof === 0 ? null : { operator, payerPhone },
+    };
+  }
+
+  function buildRequest({
+    quantity = 1,
+    selection = selectTickets(quantity),
+    operator = "mtn",
+    payerPhone = `+22505${randomInt(1000, 10_000)}${randomInt(1000, 9000)}`,
+  }: OrderOptions = {}) {
+    return {
+      ...selection,
+      idempotencyKey: randomUUID(),
+      payment: selection.displayedAmountXof === 0 ? null : { operator, payerPhone },
       locale: "fr" as const,
     };
   }
@@ -116,9 +131,9 @@ export async function createShop(
     readTickets: async () =>
       (await getTickets(firestore).get()).docs.map((ticket) => ticket.data()),
     readAllocatedCount: async () => (await ticketTypeReference.get()).data()!.allocatedCount,
-    readTotals: async () =>
+    readTotals: async (subjectId = event.id) =>
       salesTotalsSchema.parse(
-        (await getSalesTotals(firestore).doc(event.id).get()).data() ?? { organizerId: "" },
+        (await getSalesTotals(firestore).doc(subjectId).get()).data() ?? { organizerId: "" },
       ),
   };
 }

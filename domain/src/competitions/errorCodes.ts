@@ -1,1 +1,2 @@
-export type CompetitionErrorCode = never;
+export type CompetitionErrorCode =
+  "VOTING_NOT_OPEN" | "VOTING_CLOSED" | "COMPETITION_CANCELLED" | "INVALID_RECEIPT_CODE";

@@ -27,6 +27,13 @@ const ticketItemSchema = z.object({
   holderPhone: e164Schema.nullable(),
 });
 
+const voteItemSchema = z.object({
+  kind: z.literal("vote"),
+  competitionId: idSchema,
+  contestantId: idSchema,
+  votePackId: idSchema,
+});
+
 export const listOperatorsContract = {
   name: "listOperators",
   request: emptySchema,
@@ -38,7 +45,7 @@ export const createOrderContract = {
   request: z.object({
     /** Stored by the app before the call. A repeat with the same key returns the same order. */
     idempotencyKey: z.uuid(),
-    item: z.discriminatedUnion("kind", [ticketItemSchema]),
+    item: z.discriminatedUnion("kind", [ticketItemSchema, voteItemSchema]),
     displayedAmountXof: countSchema,
     /** Null for a free order, which is returned already paid. */
     payment: z.object({ operator: operatorSchema, payerPhone: e164Schema }).nullable(),

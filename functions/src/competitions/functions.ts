@@ -1,5 +1,20 @@
+import {
+  exportVotesContract,
+  getServerTimeContract,
+  listCompetitionsContract,
+} from "@tamani/domain";
 import type { Triggers } from "../runtime/triggers";
+import { closeCompetitions } from "./closeCompetitions";
+import { exportVotes } from "./exportVotes";
+import { listCompetitions } from "./listCompetitions";
 
-export function createCompetitionFunctions(_triggers: Triggers) {
-  return {};
+export function createCompetitionFunctions(triggers: Triggers) {
+  return {
+    closeCompetitions: triggers.createJob("every 1 minutes", closeCompetitions),
+    exportVotes: triggers.createCallable(exportVotesContract, exportVotes),
+    getServerTime: triggers.createCallable(getServerTimeContract, async (context) => ({
+      serverTime: context.getCurrentTime(),
+    })),
+    listCompetitions: triggers.createCallable(listCompetitionsContract, listCompetitions),
+  };
 }

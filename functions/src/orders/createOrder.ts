@@ -9,6 +9,7 @@ import {
 import type { Context } from "../context";
 import { createStateFields, isOperatorEnabled } from "../payments/paymentDocument";
 import { requireMember, type Caller } from "../runtime/caller";
+import { createKeyedHash } from "../runtime/keyedHash";
 import type { OptimisticTransaction } from "../runtime/optimisticTransaction";
 import {
   applyChange,
@@ -23,6 +24,7 @@ import {
   getStockKey,
   loadProduct,
   loadQuote,
+  type OrderItem,
   type Quote,
 } from "./product";
 import { FREE_TICKET_QUOTA, loadQuota, PENDING_ORDER_QUOTA, PROMPT_QUOTA } from "./quotas";
@@ -48,9 +50,23 @@ function validatePayment(context: Context, caller: Caller, request: OrderRequest
     throw new DomainError("OPERATOR_NOT_ENABLED");
 }
 
+/** The private fields that differ between tickets and votes. */
+function buildItemFields(
+  { hashKey }: Context,
+  { userId }: Caller,
+  item: OrderItem,
+  payerPhone: string | null,
+) {
+  if (item.kind === "ticket")
+    return { holderName: item.holderName, holderPhone: item.holderPhone ?? payerPhone };
+  const voterKey = createKeyedHash(hashKey, "voter", String(userId ?? payerPhone));
+  return { holderName: null, holderPhone: null, competitionId: item.competitionId, voterKey };
+}
+
 function buildPurchase(
+  context: Context,
   id: string,
-  { userId, ownerKey }: Caller,
+  caller: Caller,
   { item, payment, locale }: OrderRequest,
   quote: Quote,
   now: number,
@@ -61,8 +77,8 @@ function buildPurchase(
     order: {
       ...quote,
       id,
-      userId,
-      ownerKey,
+      userId: caller.userId,
+      ownerKey: caller.ownerKey,
       operator,
       status: "pending",
       failureCode: null,
@@ -75,13 +91,12 @@ function buildPurchase(
     },
     payment: {
       ...createStateFields("unstarted", now),
+      ...buildItemFields(context, caller, item, payerPhone),
       id,
       amountXof: quote.amountXof,
       operator,
       country: payerPhone === null ? null : getPhoneCountry(payerPhone),
       payerPhone,
-      holderName: item.holderName,
-      holderPhone: item.holderPhone ?? payerPhone,
       locale,
       reference: randomUUID(),
       session: null,
@@ -131,7 +146,7 @@ async function loadReservation(
     const now = context.getCurrentTime();
     const quote = getQuote(now);
     validatePayment(context, caller, request, quote);
-    const newPurchase = buildPurchase(orderId, caller, request, quote, now);
+    const newPurchase = buildPurchase(context, orderId, caller, request, quote, now);
     quotaSteps.forEach((consumeQuota) => consumeQuota(newPurchase.order, now));
     product.changeStock(quote.quantity);
 

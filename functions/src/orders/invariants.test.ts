@@ -1,6 +1,6 @@
 // ORDER_SCENARIO_COUNT sets the number of random scenarios, each of about 40 orders.
 import { createRoundPlayer, scenarioArbitrary } from "@test/functions/purchaseScenario";
-import { createShop } from "@test/functions/shop";
+import { createVoteShop } from "@test/functions/voteShop";
 import { HOUR_MS, MINUTE_MS, orderStatusSchema } from "@tamani/domain";
 import fc from "fast-check";
 import { listManualRefunds, recordRefund } from "../admin/payments";
@@ -16,16 +16,45 @@ function sumField(orders, field, statuses) {
     .reduce((sum, order) => sum + order[field], 0);
 }
 
-async function expectConsistentCounts(shop, capacity) {
-  const [orders, allocatedCount, totals] = await Promise.all([
-    shop.readOrders(),
-    shop.readAllocatedCount(),
-    shop.readTotals(),
-  ]);
-  expect(allocatedCount).toBeLessThanOrEqual(capacity);
-  expect(allocatedCount).toBe(sumField(orders, "quantity", ["pending", "paid"]));
+function expectTotalsOfPaidOrders(totals, orders) {
   expect(totals.soldCount).toBe(sumField(orders, "quantity", ["paid"]));
   expect(totals.grossXof - totals.refundedXof).toBe(sumField(orders, "amountXof", ["paid"]));
+}
+
+async function expectConsistentStock(shop, orders, capacity) {
+  const allocatedCount = await shop.readAllocatedCount();
+  expect(allocatedCount).toBeLessThanOrEqual(capacity);
+  expect(allocatedCount).toBe(sumField(orders, "quantity", ["pending", "paid"]));
+  expectTotalsOfPaidOrders(await shop.readTotals(), orders);
+}
+
+/** The row of an order that was paid stays in the ledger after a cancellation. */
+async function expectConsistentVotes(shop, orders) {
+  const [rows, ranking, competition] = await Promise.all([
+    shop.readVoteRows(),
+    shop.readRanking(),
+    shop.readCompetition(),
+  ]);
+  const sumRows = (selectedRows) => selectedRows.reduce((sum, { count }) => sum + count, 0);
+  const paidOrders = orders.filter(({ paidAt }) => paidAt !== null);
+  expect(rows.map((row) => [row.id, row.contestantId, row.count]).sort()).toEqual(
+    paidOrders.map((order) => [order.receiptCode, order.contestantId, order.quantity]).sort(),
+  );
+  expect(new Set(rows.map(({ createdAt }) => createdAt)).size).toBe(rows.length);
+  expect(competition.voteCount).toBe(sumRows(rows));
+  for (const { id, votes, voteCountReachedAt } of ranking) {
+    const ownRows = rows.filter(({ contestantId }) => contestantId === id);
+    expect(votes).toBe(sumRows(ownRows));
+    expect(voteCountReachedAt).toBe(ownRows.at(-1)?.createdAt ?? null);
+  }
+  expectTotalsOfPaidOrders(await shop.readTotals(competition.id), orders);
+}
+
+async function expectConsistentCounts(shop, capacity) {
+  const orders = await shop.readOrders();
+  const selectKind = (expectedKind) => orders.filter(({ kind }) => kind === expectedKind);
+  await expectConsistentStock(shop, selectKind("ticket"), capacity);
+  await expectConsistentVotes(shop, selectKind("vote"));
   return orders;
 }
 
@@ -42,10 +71,10 @@ async function finishPayments(shop) {
   return manualRefunds.map(({ orderId }) => orderId);
 }
 
-async function expectTicketsOrRefundPerDebit(shop, orders, manualRefundIds) {
+async function expectDeliveryOrRefundPerDebit(shop, orders, manualRefundIds) {
   const { statuses, debitRequests, refundRequests } = shop.script;
   const tickets = await shop.readTickets();
-  for (const { id, status, quantity, paidAt } of orders) {
+  for (const { id, kind, status, quantity, paidAt } of orders) {
     const selectOwn = (items) => items.filter(({ orderId }) => orderId === id);
     const isDebited = statuses.get(id)?.state === "succeeded";
     const apiRefunds = new Set(selectOwn(refundRequests).map((each) => each.refundReference));
@@ -55,34 +84,40 @@ async function expectTicketsOrRefundPerDebit(shop, orders, manualRefundIds) {
       Number(status === "refunded"),
     );
     // A cancelled order keeps its ticket documents, which the event's cancellation invalidates.
-    expect(selectOwn(tickets)).toHaveLength(paidAt === null ? 0 : quantity);
+    expect(selectOwn(tickets)).toHaveLength(kind === "vote" || paidAt === null ? 0 : quantity);
   }
 }
 
 test(
-  "stock, totals, tickets and refunds stay consistent under random interleavings and crashes",
+  "stock, totals, tickets, votes and refunds stay consistent under random interleavings and crashes",
   async () => {
-    const seenStatuses = new Set();
+    const seenStates = new Set();
     let orderCount = 0;
     await fc.assert(
       fc.asyncProperty(scenarioArbitrary, async ({ capacity, rounds, cancellationIndex }) => {
-        const shop = await createShop({ capacity });
+        const shop = await createVoteShop({}, { capacity });
         const playRound = createRoundPlayer(shop);
         for (const [index, round] of rounds.entries()) {
-          await Promise.all([playRound(round), index === cancellationIndex && shop.closeSales()]);
+          const cancellations =
+            index === cancellationIndex ? [shop.closeSales(), shop.markCancelled()] : [];
+          await Promise.all([playRound(round), ...cancellations]);
           const orders = await expectConsistentCounts(shop, capacity);
-          orders.forEach(({ status }) => seenStatuses.add(status));
+          orders.forEach(({ kind, status }) => seenStates.add(`${kind} ${status}`));
         }
         const manualRefundIds = await finishPayments(shop);
         const orders = await expectConsistentCounts(shop, capacity);
-        await expectTicketsOrRefundPerDebit(shop, orders, manualRefundIds);
-        orders.forEach(({ status }) => seenStatuses.add(status));
+        await expectDeliveryOrRefundPerDebit(shop, orders, manualRefundIds);
+        orders.forEach(({ kind, status }) => seenStates.add(`${kind} ${status}`));
         orderCount += orders.length;
       }),
       // Concurrent runs do not replay exactly, so shrinking would mislead.
       { seed: SEED, numRuns: SCENARIO_COUNT, unbiased: true, endOnFailure: true },
     );
-    expect(seenStatuses).toEqual(new Set(orderStatusSchema.options));
+    expect(seenStates).toEqual(
+      new Set(
+        orderStatusSchema.options.flatMap((status) => [`ticket ${status}`, `vote ${status}`]),
+      ),
+    );
     process.stdout.write(`Checked ${orderCount} orders in ${SCENARIO_COUNT} scenarios\n`);
   },
   SCENARIO_COUNT * MINUTE_MS,

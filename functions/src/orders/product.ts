@@ -4,6 +4,7 @@ import type { PaymentDocument } from "../payments/paymentDocument";
 import type { OptimisticTransaction } from "../runtime/optimisticTransaction";
 import type { OrderDocument } from "./orderDocument";
 import { loadTicketProduct, loadTicketQuote } from "./ticketProduct";
+import { loadVoteProduct, loadVoteQuote } from "./voteProduct";
 
 export type OrderItem = RequestOf<typeof createOrderContract>["item"];
 export type RefundReason = NonNullable<Order["refundReason"]>;
@@ -52,13 +53,14 @@ export function getDeliverySize(source: OrderItem | Order): number {
   return source.kind === "ticket" ? source.quantity : 1;
 }
 
-export async function loadProduct(
+export function loadProduct(
   context: Context,
   transaction: OptimisticTransaction,
   source: OrderItem | Order,
 ): Promise<Product> {
-  if (source.kind === "ticket") return loadTicketProduct(context, transaction, source);
-  throw new Error(`No product is defined for order kind "${source.kind}"`);
+  return source.kind === "ticket"
+    ? loadTicketProduct(context, transaction, source)
+    : loadVoteProduct(context, transaction, source);
 }
 
 /** Returns the step that prices `item`, or throws the reason why it is not on sale. */
@@ -67,5 +69,7 @@ export function loadQuote(
   transaction: OptimisticTransaction,
   item: OrderItem,
 ): Promise<(now: number) => Quote> {
-  return loadTicketQuote(context, transaction, item);
+  return item.kind === "ticket"
+    ? loadTicketQuote(context, transaction, item)
+    : loadVoteQuote(context, transaction, item);
 }

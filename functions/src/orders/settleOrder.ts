@@ -33,8 +33,10 @@ export async function settleOrder(
   order: OrderDocument,
   status: FinalStatus,
 ): Promise<Purchase> {
-  const isTimelySuccess = status.state === "succeeded" && order.status === "pending";
-  const result = await changeOrder(context, isTimelySuccess ? "totals" : "stock", order, (step) =>
+  // A late ticket payment must take stock again; votes have none.
+  const isStockUnchanged = order.status === "pending" || order.kind === "vote";
+  const queueName = status.state === "succeeded" && isStockUnchanged ? "totals" : "stock";
+  const result = await changeOrder(context, queueName, order, (step) =>
     decideSettlement(step, status),
   );
   if (result.isChanged && status.state === "mismatch")

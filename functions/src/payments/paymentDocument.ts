@@ -40,6 +40,10 @@ export interface PaymentDocument {
   payerPhone: string | null;
   holderName: string | null;
   holderPhone: string | null;
+  /** Votes only. A ranking stays provisional while one of its payments is undecided. */
+  competitionId?: string;
+  /** Votes only: a keyed hash of the member's id, or of a guest's payer phone. */
+  voterKey?: string;
   locale: Locale;
   /** Our reference of the debit. */
   reference: string;

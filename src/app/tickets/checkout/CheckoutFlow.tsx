@@ -6,6 +6,7 @@ import { Keyboard, type ScrollView } from "react-native";
 import { ActionBar } from "@/components/ActionBar";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { Notice } from "@/components/Notice";
+import { PendingOrderNotices } from "@/components/PendingOrderNotices";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -17,7 +18,6 @@ import { useOrderAttempts } from "@/lib/orders/attempts";
 import { useOperators } from "@/lib/orders/paymentForm";
 import { useSubmitOrder } from "@/lib/orders/submitOrder";
 import { useCheckoutForm } from "./checkoutForm";
-import { PendingOrderNotices } from "./PendingOrderNotices";
 import { ReviewStep } from "./ReviewStep";
 import { getStockProblem, useSelection, type SelectionParams } from "./selection";
 import { TicketsStep } from "./TicketsStep";
@@ -58,6 +58,7 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
   const mayHoldStock = useOrderAttempts().some(
     ({ orderId, values: { item } }) =>
       orderId === null &&
+      item.kind === "ticket" &&
       item.eventId === event.id &&
       item.ticketTypeId === ticketType?.id &&
       item.quantity === quantity,
@@ -140,7 +141,12 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
     >
       <ScrollContent key={step} ref={scrollRef}>
         <StepStrip step={step} />
-        {!isSubmitting && <PendingOrderNotices eventId={event.id} />}
+        {!isSubmitting && (
+          <PendingOrderNotices
+            subjectId={event.id}
+            onOpen={(orderId) => navigation.navigate("Payment", { orderId })}
+          />
+        )}
         {step === "tickets" ? (
           <TicketsStep event={event} ticketTypes={ticketTypes} selection={selection} now={now} />
         ) : (

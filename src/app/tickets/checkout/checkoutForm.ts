@@ -35,9 +35,10 @@ function createCheckoutSchema(isFree: boolean, hasHolderPhone: boolean) {
 export function useCheckoutForm(event: Event, isFree: boolean) {
   const memberName = useMember()?.displayName;
   const attempts = useOrderAttempts();
-  const lastItem = attempts[0]?.values.item;
+  const lastItem = attempts.map(({ values }) => values.item).find((item) => item.kind === "ticket");
   const lastPaidValues = attempts.find(({ values }) => values.payment !== null)?.values;
-  const lastHolderPhone = lastPaidValues?.item.holderPhone ?? null;
+  const lastHolderPhone =
+    lastPaidValues?.item.kind === "ticket" ? lastPaidValues.item.holderPhone : null;
   const { country } = getCity(event.cityId);
   const [isPaidByOther, setIsPaidByOther] = useState(lastHolderPhone !== null);
 

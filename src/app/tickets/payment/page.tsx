@@ -10,7 +10,7 @@ import { RowSkeletons, Skeleton } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
 import { useOrder } from "@/lib/orders/order";
-import { TicketOrderStatus } from "./TicketOrderStatus";
+import { OrderStatus } from "./OrderStatus";
 
 function PaymentSkeleton() {
   return (
@@ -37,8 +37,8 @@ export function PaymentPage({ route }: StaticScreenProps<{ orderId: string }>) {
       <ScrollContent>
         <QueryView query={query} skeleton={<PaymentSkeleton />}>
           {(order) =>
-            order?.kind === "ticket" ? (
-              <TicketOrderStatus key={order.id} order={order} query={query} />
+            order ? (
+              <OrderStatus key={order.id} order={order} query={query} />
             ) : (
               <StateCard
                 icon={SearchX}

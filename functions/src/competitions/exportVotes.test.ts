@@ -1,0 +1,41 @@
+import { createTestCaller, createTestContext } from "@test/functions/context";
+import { insertCompetition } from "@test/functions/insertCompetition";
+import { createVoteShop } from "@test/functions/voteShop";
+import { exportVotes } from "./exportVotes";
+
+async function exportRows(context, competitionId) {
+  const request = { competitionId, locale: "en", cursor: null };
+  const { csv } = await exportVotes(context, createTestCaller(), request);
+  const [_header, ...lines] = csv.trimEnd().split("\r\n");
+  return lines.map((line) => line.replaceAll('"', "").split("\t"));
+}
+
+test("a guest can recompute a tied ranking from the file", async () => {
+  const shop = await createVoteShop();
+  await shop.buyVotes({ contestantId: "aicha", votePackId: "ten" });
+  await shop.buyVotes({ contestantId: "moussa", votePackId: "one" });
+  await shop.buyVotes({ contestantId: "moussa", votePackId: "ten" });
+  await shop.buyVotes({ contestantId: "aicha", votePackId: "one" });
+
+  const scores = {};
+  for (const [, , id, count, , time] of await exportRows(shop.context, shop.competition.id))
+    scores[id] = { id, votes: (scores[id]?.votes ?? 0) + Number(count), time: Number(time) };
+  const recomputed = Object.values(scores).sort(
+    (left, right) => right.votes - left.votes || left.time - right.time,
+  );
+
+  expect(recomputed.map(({ id }) => id)).toEqual(["moussa", "aicha"]);
+  expect(await shop.readRanking()).toMatchObject(recomputed.map(({ id }) => ({ id, votes: 11 })));
+});
+
+test("a contestant's name that looks like a formula stays text", async () => {
+  const { context } = createTestContext();
+  const { competition } = await insertCompetition(context, {}, [{ name: "=1+1", votes: 5 }]);
+  const [[, name]] = await exportRows(context, competition.id);
+  expect(name).toBe("'=1+1");
+});
+
+test("refuses an unknown competition", async () => {
+  const { context } = createTestContext();
+  await expect(exportRows(context, "unknown")).rejects.toMatchObject({ code: "NOT_FOUND" });
+});
