@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import english from "./src/locales/native/en.json";
 
 const APPLICATION_ID = "app.tamani";
 
@@ -26,6 +27,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Optional: without it, Android gets no push token, and local reminders still work.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#FF8A00" },
     // Added by the template and by libraries, for features that the app does not use.
     blockedPermissions: [
@@ -42,6 +45,30 @@ const config: ExpoConfig = {
       { image: "./assets/splash.png", imageWidth: 112, backgroundColor: "#0C0C1B" },
     ],
     ["expo-localization", { supportedLocales: ["fr", "en"] }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      { photosPermission: english.ios.NSPhotoLibraryUsageDescription, microphonePermission: false },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#FF8A00" }],
+    "@react-native-community/datetimepicker",
+    "@rnmapbox/maps",
     "expo-apple-authentication",
     ["@react-native-google-signin/google-signin", { iosUrlScheme: googleUrlScheme }],
   ],
