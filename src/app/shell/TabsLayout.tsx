@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useSettings } from "@/contexts/settings";
 import { useSessionSync } from "@/lib/account/sessionSync";
 import { useScanQueueSync } from "@/lib/door/scanQueueSync";
+import { useFavoriteSync } from "@/lib/favorites/favoriteSync";
 import { useNotificationSync } from "@/lib/notifications/notificationSync";
 import { usePendingOrderResume } from "@/lib/orders/pendingOrderResume";
 import { useWalletSync } from "@/lib/wallet/walletSync";
@@ -11,6 +12,7 @@ import { OnboardingPage } from "../account/onboarding/page";
 function BackgroundTasks() {
   useSessionSync();
   useWalletSync();
+  useFavoriteSync();
   usePendingOrderResume();
   useNotificationSync();
   useScanQueueSync();

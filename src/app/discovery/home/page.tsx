@@ -12,7 +12,6 @@ import {
   useSelectCity,
   useSelectedCity,
 } from "@/lib/discovery/selectedCity";
-import { useFavoriteSync } from "@/lib/favorites/favoriteSync";
 import { EventFeed } from "./EventFeed";
 import { BannerSkeleton } from "./FeaturedBanner";
 import { HomeHeader } from "./HomeHeader";
@@ -25,7 +24,6 @@ export function HomePage() {
   const selectCity = useSelectCity();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   useNearestCitySelection();
-  useFavoriteSync();
 
   const openPicker = () => setIsPickerOpen(true);
   const closePicker = () => setIsPickerOpen(false);
