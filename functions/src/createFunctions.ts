@@ -6,6 +6,7 @@ import { createContext, type Context, type Dependencies } from "./context";
 import { createEventEditingFunctions } from "./eventEditing/functions";
 import { createEventFunctions } from "./events/functions";
 import { createImageFunctions } from "./images/functions";
+import { createLinkFunctions } from "./links/functions";
 import { createMapFunctions } from "./map/functions";
 import { createNotificationFunctions } from "./notifications/functions";
 import { createOperatorFunctions } from "./operators/functions";
@@ -25,6 +26,7 @@ export function createFunctions(createDependencies: () => Dependencies) {
     ...createAccountFunctions(triggers),
     ...createEventFunctions(triggers),
     ...createImageFunctions(triggers),
+    ...createLinkFunctions(triggers),
     ...createOperatorFunctions(triggers),
     ...createOrderFunctions(triggers),
     ...createPaymentFunctions(triggers),

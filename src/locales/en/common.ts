@@ -8,6 +8,7 @@ export const common: typeof french.common = {
   retry: "Try again",
   save: "Save",
   share: "Share",
+  shareFailed: "Sharing is not available right now.",
   clear: "Clear",
   seeAll: "See all",
   loading: "Loading",

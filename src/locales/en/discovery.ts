@@ -118,7 +118,6 @@ export const discovery: typeof french.discovery = {
     openFailed: "This link won’t open. Copy it into your browser.",
     notFoundTitle: "Event not found",
     notFoundMessage: "The link is wrong, or the event is not published.",
-    shareFailed: "Sharing is not available right now.",
   },
   favorites: {
     title: "Favorites",

@@ -8,6 +8,7 @@ export const common = {
   retry: "Réessayer",
   save: "Enregistrer",
   share: "Partager",
+  shareFailed: "Le partage est impossible pour le moment.",
   clear: "Effacer",
   seeAll: "Tout voir",
   loading: "Chargement",

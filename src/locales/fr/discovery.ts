@@ -117,7 +117,6 @@ export const discovery = {
     openFailed: "Ce lien ne s’ouvre pas. Copiez-le dans votre navigateur.",
     notFoundTitle: "Événement introuvable",
     notFoundMessage: "Le lien est incorrect, ou l’événement n’est pas publié.",
-    shareFailed: "Le partage est impossible pour le moment.",
   },
   favorites: {
     title: "Favoris",

@@ -5,7 +5,6 @@ import MicVocal from "lucide-react-native/icons/mic-vocal";
 import Share2 from "lucide-react-native/icons/share-2";
 import Video from "lucide-react-native/icons/video";
 import { useTranslation } from "react-i18next";
-import { Share } from "react-native";
 import { BackButton } from "@/components/BackButton";
 import { EventStatusPill } from "@/components/EventCard/parts";
 import { FavoriteButton } from "@/components/FavoriteButton";
@@ -14,8 +13,8 @@ import { IconButton } from "@/components/IconButton";
 import { InfoRow } from "@/components/InfoRow";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { useToast } from "@/contexts/toast";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
+import { useShareLink } from "@/lib/shareLink";
 
 /** A longer title is set smaller, so that the date stays in view on a small screen. */
 const LONG_TITLE_LENGTH = 40;
@@ -23,7 +22,7 @@ const LONG_TITLE_LENGTH = 40;
 export function EventHero({ event }: { event: Event }) {
   const { t } = useTranslation();
   const { formatFullSchedule, formatDistance } = useEventFormat();
-  const showToast = useToast();
+  const shareLink = useShareLink();
   const isOnline = event.mode === "online";
   const schedule = formatFullSchedule(event);
   const address = isOnline
@@ -31,9 +30,7 @@ export function EventHero({ event }: { event: Event }) {
     : [event.venue, event.address, getCity(event.cityId).name].filter(Boolean).join(", ");
 
   function shareEvent() {
-    // Android shares only `message`, so the link is part of it.
-    const message = [event.title, schedule, address, `tamani://events/${event.id}`].join("\n");
-    Share.share({ message }).catch(() => showToast(t("discovery.event.shareFailed")));
+    shareLink([event.title, schedule, address].join("\n"), `events/${event.id}`);
   }
 
   return (

@@ -54,7 +54,7 @@ test("shares the event's deep link", async () => {
   await fireEventAsync.press(await screen.findByRole("button", { name: "Share" }));
 
   expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining("tamani://events/zouglou"),
+    message: expect.stringContaining("https://functions.test/openLink/events/zouglou"),
   });
 });
 
