@@ -1,1 +1,4 @@
+export * from "./competitionForm";
+export * from "./contracts";
 export * from "./errorCodes";
+export * from "./validateCompetitionForm";

@@ -1,0 +1,39 @@
+import {
+  DomainError,
+  getCompetitionPhase,
+  isCompetitionLocked,
+  type Competition,
+  type getCompetitionFormContract,
+} from "@tamani/domain";
+import type { Handler } from "../runtime/triggers";
+import { requireOrganizer } from "../workspace/access";
+import { readCompetitionState } from "./competitionState";
+import { createForm, readListing } from "./listing";
+
+function getEditingStatus(competition: Competition, now: number) {
+  const phase = getCompetitionPhase(competition, now);
+  if (phase === "cancelled") return "cancelled";
+  if (phase === "provisional" || phase === "final") return "ended";
+  return isCompetitionLocked(competition, now) ? "locked" : "published";
+}
+
+export const getCompetitionForm: Handler<typeof getCompetitionFormContract> = async (
+  context,
+  caller,
+  { competitionId },
+) => {
+  const { firestore } = context;
+  const organizer = await requireOrganizer(context, caller);
+  return firestore.runTransaction(
+    async (transaction) => {
+      const state = await readCompetitionState(firestore, transaction, competitionId, organizer.id);
+      if (state.draft) return { status: "draft", form: state.draft.form } as const;
+      if (!state.competition) throw new DomainError("NOT_FOUND");
+      return {
+        status: getEditingStatus(state.competition, context.getCurrentTime()),
+        form: createForm(await readListing(firestore, transaction, state.competition)),
+      } as const;
+    },
+    { readOnly: true },
+  );
+};
