@@ -10,7 +10,7 @@ interface Fixtures {
   openDevice: () => Promise<Page>;
 }
 
-function recordErrors(context: BrowserContext, errors: string[]): void {
+export function recordErrors(context: BrowserContext, errors: string[]): void {
   context.on("weberror", (webError) => errors.push(String(webError.error().stack)));
   context.on("console", (message) => {
     if (message.type() === "error" && !NETWORK_MESSAGE.test(message.text()))
