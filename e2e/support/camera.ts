@@ -17,7 +17,7 @@ async function createVideo(picture?: Buffer): Promise<Buffer> {
   const frame = await sharp({
     create: { width: FRAME_WIDTH, height: FRAME_HEIGHT, channels: 3, background: BACKGROUND },
   })
-    .composite(input ? [{ input, top: 220, left: (FRAME_WIDTH - PICTURE_SIZE) / 2 }] : [])
+    .composite(input ? [{ input, top: 260, left: (FRAME_WIDTH - PICTURE_SIZE) / 2 }] : [])
     .png()
     .toBuffer();
   const luma = await sharp(frame).extractChannel("green").raw().toBuffer();

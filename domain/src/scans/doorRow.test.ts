@@ -5,7 +5,7 @@ import { entryCodeSchema } from "./scan";
 test.each([
   ["Awa Marie Koné", "Awa K."],
   ["Aïcha", "Aïcha"],
-  ["Jean-Baptiste-Marie N’Guessan", "Jean-Baptist N."],
+  ["Jean-Baptiste-Marie N’Guessan", "Jean-Baptiste-Ma N."],
   ["", ""],
 ])("abbreviates %j to %j", (name, expected) => {
   expect(abbreviateName(name)).toBe(expected);

@@ -6,7 +6,7 @@ import type { DoorTicket } from "./scan";
 
 /** With 48 bits, a made-up code matches a list of 50,000 tickets once in 5 billion attempts. */
 const DIGEST_BYTE_COUNT = 6;
-const MAX_FIRST_NAME_LENGTH = 12;
+const MAX_FIRST_NAME_LENGTH = 16;
 const SEPARATOR = "|";
 const STATUSES = ticketStatusSchema.options;
 

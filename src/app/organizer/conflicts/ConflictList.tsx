@@ -21,7 +21,7 @@ function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone
   const { reason, ticket } = conflict;
 
   function describeScan(time: number, gateName: string | null): string {
-    return [formatTime(time, timeZone, "shortDateTime"), gateName].filter(Boolean).join(" · ");
+    return [gateName, formatTime(time, timeZone, "shortDateTime")].filter(Boolean).join("\n");
   }
 
   return (

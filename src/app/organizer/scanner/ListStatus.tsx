@@ -5,6 +5,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { LucideIcon } from "lucide-react-native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Pill } from "@/components/Pill";
@@ -49,7 +50,7 @@ export function Counters({ status, listState }: StatusProps) {
 
 function StatusLine({ icon, color, text }: { icon: LucideIcon; color: ColorName; text: string }) {
   return (
-    <Row justify="center" style={{ flexShrink: 1 }}>
+    <Row justify="center" style={styles.line}>
       <Icon icon={icon} size={16} color={color} />
       <Text variant="caption" color="secondaryText">
         {text}
@@ -115,3 +116,5 @@ export function ListStatus({ status, listState }: StatusProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ line: { flexShrink: 1 } });

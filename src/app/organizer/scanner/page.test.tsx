@@ -62,7 +62,8 @@ async function openScanner() {
 
 const queryCamera = () => screen.queryByTestId("camera", { includeHiddenElements: true });
 const showCode = (data) => act(async () => queryCamera().props.onBarcodeScanned({ data }));
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole("button", { name }));
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole("button", { name }));
 const goOffline = () => act(async () => onlineManager.setOnline(false));
 
 async function enterCode(code) {
