@@ -1,0 +1,92 @@
+import { DAY_MS, getDayKey, MINUTE_MS } from "@tamani/domain";
+import { createId, START_TIME } from "@test/builders";
+import { buildCompetition } from "@test/competitionBuilders";
+import { createTestCaller } from "@test/functions/context";
+import { createShop } from "@test/functions/shop";
+import { createWorkspace } from "@test/functions/workspace";
+import { getCompetitions } from "../competitions/collections";
+import { getEvents } from "../events/collections";
+import { cancelOrder } from "../orders/cancelOrder";
+import { getSalesTotals } from "../orders/orderDocument";
+import { scanTicket } from "../scans/scanTicket";
+import { getEventStatistics } from "./getEventStatistics";
+
+function readStatistics({ context, event }) {
+  return getEventStatistics(context, createTestCaller(event.organizerId), { eventId: event.id });
+}
+
+test("an event without sales has zero totals and no votes", async () => {
+  expect(await readStatistics(await createWorkspace())).toMatchObject({
+    totals: { soldCount: 0, grossXof: 0, refundedXof: 0 },
+    capacity: 100,
+    admittedCount: 0,
+    voteCount: null,
+  });
+});
+
+test("the figures equal the paid orders after a refund, and ignore a pending order", async () => {
+  const shop = await createShop();
+  await shop.buyTickets({ quantity: 2, operator: "mtn" });
+  await shop.buyTickets({ quantity: 3, operator: "orange" });
+  await shop.startOrder({ quantity: 4 });
+  const { orderId } = await shop.buyTickets({ quantity: 1, operator: "mtn" });
+  await cancelOrder(shop.context, await shop.readOrder(orderId));
+
+  const { totals } = await readStatistics(shop);
+
+  const expectedTotal = { soldCount: 5, grossXof: 30_000, refundedXof: 5000 };
+  expect(totals).toMatchObject({
+    ...expectedTotal,
+    byItem: { standard: expectedTotal },
+    byOperator: {
+      mtn: { soldCount: 2, grossXof: 15_000, refundedXof: 5000 },
+      orange: { soldCount: 3, grossXof: 15_000, refundedXof: 0 },
+    },
+  });
+});
+
+test("a sale at 23:30 UTC counts on the next day in Cotonou", async () => {
+  const shop = await createShop();
+  const events = getEvents(shop.context.firestore);
+  await events.doc(shop.event.id).update({ timeZone: "Africa/Porto-Novo" });
+  const nextMidnight = Date.parse(getDayKey(START_TIME + 2 * DAY_MS, "UTC"));
+  shop.clock.now = nextMidnight - 30 * MINUTE_MS;
+  await shop.buyTickets();
+
+  const { totals } = await readStatistics(shop);
+
+  expect(Object.keys(totals.byDay)).toEqual([getDayKey(nextMidnight, "UTC")]);
+});
+
+test("a ticket that is scanned twice is one check-in", async () => {
+  const shop = await createShop();
+  await shop.buyTickets({ quantity: 2 });
+  const [ticket] = await shop.readTickets();
+  const scan = {
+    eventId: shop.event.id,
+    code: { kind: "ticketId", value: ticket.id },
+    gateName: null,
+  };
+  for (const scanId of [createId(), createId()])
+    await scanTicket(shop.context, createTestCaller(shop.event.organizerId), { ...scan, scanId });
+
+  expect(await readStatistics(shop)).toMatchObject({ admittedCount: 1, totals: { soldCount: 2 } });
+});
+
+test("votes are those of the organizer's competitions that name the event", async () => {
+  const workspace = await createWorkspace();
+  const { firestore } = workspace.context;
+  const { id: eventId, organizerId } = workspace.event;
+  for (const [soldCount, overrides] of [
+    [1, { organizerId, eventId }],
+    [10, { organizerId, eventId }],
+    [100, { organizerId, eventId: null }],
+    [1000, { organizerId: "other", eventId }],
+  ]) {
+    const competition = buildCompetition(overrides);
+    await getCompetitions(firestore).doc(competition.id).set(competition);
+    await getSalesTotals(firestore).doc(competition.id).set({ organizerId, soldCount });
+  }
+
+  expect((await readStatistics(workspace)).voteCount).toBe(11);
+});
