@@ -111,7 +111,7 @@ test("the dashboard lists every status, and leads to the scanner offline", async
   await captureState(page, "workspace-dashboard-statuses");
 
   await pressButton(page, /^Grande nuit.*Cancelled/);
-  await expectState(page, "No sales yet", "statistics-cancelled");
+  await expectState(page, /Sales closed before/, "statistics-cancelled");
   await context.setOffline(true);
   await chooseOption(page, "Attendees");
   await expectState(page, "No connection", "offline");

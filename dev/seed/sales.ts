@@ -22,7 +22,7 @@ const ORDER_COUNTS = {
 /** The next event, which has door staff and check-ins. */
 const DOOR_EVENT_ID = "rooftop-afrobeats";
 const CHECK_IN_COUNT = 40;
-const SALES_PERIOD_MS = 6.5 * DAY_MS;
+const SALES_PERIOD_MS = 6 * DAY_MS;
 
 interface Sale extends Buyer {
   ticketType: TicketType;

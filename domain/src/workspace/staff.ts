@@ -1,19 +1,19 @@
 import { z } from "zod";
-import { emptySchema, idSchema, type Contract } from "../common";
 import { userSchema } from "../accounts";
+import { emptySchema, idSchema, type Contract } from "../common";
+import { recipientInputSchema } from "../transfers";
 
 export const MAX_STAFF_COUNT = 100;
-const MAX_EMAIL_LENGTH = 254;
 
-export const staffFormSchema = z.object({
-  /** Keyboards add a capital and spaces, and a pasted address can carry invisible characters. */
-  email: z
-    .string()
-    .overwrite((text) => text.replace(/[\s\p{Cf}]/gu, "").toLowerCase())
-    .min(1, "REQUIRED")
-    .max(MAX_EMAIL_LENGTH, { error: "TOO_LONG", abort: true })
-    .regex(/^[^@]+@[^@]+\.[^@.]+$/, "STAFF_EMAIL_INVALID"),
+/** Reads a typed or pasted e-mail as a transfer does. The country only matters for a phone. */
+const staffEmailSchema = z.string().transform((text, context) => {
+  const { data: recipient } = recipientInputSchema.safeParse({ country: "CI", text });
+  if (recipient?.kind === "email") return recipient.identifier;
+  context.addIssue(text.trim() === "" ? "REQUIRED" : "STAFF_EMAIL_INVALID");
+  return z.NEVER;
 });
+
+export const staffFormSchema = z.object({ email: staffEmailSchema });
 
 const staffMemberSchema = userSchema.pick({ id: true, displayName: true, email: true });
 export type StaffMember = z.infer<typeof staffMemberSchema>;

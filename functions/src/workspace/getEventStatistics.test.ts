@@ -3,6 +3,7 @@ import { createId, START_TIME } from "@test/builders";
 import { buildCompetition } from "@test/competitionBuilders";
 import { createTestCaller } from "@test/functions/context";
 import { createShop } from "@test/functions/shop";
+import { createTransferScenario, FRIEND_EMAIL, FRIEND_PHONE } from "@test/functions/transfers";
 import { createWorkspace } from "@test/functions/workspace";
 import { getCompetitions } from "../competitions/collections";
 import { getEvents } from "../events/collections";
@@ -44,6 +45,19 @@ test("the figures equal the paid orders after a refund, and ignore a pending ord
     },
   });
 });
+
+test.each([FRIEND_EMAIL, FRIEND_PHONE])(
+  "a transfer by $kind changes no figure",
+  async (recipient) => {
+    const scenario = await createTransferScenario();
+    await scenario.transfer(recipient);
+
+    const { totals } = await readStatistics(scenario);
+
+    expect(await scenario.readTickets()).toHaveLength(2);
+    expect(totals).toMatchObject({ soldCount: 1, grossXof: 5000, refundedXof: 0 });
+  },
+);
 
 test("a sale at 23:30 UTC counts on the next day in Cotonou", async () => {
   const shop = await createShop();

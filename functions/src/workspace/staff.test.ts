@@ -19,7 +19,7 @@ async function createStaffScenario() {
   };
 }
 
-test.each(["koffi@example.com", " Koffi@Example.COM ", "\u202akoffi@example.com\u200b"])(
+test.each(["koffi@example.com", " Koffi@Example.COM ", "Koffi <koffi@example.com>"])(
   "the e-mail %j gives its account door access",
   async (email) => {
     const { context, eventId, staff, grantAccess } = await createStaffScenario();

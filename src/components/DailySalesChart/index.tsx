@@ -42,12 +42,14 @@ export function DailySalesChart({ title, byDay, timeZone, endsAt }: DailySalesCh
   const { formatInteger, formatTime } = useFormat();
   const [weekOffset, setWeekOffset] = useState(0);
 
-  const endDayKey = getDayKey(Math.min(useCurrentTime(), endsAt), timeZone);
+  const now = useCurrentTime();
+  const endDayKey = getDayKey(Math.min(now, endsAt), timeZone);
   // A late payment is dated after the end.
   const lastDayKey = [endDayKey, ...Object.keys(byDay)].sort().at(-1) ?? endDayKey;
   const days = listWeekDays(byDay, lastDayKey, weekOffset);
   const maxCount = Math.max(1, ...days.map((day) => day.soldCount));
   const hasEarlierSales = Object.keys(byDay).some((key) => days.every((day) => key < day.key));
+  const isCurrentWeek = weekOffset === 0 && lastDayKey === getDayKey(now, timeZone);
   const dayLabels = days.map((day) => formatTime(day.time, "UTC", "dayAndMonth"));
 
   return (
@@ -79,7 +81,7 @@ export function DailySalesChart({ title, byDay, timeZone, endsAt }: DailySalesCh
           </Stack>
         ))}
       </Row>
-      {(hasEarlierSales || weekOffset > 0) && (
+      {(hasEarlierSales || !isCurrentWeek) && (
         <Row justify="space-between">
           <IconButton
             icon={ChevronLeft}

@@ -54,8 +54,13 @@ export const workspace: typeof french.workspace = {
     votes: "Votes",
     votesHint: "Linked competitions",
     noCompetition: "No linked competition",
-    emptyTitle: "No sales yet",
-    emptyMessage: "Spread the word about your event. Charts appear with the first ticket.",
+    empty: {
+      onSale: {
+        title: "No sales yet",
+        message: "Spread the word about your event. Charts appear with the first ticket.",
+      },
+      closed: { title: "No sales", message: "Sales closed before any ticket was sold." },
+    },
     cancelled: "This event is cancelled. Its sales move to refunds.",
     stale: "These figures are not up to date",
   },

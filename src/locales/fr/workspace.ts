@@ -57,9 +57,17 @@ export const workspace = {
     votes: "Votes",
     votesHint: "Concours liés",
     noCompetition: "Aucun concours lié",
-    emptyTitle: "Pas encore de vente",
-    emptyMessage:
-      "Faites connaître votre événement. Les graphiques s’affichent dès le premier billet.",
+    empty: {
+      onSale: {
+        title: "Pas encore de vente",
+        message:
+          "Faites connaître votre événement. Les graphiques s’affichent dès le premier billet.",
+      },
+      closed: {
+        title: "Aucune vente",
+        message: "La billetterie a fermé sans qu’aucun billet soit vendu.",
+      },
+    },
     cancelled: "Cet événement est annulé. Ses ventes passent en remboursement.",
     stale: "Ces chiffres ne sont pas à jour",
   },

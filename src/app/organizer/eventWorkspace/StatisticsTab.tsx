@@ -1,4 +1,4 @@
-import type { Event, EventStatistics } from "@tamani/domain";
+import { getEventStatus, type Event, type EventStatistics } from "@tamani/domain";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
@@ -11,6 +11,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { Skeleton } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
+import { useCurrentTime } from "@/lib/clock";
 import { useFormat } from "@/lib/format";
 import { useEventStatistics } from "@/lib/workspace/dashboard";
 import { AttendanceTiles, RevenueCard } from "./summaryCards";
@@ -64,6 +65,7 @@ export function StatisticsTab({ event }: { event: Event }) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   const query = useEventStatistics(event.id);
+  const emptyState = getEventStatus(event, useCurrentTime()) === "published" ? "onSale" : "closed";
   return (
     <ScrollContent onRefresh={query.refetch}>
       {event.status === "cancelled" && (
@@ -87,8 +89,8 @@ export function StatisticsTab({ event }: { event: Event }) {
                 {statistics.voteCount !== null && <AttendanceTiles statistics={statistics} />}
                 <StateCard
                   icon={Ticket}
-                  title={t("workspace.statistics.emptyTitle")}
-                  message={t("workspace.statistics.emptyMessage")}
+                  title={t(`workspace.statistics.empty.${emptyState}.title`)}
+                  message={t(`workspace.statistics.empty.${emptyState}.message`)}
                 />
               </>
             )}
