@@ -13,6 +13,8 @@ export type CsvCell = string | number | { time: number; timeZone: string } | nul
 
 interface CsvPageOptions<T> extends Omit<Parameters<typeof readPage>[1], "pageSize"> {
   header: string[];
+  /** Limits the read to `sortField` and these fields, which must be all that `createRow` uses. */
+  fields?: (keyof T & string)[];
   createRow: (item: T) => CsvCell[];
 }
 
@@ -42,11 +44,12 @@ export function formatCsvRows(rows: CsvCell[][]): string {
 /** Reads one page of an export. The first page also has the header and the total row count. */
 export async function readCsvPage<T>(
   query: Query<T>,
-  { header, createRow, ...pageOptions }: CsvPageOptions<T>,
+  { header, fields, createRow, ...pageOptions }: CsvPageOptions<T>,
 ): Promise<CsvPage> {
   const isFirstPage = pageOptions.cursor === null;
+  const pageQuery = fields ? (query.select(pageOptions.sortField, ...fields) as Query<T>) : query;
   const [{ items, nextCursor }, total] = await Promise.all([
-    readPage(query, { ...pageOptions, pageSize: EXPORT_PAGE_SIZE }),
+    readPage(pageQuery, { ...pageOptions, pageSize: EXPORT_PAGE_SIZE }),
     isFirstPage ? query.orderBy(pageOptions.sortField, pageOptions.direction).count().get() : null,
   ]);
   const rows = items.map(createRow);

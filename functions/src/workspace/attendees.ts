@@ -48,6 +48,7 @@ export const exportAttendees: Handler<typeof exportAttendeesContract> = async (
     ...ATTENDEE_ORDER,
     cursor,
     header: [...columns, ...timeColumns.map((column) => `${column} (${timeZoneName})`)],
+    fields: ["holderName", "holderPhone", "ticketTypeName", "status", "usedAt"],
     createRow: (ticket) => [
       ticket.holderName,
       ticket.holderPhone,
