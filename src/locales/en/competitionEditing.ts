@@ -68,15 +68,16 @@ export const competitionEditing: typeof french.competitionEditing = {
     edit: "Edit competition",
     byDay: "Votes per day",
     byContestant: "Revenue by contestant",
-    emptyTitle: "No votes yet",
+    emptyTitle: "No votes",
     emptyMessage:
       "Share each contestant’s link from the public page. Charts appear with the first vote.",
+    closedEmptyMessage: "Voting has closed, and no payment was confirmed.",
     unavailableTitle: "Competition unavailable",
     unavailableMessage: "This competition doesn’t exist, or another account organizes it.",
   },
   cancel: {
     open: "Cancel competition",
-    title: "Cancel the competition?",
+    title: "Cancel this competition?",
     message:
       "Voting stops at once, there will be no winner and every payment is refunded. This can’t be undone.",
     orders: "Paid orders",

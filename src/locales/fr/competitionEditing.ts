@@ -68,9 +68,10 @@ export const competitionEditing = {
     edit: "Modifier le concours",
     byDay: "Votes par jour",
     byContestant: "Recettes par candidat",
-    emptyTitle: "Pas encore de vote",
+    emptyTitle: "Aucun vote",
     emptyMessage:
       "Partagez le lien de chaque candidat depuis la page publique. Les graphiques s’affichent dès le premier vote.",
+    closedEmptyMessage: "Les votes sont clos, et aucun paiement n’a été confirmé.",
     unavailableTitle: "Concours indisponible",
     unavailableMessage: "Ce concours n’existe pas, ou un autre compte l’organise.",
   },
