@@ -213,10 +213,10 @@ describe("a payment confirmed after the deletion", () => {
 });
 
 describe("an interrupted deletion", () => {
-  async function interruptDeletion() {
+  async function interruptDeletion(service = "auth", method = "deleteUser") {
     const scenario = await createScenario();
     const orderId = await useEveryFeature(scenario);
-    jest.spyOn(scenario.context.auth, "deleteUser").mockRejectedValueOnce(new Error("Unavailable"));
+    jest.spyOn(scenario.context[service], method).mockRejectedValueOnce(new Error("Unavailable"));
     await expect(scenario.deleteOwnAccount()).rejects.toThrow("Unavailable");
     return { ...scenario, orderId };
   }
@@ -227,6 +227,12 @@ describe("an interrupted deletion", () => {
   ])("is finished by %s", async (_finisher, finish) => {
     const scenario = await interruptDeletion();
     await finish(scenario);
+    expect(await scenario.findPersonalData()).toEqual([`payments/${scenario.orderId}: payerPhone`]);
+  });
+
+  test("is finished by the job when the Auth user is already gone", async () => {
+    const scenario = await interruptDeletion("firestore", "recursiveDelete");
+    await scenario.runJobsAfter(5 * MINUTE_MS);
     expect(await scenario.findPersonalData()).toEqual([`payments/${scenario.orderId}: payerPhone`]);
   });
 

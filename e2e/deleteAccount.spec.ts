@@ -1,0 +1,95 @@
+import type { Page } from "@playwright/test";
+import { getPayments } from "../functions/src/payments/paymentDocument";
+import { insertCompetition } from "../test/functions/insertCompetition";
+import { readUser, signInAs, signInAsNewMember } from "./support/account";
+import { getVisibleText, openTab, pressButton } from "./support/app";
+import { publishEvent, serverContext } from "./support/backend";
+import { interceptFunction } from "./support/discovery";
+import { expect, test } from "./support/fixtures";
+import { buyTickets, listEventOrders } from "./support/purchase";
+import { captureState } from "./support/screenshots";
+
+async function openDeletion(page: Page) {
+  await openTab(page, "Profile");
+  await pressButton(page, "Delete my account");
+}
+
+async function answerApplePrompt(page: Page, email: string) {
+  await page.getByRole("textbox", { name: "Test e-mail" }).fill(email);
+  await pressButton(page, "Use this e-mail");
+}
+
+function readStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify({ ...localStorage }));
+}
+
+test("deleting an account clears both devices and keeps the order", async ({
+  page,
+  openDevice,
+}) => {
+  const { event } = await publishEvent();
+  const member = await signInAsNewMember(page);
+  await buyTickets(page, event, { quantity: 2 });
+  const otherDevice = await openDevice();
+  await signInAs(otherDevice, member);
+  await openTab(otherDevice, "Profile");
+
+  await page.goto("/profile");
+  const releasePreview = await interceptFunction(page, "previewAccountDeletion", "hold");
+  await openDeletion(page);
+  await captureState(page, "delete-account-loading");
+  await releasePreview();
+  await expect(getVisibleText(page, "You will lose 2 upcoming tickets")).toBeVisible();
+  await captureState(page, "delete-account-summary");
+  await pressButton(page, "Delete my account");
+  await captureState(page, "delete-account-confirm");
+  await pressButton(page, "Delete permanently");
+  await answerApplePrompt(page, member.email);
+  await expect(getVisibleText(page, "Account deleted")).toBeVisible();
+  await captureState(page, "delete-account-done");
+
+  await expect(getVisibleText(otherDevice, "You are a guest")).toBeVisible();
+  for (const device of [page, otherDevice])
+    await expect.poll(() => readStorage(device)).not.toContain(member.id);
+  await expect.poll(() => listEventOrders(event)).toMatchObject([{ status: "paid", userId: null }]);
+  const [order] = await listEventOrders(event);
+  const payment = await getPayments(serverContext.firestore).doc(order.id).get();
+  expect(payment.data()).toMatchObject({ holderName: null, holderPhone: null });
+  await expect(serverContext.auth.getUser(member.id)).rejects.toThrow();
+});
+
+test("a deletion that did not reach the server can be retried", async ({ page }) => {
+  const member = await signInAsNewMember(page);
+  await openDeletion(page);
+  await expect(getVisibleText(page, "What is deleted")).toBeVisible();
+  await captureState(page, "delete-account-no-tickets");
+  await pressButton(page, "Delete my account");
+  const restoreFunction = await interceptFunction(page, "deleteAccount", "abort");
+  await pressButton(page, "Delete permanently");
+  await answerApplePrompt(page, `other-${member.email}`);
+  await expect(getVisibleText(page, /could not be confirmed/)).toBeVisible();
+  await captureState(page, "delete-account-unknown-outcome");
+
+  await restoreFunction();
+  await pressButton(page, "Delete permanently");
+  await expect(getVisibleText(page, /remove Tamani from/)).toBeVisible();
+  await captureState(page, "delete-account-apple-step");
+  expect(await readUser(member.id)).toBeUndefined();
+});
+
+test("an organizer is shown what is still on sale", async ({ page }) => {
+  const { id: organizerId } = await signInAsNewMember(page, { isOrganizer: true });
+  await publishEvent({ organizerId });
+  await insertCompetition(serverContext, { organizerId });
+  const restoreFunction = await interceptFunction(page, "previewAccountDeletion", "abort");
+  await openDeletion(page);
+  await expect(getVisibleText(page, /Check your connection/)).toBeVisible();
+  await captureState(page, "delete-account-error");
+  await restoreFunction();
+  await pressButton(page, "Try again");
+
+  await expect(getVisibleText(page, "Your sales are still open")).toBeVisible();
+  await expect(page.getByRole("button", { name: /, (Event|Competition) · ends/ })).toHaveCount(2);
+  await expect(page.getByRole("button", { name: "Delete my account" })).toBeHidden();
+  await captureState(page, "delete-account-open-sales");
+});
