@@ -1,0 +1,67 @@
+import { getVisibleText, openApp, pressButton } from "./support/app";
+import { runScheduledJobs } from "./support/backend";
+import { getTextbox, openEventDetails, signInWithOwnEvent } from "./support/editor";
+import { expect, test } from "./support/fixtures";
+import { buyTickets, listEventOrders } from "./support/purchase";
+import { captureState } from "./support/screenshots";
+import { createPayerPhone } from "./support/simulator";
+import { listSmsTexts } from "./support/sms";
+
+const LONG_TITLE =
+  "Grande nuit des musiques mandingues et du zouglou, avec les orchestres de toute la lagune";
+
+async function waitForSms(phone: string, text: string): Promise<void> {
+  await expect(async () => {
+    await runScheduledJobs();
+    expect((await listSmsTexts(phone)).join("\n")).toContain(text);
+  }).toPass();
+}
+
+test("a new venue reaches a ticket that is already sold", async ({ page, openDevice }) => {
+  const event = await signInWithOwnEvent(page);
+  const buyerPage = await openDevice();
+  const phone = `+225${createPayerPhone()}`;
+  await buyTickets(buyerPage, event, { quantity: 2, phone });
+  await openEventDetails(page, event);
+  await expect(getVisibleText(page, "2 of 100 taken")).toBeVisible();
+  await captureState(page, "details-published");
+
+  await pressButton(page, "Edit event");
+  await expect(getVisibleText(page, /Tickets have been sold/)).toBeVisible();
+  await captureState(page, "editor-published");
+  await getTextbox(page, "Capacity").fill("1");
+  await pressButton(page, "Save changes");
+  await expect(page.getByRole("alert").filter({ hasText: "minimum capacity is 2" })).toBeVisible();
+  await captureState(page, "editor-capacity-refused");
+  await getTextbox(page, "Capacity").fill("2");
+  await getTextbox(page, "Venue name").fill("Palais de la Culture");
+  await pressButton(page, "Save changes");
+
+  await expect(getVisibleText(page, "2 of 2 taken")).toBeVisible();
+  await waitForSms(phone, "Palais de la Culture");
+  await buyerPage.reload();
+  await expect(getVisibleText(buyerPage, /Palais de la Culture/).first()).toBeVisible();
+});
+
+test("cancelling refunds the buyer and tells them by SMS", async ({ page, openDevice }) => {
+  const event = await signInWithOwnEvent(page, { title: LONG_TITLE, coverImageId: null });
+  const phone = `+225${createPayerPhone()}`;
+  await buyTickets(await openDevice(), event, { quantity: 2, phone });
+  await openEventDetails(page, event);
+
+  await pressButton(page, "Cancel event");
+  await expect(page.getByRole("dialog").getByText("10,000 F CFA")).toBeVisible();
+  await captureState(page, "details-cancel");
+  await pressButton(page, "Cancel permanently");
+  const progressTitle = getVisibleText(page, /^Cancellation (in progress|complete)$/);
+  await progressTitle.scrollIntoViewIfNeeded();
+  await captureState(page, "details-cancelling");
+
+  await waitForSms(phone, "is cancelled");
+  await expect(progressTitle).toHaveText("Cancellation complete");
+  await captureState(page, "details-cancelled");
+  expect(await listEventOrders(event)).toMatchObject([{ refundReason: "CANCELLED" }]);
+  await openApp(page, `/organizer/event-editor?eventId=${event.id}`);
+  await expect(getVisibleText(page, "This event can’t be edited")).toBeVisible();
+  await captureState(page, "editor-closed");
+});
