@@ -4,6 +4,7 @@ import { createId } from "../test/builders";
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { serverContext } from "./support/backend";
 import {
+  captureField,
   chooseCity,
   choosePhoto,
   getFutureDay,
@@ -32,11 +33,6 @@ async function fillRequiredFields(page: Page, title: string, cityName: string): 
 async function listDrafts(organizer: { id: string }) {
   const query = getEventDrafts(serverContext.firestore).where("organizerId", "==", organizer.id);
   return (await query.get()).docs.map((document) => document.data());
-}
-
-async function captureField(page: Page, label: string, name: string): Promise<void> {
-  await getTextbox(page, label).evaluate((input) => input.scrollIntoView({ block: "center" }));
-  await captureState(page, name);
 }
 
 test("a published draft appears in Search and on the Map @check-10", async ({ page }) => {

@@ -1,6 +1,6 @@
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { runScheduledJobs } from "./support/backend";
-import { getTextbox, openEventDetails, signInWithOwnEvent } from "./support/editor";
+import { captureField, getTextbox, openEventDetails, signInWithOwnEvent } from "./support/editor";
 import { expect, test } from "./support/fixtures";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
@@ -32,7 +32,7 @@ test("a new venue reaches a ticket that is already sold", async ({ page, openDev
   await getTextbox(page, "Capacity").fill("1");
   await pressButton(page, "Save changes");
   await expect(page.getByRole("alert").filter({ hasText: "minimum capacity is 2" })).toBeVisible();
-  await captureState(page, "editor-capacity-refused");
+  await captureField(page, "Capacity", "editor-capacity-refused");
   await getTextbox(page, "Capacity").fill("2");
   await getTextbox(page, "Venue name").fill("Palais de la Culture");
   await pressButton(page, "Save changes");
@@ -54,7 +54,7 @@ test("cancelling refunds the buyer and tells them by SMS", async ({ page, openDe
   await captureState(page, "details-cancel");
   await pressButton(page, "Cancel permanently");
   const progressTitle = getVisibleText(page, /^Cancellation (in progress|complete)$/);
-  await progressTitle.scrollIntoViewIfNeeded();
+  await expect(progressTitle).toBeInViewport();
   await captureState(page, "details-cancelling");
 
   await waitForSms(phone, "is cancelled");

@@ -5,8 +5,9 @@ import { getEvents } from "../../functions/src/events/collections";
 import { signInAsNewMember } from "./account";
 import { openApp, pressButton } from "./app";
 import { publishEvent, serverContext } from "./backend";
+import { captureState } from "./screenshots";
 
-export const COVER_PATH = path.join(__dirname, "../../dev/seed/artwork/festival-lagoon.webp");
+const COVER_PATH = path.join(__dirname, "../../dev/seed/artwork/festival-lagoon.webp");
 
 /** Returns a calendar day, as "2027-03-06". */
 export function getFutureDay(dayCount: number): string {
@@ -15,6 +16,12 @@ export function getFutureDay(dayCount: number): string {
 
 export function getTextbox(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });
+}
+
+/** Captures the form with the text field named `label` in its middle. */
+export async function captureField(page: Page, label: string, name: string): Promise<void> {
+  await getTextbox(page, label).evaluate((input) => input.scrollIntoView({ block: "center" }));
+  await captureState(page, name);
 }
 
 /** Sets the `DateTimeField` named `label` to `localTime` ("2027-03-06T00:30") in its time zone. */
@@ -62,7 +69,7 @@ export async function signInWithOwnEvent(
 
 export async function openEventDetails(page: Page, event: { id: string }): Promise<void> {
   await openApp(page, `/organizer/events/${event.id}`);
-  await page.getByText("Details", { exact: true }).click();
+  await page.getByRole("radio", { name: "Details" }).click();
 }
 
 export async function listOwnEvents(organizer: { id: string }) {

@@ -1,6 +1,7 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { SPACING } from "@/constants/layout";
+import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { RADII, SPACING } from "@/constants/layout";
 import { useIsUploadingImage } from "@/lib/imageUpload";
 import { Button } from "../Button";
 import { Card } from "../Card";
@@ -25,14 +26,27 @@ interface EditorFooterProps {
   publish: FooterAction;
 }
 
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
+      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
+
 /** The Save draft and Publish buttons of an editor, for the footer of a `Screen`. */
 export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: EditorFooterProps) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isDisabled = useIsUploadingImage() || publish.isLoading || saveDraft?.isLoading;
   return (
     <Card isRaised style={styles.card}>
       {invalidFieldLabels.length > 0 && (
-        <ScrollView style={styles.summary}>
+        <ScrollView style={[styles.summary, isKeyboardVisible && styles.compactSummary]}>
           <Notice
             tone="error"
             title={t("eventEditing.footer.invalidFields", { count: invalidFieldLabels.length })}
@@ -64,7 +78,8 @@ export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: 
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm },
-  // The form must stay visible between the summary and the keyboard.
-  summary: { maxHeight: 128, flexGrow: 0 },
+  summary: { maxHeight: 148, flexGrow: 0, borderRadius: RADII.button },
+  // On a small phone, the focused field must fit between the header and the summary.
+  compactSummary: { maxHeight: 64 },
   button: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -1,17 +1,25 @@
-import { listEventsByIdContract, listEventsContract } from "@tamani/domain";
+import {
+  getEventStatisticsContract,
+  listEventsByIdContract,
+  listEventsContract,
+  listMapEventsContract,
+  listOrganizerEventsContract,
+} from "@tamani/domain";
 import { useQueryClient } from "@tanstack/react-query";
 
-const LIST_QUERY_NAMES = [
-  listEventsContract.name,
-  listEventsByIdContract.name,
-  "listMapEvents",
-  "listOrganizerEvents",
+const AFFECTED_CONTRACTS = [
+  listEventsContract,
+  listEventsByIdContract,
+  listMapEventsContract,
+  listOrganizerEventsContract,
+  getEventStatisticsContract,
 ];
 
-/** Returns the function that refreshes every list in which an event or a draft can appear. */
+/** Returns the function that refreshes every query in which an event or a draft can appear. */
 export function useInvalidateEventLists() {
   const queryClient = useQueryClient();
   return () => {
-    for (const name of LIST_QUERY_NAMES) void queryClient.invalidateQueries({ queryKey: [name] });
+    for (const { name } of AFFECTED_CONTRACTS)
+      void queryClient.invalidateQueries({ queryKey: [name] });
   };
 }

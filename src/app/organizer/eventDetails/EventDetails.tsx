@@ -79,7 +79,8 @@ export function EventDetails({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
   const query = useEvent(eventId);
   return (
-    <ScrollContent>
+    // The key scrolls back to the top after a cancellation, where its progress shows.
+    <ScrollContent key={query.data?.status}>
       <QueryView query={query} skeleton={<EventCardSkeleton />}>
         {(event) =>
           event ? (

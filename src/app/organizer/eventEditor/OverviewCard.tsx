@@ -36,7 +36,7 @@ export function OverviewCard({ control }: { control: Control<EventForm> }) {
         errorCode={category.fieldState.error?.message}
       >
         <ChipGroup
-          layout="wrap"
+          layout="fill"
           options={categoryOptions}
           value={category.field.value}
           onChange={category.field.onChange}
