@@ -8,8 +8,8 @@ import {
   type TicketType,
 } from "@tamani/domain";
 import { getEventSecrets } from "../events/collections";
+import { requireMember } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
-import { requireOrganizer } from "../workspace/access";
 import { readEventState } from "./eventState";
 
 function createForm(event: Event, ticketTypes: TicketType[], onlineUrl: string): EventForm {
@@ -45,7 +45,7 @@ export const getEventForm: Handler<typeof getEventFormContract> = async (
   { eventId },
 ) => {
   const { firestore } = context;
-  const { id: organizerId } = await requireOrganizer(context, caller);
+  const organizerId = requireMember(caller);
   const { event, draft, ticketTypes } = await firestore.runTransaction(
     (transaction) => readEventState(firestore, transaction, { eventId, organizerId }),
     { readOnly: true },

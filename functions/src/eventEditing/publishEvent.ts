@@ -15,6 +15,7 @@ import {
   type User,
 } from "@tamani/domain";
 import { FieldValue, type Firestore, type Transaction } from "firebase-admin/firestore";
+import { getCompetitions } from "../competitions/collections";
 import { getEvents, getEventSecrets, getTicketTypes } from "../events/collections";
 import { createEventDocument } from "../events/eventDocument";
 import { consumeRateLimit, type RateLimit } from "../runtime/rateLimit";
@@ -41,7 +42,7 @@ function requireValidInput(form: EventForm, { ticketTypes }: EventState, now: nu
 
 /** Events and competitions share `salesTotals`, so they must never share an id. */
 async function requireUnusedId(firestore: Firestore, transaction: Transaction, eventId: string) {
-  const competition = await transaction.get(firestore.collection("competitions").doc(eventId));
+  const competition = await transaction.get(getCompetitions(firestore).doc(eventId));
   if (competition.exists) throw new DomainError("FORBIDDEN");
 }
 
