@@ -30,16 +30,17 @@ const votePackFormSchema = z.object({
 });
 
 /** The editor's fields as typed: bounded in size, and possibly incomplete. */
-export const competitionFormSchema = eventFormSchema
-  .pick({ coverImageId: true, startsAt: true, endsAt: true })
-  .extend({
-    name: z.string().max(COMPETITION_TEXT_LENGTHS.name),
-    description: z.string().max(COMPETITION_TEXT_LENGTHS.description),
-    eventId: idSchema.nullable(),
-    timeZone: z.enum(Object.values(TIME_ZONES)),
-    contestants: z.array(contestantFormSchema).max(MAX_CONTESTANT_COUNT).refine(hasUniqueIds),
-    votePacks: z.array(votePackFormSchema).max(MAX_VOTE_PACK_COUNT).refine(hasUniqueIds),
-  });
+export const competitionFormSchema = z.object({
+  coverImageId: imageIdSchema.nullable(),
+  name: z.string().max(COMPETITION_TEXT_LENGTHS.name),
+  description: z.string().max(COMPETITION_TEXT_LENGTHS.description),
+  eventId: idSchema.nullable(),
+  timeZone: z.enum(Object.values(TIME_ZONES)),
+  startsAt: eventFormSchema.shape.startsAt,
+  endsAt: eventFormSchema.shape.endsAt,
+  contestants: z.array(contestantFormSchema).max(MAX_CONTESTANT_COUNT).refine(hasUniqueIds),
+  votePacks: z.array(votePackFormSchema).max(MAX_VOTE_PACK_COUNT).refine(hasUniqueIds),
+});
 export type CompetitionForm = z.infer<typeof competitionFormSchema>;
 
 /** `competitionDrafts/{id}`. Publishing deletes it and creates the competition under the same id. */

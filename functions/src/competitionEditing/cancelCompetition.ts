@@ -63,8 +63,8 @@ export const cancelCompetition: Handler<typeof cancelCompetitionContract> = asyn
 
 /**
  * Closes one page of orders, and returns false once none is left. No order becomes paid after the
- * cancellation, because a settlement has a precondition on the competition; so an order that is
- * created after the last page is refunded by its own settlement.
+ * cancellation, because a settlement has a precondition on the competition. An order that is
+ * created after the last page expires when its payment is started.
  */
 export async function advanceCancellation(context: Context, competitionId: string) {
   const query = selectOrders(context, competitionId);
