@@ -108,7 +108,7 @@ export class Door {
     const isListPreferred = isKnownUsed || (ticket !== null && !this.isServerReachable);
     if (this.options.isOnline() && !isListPreferred) {
       const verdict = await this.askServer(scan, ticket !== null || downloadedAt !== null);
-      if (verdict?.ticket) await this.recordTicket(verdict.ticket);
+      if (verdict?.ticket) this.recordTicket(verdict.ticket);
       if (verdict) return verdict;
     }
 
@@ -148,7 +148,7 @@ export class Door {
     const { qrDigest } = ticket;
     await this.queue.addScan(this.options.eventId, { ...scan, scannedAt, qrDigest });
     const usedTicket = markUsed(ticket, scannedAt, scan.gateName);
-    await this.recordTicket(usedTicket);
+    this.recordTicket(usedTicket);
     return { outcome: "admitted", ticket: usedTicket };
   }
 
@@ -159,10 +159,11 @@ export class Door {
     return markUsed(ticket, queuedScan.scannedAt, queuedScan.gateName);
   }
 
-  private async recordTicket(ticket: DoorTicket): Promise<void> {
+  /** The verdict is already on the server or in the queue, so it does not wait for this write. */
+  private recordTicket(ticket: DoorTicket): void {
     this.list.putTicket(ticket);
-    // The verdict is already on the server or in the queue. The next refresh reports the failure.
-    await this.list.save().catch(() => {});
+    // The next refresh repeats a failed write, and reports it.
+    this.list.save().catch(() => {});
   }
 
   private async closeIfRefused(error: unknown): Promise<void> {
