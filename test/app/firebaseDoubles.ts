@@ -28,6 +28,8 @@ function compareValues(left, right) {
   return Number(left > right) - Number(left < right);
 }
 
+const FILTERS = { "==": (left, right) => left === right, "<=": (left, right) => left <= right };
+
 export const firestoreDouble = {
   getFirestore: jest.fn(() => ({})),
   doc: (_firestore, ...segments) => ({ path: segments.join("/") }),
@@ -37,8 +39,9 @@ export const firestoreDouble = {
     constraints: [...source.constraints, ...constraints],
   }),
   where: (field, operator, value) => (documents) => {
-    if (operator !== "==") throw new Error(`The Firestore double has no operator "${operator}"`);
-    return documents.filter((document) => document.data()[field] === value);
+    const matches = FILTERS[operator];
+    if (!matches) throw new Error(`The Firestore double has no operator "${operator}"`);
+    return documents.filter((document) => matches(document.data()[field], value));
   },
   orderBy: (field, direction) => (documents) =>
     [...documents].sort(
@@ -48,6 +51,13 @@ export const firestoreDouble = {
   limit: (count) => (documents) => documents.slice(0, count),
   getDoc: jest.fn(async (reference) => getDocumentSnapshot(reference)),
   getDocsFromServer: jest.fn(async (source) => getQuerySnapshot(source)),
+  sum: (field) => (documents) =>
+    documents.reduce((total, document) => total + document.data()[field], 0),
+  getAggregateFromServer: jest.fn(async (source, aggregates) => {
+    const { docs } = getQuerySnapshot(source);
+    const entries = Object.entries(aggregates).map(([name, aggregate]) => [name, aggregate(docs)]);
+    return { data: () => Object.fromEntries(entries) };
+  }),
   setDoc: jest.fn(async ({ path }, data) => setDocument(path, data)),
   updateDoc: jest.fn(async ({ path }, data) =>
     setDocument(path, { ...backend.documents.get(path), ...data }),
