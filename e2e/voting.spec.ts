@@ -37,7 +37,7 @@ test("a guest's 10 votes appear on a second device without a refresh @check-06",
   await captureState(page, "voting-counted");
   await expectRank(secondDevice, 1, "Moussa Diop", "12,485");
 
-  await pressButton(page, /^Receipt /);
+  await pressButton(page, /Your receipt code/);
   await expect(getVisibleText(page, "This receipt is in the ledger.")).toBeVisible();
   await captureState(page, "voting-ledger-receipt");
 });
@@ -60,7 +60,8 @@ test("a second vote takes two taps, and both appear in History", async ({ page }
   await pressButton(page, "Back");
   await openTab(page, "Tickets");
   await page.getByRole("radio", { name: "History" }).click();
-  await expect(page.getByRole("button", { name: /Fanta Camara.*Paid/ })).toHaveCount(2);
+  const paidOrders = page.getByRole("button", { name: /^Voix d’Or.*Paid/ });
+  await expect(paidOrders.filter({ hasText: "10 votes for Fanta Camara" })).toHaveCount(2);
 });
 
 test("a pending vote resumes after the app is killed", async ({ page }) => {

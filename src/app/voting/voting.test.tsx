@@ -179,7 +179,7 @@ describe("a vote's payment", () => {
 
   test("shows the rank only once it includes the new votes", async () => {
     await renderPayment(PAID);
-    await screen.findByText("Receipt 7KQ2-M9XD-410B");
+    await screen.findByText("7KQ2-M9XD-410B");
     expect(screen.queryByText("No. 2 of 2")).toBeNull();
     act(() => setVotes("aicha", 20, 3000));
     expect(await screen.findByText("No. 1 of 2")).toBeOnTheScreen();

@@ -47,7 +47,6 @@ export function UnavailableButton({ phase }: { phase: Exclude<CompetitionPhase, 
   return (
     <Button
       isDisabled
-      variant="secondary"
       icon={Lock}
       label={t(phase === "upcoming" ? "voting.notOpen" : "voting.closed")}
       onPress={() => {}}

@@ -45,7 +45,9 @@ export function VoteSheet(props: VoteSheetProps) {
             {isRanked ? t("voting.standing", { rank: index + 1, voteText }) : competition.name}
           </Text>
         </ContestantSummary>
-        <ShareButton competitionName={competition.name} contestant={contestant} />
+        {(phase === "open" || phase === "upcoming") && (
+          <ShareButton competitionName={competition.name} contestant={contestant} />
+        )}
       </Row>
       {phase === "open" ? (
         <QueryView query={votePacks} skeleton={<RowSkeletons rowCount={2} />}>

@@ -6,6 +6,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { ContestantSummary } from "@/components/ContestantSummary";
+import { Divider } from "@/components/Divider";
 import { ListRow } from "@/components/ListRow";
 import { Skeleton } from "@/components/Skeleton";
 import { Row } from "@/components/Stack";
@@ -69,6 +70,7 @@ export function VoteCountedCard({ order }: { order: VoteOrder }) {
           onPress: () => openCompetition(),
         }}
       >
+        <Divider />
         <UpdatedRank order={order} />
       </StateCard>
       {receiptCode !== null && (
@@ -76,7 +78,7 @@ export function VoteCountedCard({ order }: { order: VoteOrder }) {
           <ListRow
             icon={ShieldCheck}
             tone="success"
-            title={t("voting.counted.receipt", { code: formatCode(receiptCode) })}
+            title={formatCode(receiptCode)}
             subtitle={t("voting.counted.verify")}
             onPress={() => navigation.navigate("Ledger", { competitionId, receiptCode })}
           />
