@@ -1,8 +1,18 @@
 import type { Page } from "@playwright/test";
+import { DAY_MS } from "@tamani/domain";
+import { getOrders } from "../functions/src/orders/orderDocument";
 import { getPayments } from "../functions/src/payments/paymentDocument";
+import { getMemberOwnerKey } from "../functions/src/runtime/caller";
+import { buildOrder } from "../test/builders";
 import { insertCompetition } from "../test/functions/insertCompetition";
-import { readUser, signInAs, signInAsNewMember } from "./support/account";
-import { getVisibleText, openTab, pressButton } from "./support/app";
+import {
+  continueWithProvider,
+  createMember,
+  readUser,
+  signInAs,
+  signInAsNewMember,
+} from "./support/account";
+import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
@@ -92,4 +102,19 @@ test("an organizer is shown what is still on sale", async ({ page }) => {
   await expect(page.getByRole("button", { name: /, (Event|Competition) · ends/ })).toHaveCount(2);
   await expect(page.getByRole("button", { name: "Delete my account" })).toBeHidden();
   await captureState(page, "delete-account-open-sales");
+});
+
+test("a link asks for a sign-in, then warns of a pending order", async ({ page }) => {
+  const member = await createMember();
+  const order = buildOrder({ userId: member.id, expiresAt: Date.now() + DAY_MS });
+  await getOrders(serverContext.firestore)
+    .doc(order.id)
+    .set({ ...order, ownerKey: getMemberOwnerKey(member.id) });
+  await openApp(page, "/delete-account");
+  await expect(getVisibleText(page, "Sign in first")).toBeVisible();
+  await captureState(page, "delete-account-guest");
+  await pressButton(page, "Sign in");
+  await continueWithProvider(page, member.email);
+  await expect(getVisibleText(page, /waiting for your payment/)).toBeVisible();
+  await captureState(page, "delete-account-pending-order");
 });

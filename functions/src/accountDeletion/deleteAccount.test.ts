@@ -12,6 +12,7 @@ import {
   FRIEND_EMAIL,
   FRIEND_PHONE,
 } from "@test/functions/transfers";
+import { createVoteShop } from "@test/functions/voteShop";
 import { registerMember } from "../accounts/registerMember";
 import { createSmsEntry, getSmsOutbox } from "../notifications/smsOutbox";
 import { cancelOrder } from "../orders/cancelOrder";
@@ -59,7 +60,7 @@ function queueSms({ context, event }) {
 }
 
 /** Leaves the member's data in every collection that can hold it. Returns the paid order's id. */
-async function useEveryFeature(scenario) {
+async function insertPersonalData(scenario) {
   const { context, user, caller, buyer, event } = scenario;
   const { orderId } = await scenario.buyTickets({ ...buyer, quantity: 3 });
   const tickets = await scenario.readTickets();
@@ -98,7 +99,7 @@ async function useEveryFeature(scenario) {
 describe("after a deletion", () => {
   test("the only personal data in the database is the payer phone of a refundable payment", async () => {
     const scenario = await createScenario();
-    const orderId = await useEveryFeature(scenario);
+    const orderId = await insertPersonalData(scenario);
     expect((await scenario.findPersonalData()).length).toBeGreaterThan(15);
     await scenario.deleteOwnAccount();
     expect(await scenario.findPersonalData()).toEqual([`payments/${orderId}: payerPhone`]);
@@ -106,7 +107,7 @@ describe("after a deletion", () => {
 
   test("the jobs leave neither personal data nor the user id once the event is over", async () => {
     const scenario = await createScenario();
-    await useEveryFeature(scenario);
+    await insertPersonalData(scenario);
     await scenario.deleteOwnAccount();
     await scenario.runJobsAfter(8 * DAY_MS);
     expect(await scenario.findPersonalData()).toEqual([]);
@@ -142,6 +143,23 @@ describe("after a deletion", () => {
     await scenario.runJobsAfter(DAY_MS);
     expect(script.refundRequests).toMatchObject([{ orderId }]);
     expect(await scenario.findPersonalData()).toEqual([]);
+  });
+
+  test("a vote still counts, and its payer phone goes once the competition is over", async () => {
+    const shop = await createVoteShop();
+    const { context, clock, competition } = shop;
+    const { caller } = await insertUser(context);
+    const { orderId } = await shop.startOrder({
+      caller,
+      payerPhone: BUYER_PHONE,
+      selection: shop.selectVotes(),
+    });
+    await deleteAccount(context, caller, { displayedTicketCount: 0 });
+    await shop.confirmPayment(orderId);
+    clock.now = competition.endsAt + DAY_MS;
+    await releaseRetainedPayments(context);
+    expect((await shop.readCompetition()).voteCount).toBe(10);
+    expect(await searchDatabase(context.firestore, /0501234567|voterKey/)).toEqual([]);
   });
 
   test("a queued SMS stays if another holder has the same phone", async () => {
@@ -215,7 +233,7 @@ describe("a payment confirmed after the deletion", () => {
 describe("an interrupted deletion", () => {
   async function interruptDeletion(service = "auth", method = "deleteUser") {
     const scenario = await createScenario();
-    const orderId = await useEveryFeature(scenario);
+    const orderId = await insertPersonalData(scenario);
     jest.spyOn(scenario.context[service], method).mockRejectedValueOnce(new Error("Unavailable"));
     await expect(scenario.deleteOwnAccount()).rejects.toThrow("Unavailable");
     return { ...scenario, orderId };

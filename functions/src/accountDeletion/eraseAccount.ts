@@ -1,6 +1,7 @@
 import type { FirebaseAuthError } from "firebase-admin/auth";
-import type { Transaction } from "firebase-admin/firestore";
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { getUsers } from "../accounts/collections";
+import { getCompetitionDrafts } from "../competitionEditing/collections";
 import { getCompetitions } from "../competitions/collections";
 import type { Context } from "../context";
 import { getEventDrafts } from "../eventEditing/collections";
@@ -36,7 +37,11 @@ async function anonymizeOrders(context: Context, deletion: AccountDeletion): Pro
       const { id, kind } = order.data();
       orderIds.add(id);
       transaction.update(order.ref, { ownerKey: DELETED_OWNER, userId: null });
-      transaction.update(getPayments(firestore).doc(id), { holderName: null, holderPhone: null });
+      transaction.update(getPayments(firestore).doc(id), {
+        holderName: null,
+        holderPhone: null,
+        voterKey: FieldValue.delete(),
+      });
       transaction.set(getRetainedPayments(firestore).doc(id), {
         id,
         isUndeliverable: kind === "ticket" && !deletion.paidOrderIds.includes(id),
@@ -116,7 +121,7 @@ async function deletePrivateDocuments({ firestore }: Context, userId: string): P
     deleteDocuments(getNotifications(firestore).where("userId", "==", userId)),
     deleteDocuments(getStaffGrants(firestore).where("userId", "==", userId)),
     deleteDocuments(getEventDrafts(firestore).where("organizerId", "==", userId)),
-    deleteDocuments(firestore.collection("competitionDrafts").where("organizerId", "==", userId)),
+    deleteDocuments(getCompetitionDrafts(firestore).where("organizerId", "==", userId)),
   ]);
 }
 

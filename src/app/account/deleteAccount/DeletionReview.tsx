@@ -14,7 +14,7 @@ import { Text } from "@/components/Text";
 import type { Member } from "@/contexts/session";
 import { useDeletionPreview, type useDeleteAccount } from "@/lib/account/deleteAccount";
 import { useIsOnline } from "@/lib/network";
-import { DeletionSummary } from "./DeletionSummary";
+import { DeletionSkeleton, DeletionSummary } from "./DeletionSummary";
 import { OpenSales } from "./OpenSales";
 
 interface DeletionReviewProps {
@@ -57,7 +57,7 @@ export function DeletionReview({ member, deletion }: DeletionReviewProps) {
       }
     >
       <ScrollContent onRefresh={refetch}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<DeletionSkeleton />}>
           {(data) =>
             isAllowed ? (
               <DeletionSummary preview={data} isOrganizer={member.isOrganizer} />

@@ -13,8 +13,10 @@ import { Card } from "@/components/Card";
 import { IconBadge } from "@/components/IconBadge";
 import { InfoRow } from "@/components/InfoRow";
 import { Notice } from "@/components/Notice";
-import { Row } from "@/components/Stack";
+import { Skeleton } from "@/components/Skeleton";
+import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { RADII } from "@/constants/layout";
 import { useOpenWallet } from "@/lib/wallet/walletNavigation";
 
 const LOST_ITEMS = [
@@ -79,5 +81,26 @@ export function DeletionSummary({ preview, isOrganizer }: DeletionSummaryProps) 
         )}
       </Card>
     </>
+  );
+}
+
+export function DeletionSkeleton() {
+  return (
+    <Stack>
+      <Card>
+        <Skeleton width="50%" height={20} />
+        {LOST_ITEMS.map(({ name }) => (
+          <Row key={name} gap="md">
+            <Skeleton width={36} height={36} radius={RADII.pill} />
+            <Skeleton width="65%" />
+          </Row>
+        ))}
+      </Card>
+      <Card>
+        <Skeleton width="50%" height={20} />
+        <Skeleton />
+        <Skeleton width="80%" />
+      </Card>
+    </Stack>
   );
 }

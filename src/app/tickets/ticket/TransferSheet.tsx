@@ -56,6 +56,7 @@ export function TransferSheet({ ticket, transfer, isOpen, onClose }: TransferShe
   const { formatTime } = useFormat();
   const isMember = useMember() !== null;
   const [recipient, setRecipient] = useState<Recipient | null>(null);
+  const isTyping = isMember && recipient === null;
   const { event } = ticket;
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
@@ -89,13 +90,16 @@ export function TransferSheet({ ticket, transfer, isOpen, onClose }: TransferShe
       isOpen={isOpen}
       onClose={closeSheet}
     >
-      <SummaryCard
-        imageId={event.coverImageId}
-        title={event.title}
-        subtitle={`${ticket.ticketTypeName} · ${formatTime(event.startsAt, event.timeZone, "shortDate")}`}
-      />
+      {/* While the sender types, the field needs the room above the keyboard. */}
+      {!isTyping && (
+        <SummaryCard
+          imageId={event.coverImageId}
+          title={event.title}
+          subtitle={`${ticket.ticketTypeName} · ${formatTime(event.startsAt, event.timeZone, "shortDate")}`}
+        />
+      )}
       {!isMember && <SignInInvitation onLeave={closeSheet} />}
-      {isMember && !recipient && (
+      {isTyping && (
         <>
           <Text color="secondaryText">{t("transfers.introduction")}</Text>
           <RecipientField control={control} onSubmit={reviewRecipient} />
