@@ -5,7 +5,7 @@ import {
   type CompetitionForm,
 } from "@tamani/domain";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
+import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import { Fragment } from "react";
 import { useController, useFieldArray, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -34,7 +34,7 @@ function ContestantFields({ control, index, onRemove }: ContestantFieldsProps) {
   const isUploadingImage = useIsUploadingImage();
   const removeButton = onRemove && (
     <IconButton
-      icon={Trash}
+      icon={UserRoundMinus}
       isPlain
       color="error"
       label={t("competitionEditing.contestant.remove", { number })}
