@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { createApp, loadRuntime } from "@/app/App";
+import { restartFirestoreOnReconnection } from "@/lib/firestoreConnection";
 import { parseEnvironment } from "@/services/config";
 import { createCredentialServices } from "@/services/credentials/createCredentialServices";
 import { nativeDateTimePicker } from "@/services/dateTimePicker/nativeDateTimePicker";
@@ -19,12 +20,15 @@ const environment = parseEnvironment({
   EXPO_PUBLIC_SUPPORT_URL: process.env.EXPO_PUBLIC_SUPPORT_URL,
 });
 
+const firebase = createFirebaseClients({
+  apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
+});
+restartFirestoreOnReconnection(firebase.firestore);
+
 const runtimePromise = loadRuntime({
-  firebase: createFirebaseClients({
-    apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
-    projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-    appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
-  }),
+  firebase,
   functionsUrl: getProductionFunctionsUrl(environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
   supportUrl: environment.EXPO_PUBLIC_SUPPORT_URL,
   credentials: createCredentialServices({

@@ -7,8 +7,10 @@ import { loadDeviceId } from "@/lib/deviceId";
 import { connectQueriesToDevice } from "@/lib/network";
 import type { Services } from "@/services";
 import { DeviceStore } from "@/services/deviceStore";
+import { ErrorBoundary } from "./shell/ErrorBoundary";
 import { Navigation } from "./shell/Navigation";
 import { Providers } from "./shell/Providers";
+import { StartupFailure } from "./shell/StartupFailure";
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const deviceStore = await DeviceStore.load();
@@ -40,9 +42,11 @@ export function createApp(runtimePromise: Promise<Runtime>) {
   connectQueriesToDevice();
   return function App() {
     return (
-      <Suspense>
-        <LoadedApp runtimePromise={runtimePromise} />
-      </Suspense>
+      <ErrorBoundary renderFallback={(error) => <StartupFailure error={error} />}>
+        <Suspense>
+          <LoadedApp runtimePromise={runtimePromise} />
+        </Suspense>
+      </ErrorBoundary>
     );
   };
 }

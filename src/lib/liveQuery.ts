@@ -60,7 +60,7 @@ export function getLiveQueryKey(path: string | null) {
 function useListener<T>(
   listen: Listen,
   path: string | null,
-  parse: (value: unknown) => T,
+  schema: z.ZodType<T>,
   { isPersisted }: LiveOptions,
 ) {
   const { firestore } = useRuntime().firebase;
@@ -79,7 +79,11 @@ function useListener<T>(
       onSnapshot({ value, isEmpty, isFromCache }) {
         // The SDK's cache is partial, and it raises an empty snapshot when it cannot connect.
         setError(isFromCache && isEmpty ? new DomainError("NETWORK") : null);
-        if (!isFromCache) queryClient.setQueryData(getLiveQueryKey(path), parse(value));
+        if (isFromCache) return;
+        // Firestore calls this from a timer, where an exception terminates a release build.
+        const { success, data, error: cause } = schema.safeParse(value);
+        if (success) queryClient.setQueryData(getLiveQueryKey(path), data);
+        else setError(new DomainError("INTERNAL", { path }, { cause }));
       },
       onError(cause) {
         setError(
@@ -95,7 +99,7 @@ function useListener<T>(
       unsubscribe();
       setError(null);
     };
-  }, [attemptCount, firestore, listen, parse, path, queryClient]);
+  }, [attemptCount, firestore, listen, path, queryClient, schema]);
 
   return { data, error, refetch };
 }
@@ -106,8 +110,8 @@ export function useLiveDocument<T>(
   schema: z.ZodType<T>,
   options: LiveOptions = {},
 ) {
-  const [parse] = useState(() => (value: unknown) => schema.nullable().parse(value));
-  return useListener(listenToDocument, path, parse, options);
+  const [documentSchema] = useState(() => schema.nullable());
+  return useListener(listenToDocument, path, documentSchema, options);
 }
 
 /** Listens to a whole collection, which must be of bounded size. */
@@ -116,6 +120,6 @@ export function useLiveCollection<T>(
   schema: z.ZodType<T>,
   options: LiveOptions = {},
 ) {
-  const [parse] = useState(() => (value: unknown) => z.array(schema).parse(value));
-  return useListener(listenToCollection, path, parse, options);
+  const [collectionSchema] = useState(() => z.array(schema));
+  return useListener(listenToCollection, path, collectionSchema, options);
 }

@@ -11,9 +11,11 @@ export function connectQueriesToDevice(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      // iOS reports no network change that happened while the app was in the background.
+      if (state === "active") void NetInfo.refresh();
+      setFocused(state === "active");
+    });
     return () => subscription.remove();
   });
 }

@@ -25,7 +25,12 @@ export class DeviceStore {
   private constructor(private readonly storedJson: Map<string, string | null>) {}
 
   static async load(): Promise<DeviceStore> {
-    return new DeviceStore(new Map(await AsyncStorage.multiGet(await listStorageKeys(""))));
+    try {
+      return new DeviceStore(new Map(await AsyncStorage.multiGet(await listStorageKeys(""))));
+    } catch (cause) {
+      // An empty store in its place would overwrite the device id, and so lose a guest's tickets.
+      throw new DomainError("STORAGE_FAILED", {}, { cause });
+    }
   }
 
   get<T>(definition: StoredValue<T>): T {

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager, timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { resetBackend } from "./backend";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -29,6 +29,9 @@ jest.mock("firebase/firestore", () => jest.requireActual("./firebaseDoubles").fi
 jest.mock("firebase/functions", () => jest.requireActual("./firebaseDoubles").functionsDouble);
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Query observers are notified from a timer, outside the `act` scope of whatever caused the change.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The query cache schedules garbage collection days ahead, which must not keep Jest alive.
 timeoutManager.setTimeoutProvider({

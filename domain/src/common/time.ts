@@ -22,22 +22,43 @@ const TIME_PATTERNS = {
 };
 export type TimeFormat = keyof typeof TIME_PATTERNS;
 
+/**
+ * No zone of the XOF area has daylight saving time. Given an offset instead of a name, date-fns-tz
+ * skips `Intl.DateTimeFormat`, which Hermes delegates to the operating system at each call.
+ */
+const FIXED_OFFSETS: Record<string, string> = {
+  UTC: "+00:00",
+  "Africa/Abidjan": "+00:00",
+  "Africa/Bamako": "+00:00",
+  "Africa/Bissau": "+00:00",
+  "Africa/Dakar": "+00:00",
+  "Africa/Lome": "+00:00",
+  "Africa/Ouagadougou": "+00:00",
+  "Africa/Niamey": "+01:00",
+  "Africa/Porto-Novo": "+01:00",
+};
+
+function formatPattern(time: number, timeZone: string, pattern: string, locale: Locale = "en") {
+  const zone = FIXED_OFFSETS[timeZone] ?? timeZone;
+  return formatInTimeZone(time, zone, pattern, { locale: DATE_LOCALES[locale] });
+}
+
 export function formatTime(
   time: number,
   timeZone: string,
   format: TimeFormat,
   locale: Locale,
 ): string {
-  return formatInTimeZone(time, timeZone, TIME_PATTERNS[format], { locale: DATE_LOCALES[locale] });
+  return formatPattern(time, timeZone, TIME_PATTERNS[format], locale);
 }
 
 /** Returns "GMT" or "GMT+1". */
 export function formatTimeZone(time: number, timeZone: string): string {
-  const offsetHours = Number(formatInTimeZone(time, timeZone, "x"));
+  const offsetHours = Number(formatPattern(time, timeZone, "x"));
   return offsetHours === 0 ? "GMT" : `GMT${offsetHours > 0 ? "+" : ""}${offsetHours}`;
 }
 
 /** Returns the calendar day of `time` in `timeZone`, as "2027-03-06". */
 export function getDayKey(time: number, timeZone: string): string {
-  return formatInTimeZone(time, timeZone, "yyyy-MM-dd");
+  return formatPattern(time, timeZone, "yyyy-MM-dd");
 }

@@ -2,13 +2,20 @@ import { createStaticNavigation, DefaultTheme } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ComponentProps } from "react";
+import { Linking } from "react-native";
 import { useTheme } from "@/contexts/theme";
 import { RootStack } from "../routes";
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
-/** `initialRouteName` puts the tabs under a deep-linked screen, so that Back stays in the app. */
-const LINKING = { enabled: true, prefixes: ["tamani://"], config: { initialRouteName: "Tabs" } };
+const LINKING = {
+  enabled: true,
+  prefixes: ["tamani://"],
+  // Puts the tabs under a deep-linked screen, so that Back stays in the app.
+  config: { initialRouteName: "Tabs" },
+  // The default drops the launch link after 150 ms, which a slow phone's cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
+};
 
 export function Navigation(
   props: Pick<ComponentProps<typeof StaticNavigation>, "initialState" | "ref">,

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { Component, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StateCard } from "@/components/StateCard";
+import { ErrorBoundary } from "./ErrorBoundary";
 
 function CrashPage({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
@@ -29,18 +30,10 @@ function CrashPage({ onRetry }: { onRetry: () => void }) {
 }
 
 /** Confines a rendering error to its screen, so that the wallet stays reachable. */
-export class ScreenBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
-  state = { hasError: false };
-
-  static getDerivedStateFromError() {
-    return { hasError: true };
-  }
-
-  render() {
-    return this.state.hasError ? (
-      <CrashPage onRetry={() => this.setState({ hasError: false })} />
-    ) : (
-      this.props.children
-    );
-  }
+export function ScreenBoundary({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary renderFallback={(_error, retry) => <CrashPage onRetry={retry} />}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { StyleSheet } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { TONES, type Tone } from "@/constants/colors";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/theme";
@@ -21,6 +22,13 @@ interface NoticeProps {
 export function Notice({ tone, message, title, icon = CircleAlert, action }: NoticeProps) {
   const { colors } = useTheme();
   const { text, fill } = TONES[tone];
+
+  useEffect(() => {
+    // `aria-live` has no effect on iOS.
+    if (tone === "error" && Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   return (
     <Row
       role={tone === "error" ? "alert" : undefined}

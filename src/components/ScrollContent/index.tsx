@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, type ScrollView } from "react-native";
 import { SPACING } from "@/constants/layout";
+import { InputScrollView } from "../InputScrollView";
 import { PullToRefresh } from "../PullToRefresh";
 
 interface ScrollContentProps {
@@ -12,14 +13,13 @@ interface ScrollContentProps {
 /** The scrolling column of cards inside a `Screen`. */
 export function ScrollContent({ onRefresh, ref, children }: ScrollContentProps) {
   return (
-    <ScrollView
+    <InputScrollView
       ref={ref}
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
     >
       {children}
-    </ScrollView>
+    </InputScrollView>
   );
 }
 

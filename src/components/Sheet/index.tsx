@@ -1,12 +1,13 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/contexts/theme";
 import { IconButton } from "../IconButton";
+import { InputScrollView } from "../InputScrollView";
 import { Row } from "../Stack";
 import { Text } from "../Text";
 
@@ -47,6 +48,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
           style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
         />
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }, !isMotionReduced && RISE]}
         >
           <Row justify="space-between" style={styles.header}>
@@ -55,9 +57,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
+          <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

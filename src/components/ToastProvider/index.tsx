@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, RAISED_SHADOW, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/contexts/theme";
@@ -10,9 +10,22 @@ const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar and the floating action bar. */
 const BOTTOM_OFFSET = 104;
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener("keyboardDidHide", () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + Math.max(BOTTOM_OFFSET, useKeyboardHeight() + SPACING.lg);
   const [toast, setToast] = useState<{ message: string } | null>(null);
 
   const showToast = useCallback((message: string) => {
@@ -30,7 +43,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.toast, { bottom }]}>
           <Text variant="label" color="card">
             {toast.message}
           </Text>
