@@ -31,6 +31,7 @@ export default defineConfig({
   // The same tests reach every state; only the screenshots project saves pictures of them.
   projects: [{ name: "e2e" }, { name: "screenshots", timeout: 600_000 }],
   globalSetup: "./e2e/support/globalSetup.ts",
+  globalTeardown: "./e2e/support/globalTeardown.ts",
   webServer: {
     command: "npm run dev",
     port: PORTS.metro,

@@ -39,3 +39,8 @@ export async function findMissingIndexes(projectId: string): Promise<string[]> {
     )
     .filter((key) => !DECLARED_KEYS.has(key));
 }
+
+export function assertNoMissingIndexes(missingIndexes: string[]): void {
+  const lines = [...new Set(missingIndexes)].map((key) => `firestore.indexes.json lacks ${key}`);
+  if (lines.length > 0) throw new Error(lines.join("\n"));
+}

@@ -8,6 +8,7 @@ import { getUsers } from "../../functions/src/accounts/collections";
 import { createContext, type Context, type Dependencies } from "../../functions/src/context";
 import { createCaller } from "../../functions/src/runtime/caller";
 import { buildUser, createId, START_TIME } from "../builders";
+import { assertNoMissingIndexes, findMissingIndexes } from "../firestoreIndexes";
 
 process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${PORTS.auth}`;
@@ -15,14 +16,17 @@ process.env.METADATA_SERVER_DETECTION = "none";
 
 const apps: App[] = [];
 
-afterAll(() =>
-  Promise.all(
+// A query that lacks its production index fails the test file that ran it.
+afterAll(async () => {
+  const missingIndexes = await Promise.all(apps.map((app) => findMissingIndexes(app.name)));
+  await Promise.all(
     apps.map(async (app) => {
       await getFirestore(app).terminate();
       await deleteApp(app);
     }),
-  ),
-);
+  );
+  assertNoMissingIndexes(missingIndexes.flat());
+});
 
 /** Creates a context on an empty emulator project, with a manual clock and recorded SMS and logs. */
 export function createTestContext(overrides: Partial<Dependencies> = {}) {
