@@ -6,7 +6,7 @@ import { exportVotes } from "./exportVotes";
 async function exportRows(context, competitionId) {
   const request = { competitionId, locale: "en", cursor: null };
   const { csv } = await exportVotes(context, createTestCaller(), request);
-  const [_header, ...lines] = csv.trimEnd().split("\r\n");
+  const lines = csv.trimEnd().split("\r\n").slice(1);
   return lines.map((line) => line.replaceAll('"', "").split("\t"));
 }
 
