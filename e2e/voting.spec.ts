@@ -1,6 +1,7 @@
 import { HOUR_MS, SECOND_MS } from "@tamani/domain";
+import { PORTS } from "../dev/addresses";
 import { insertCompetition } from "../test/functions/insertCompetition";
-import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
+import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { runScheduledJobs, serverContext } from "./support/backend";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
@@ -175,4 +176,22 @@ test("a link to an unknown competition leads to the list", async ({ page }) => {
   await captureState(page, "voting-not-found");
   await pressButton(page, "See all competitions");
   await expect(page.getByRole("heading", { name: "Competitions" })).toBeVisible();
+});
+
+test("a competition that cannot load says so, then appears by itself", async ({ page }) => {
+  const { competition } = await publishCompetition();
+  // A request without an answer keeps the screen loading until the SDK gives up.
+  const isFirestoreUrl = (url: URL) => url.port === String(PORTS.firestore);
+  await page.route(isFirestoreUrl, () => {});
+  await openCompetition(page, competition);
+  await expect(page.getByRole("heading", { name: "Competition", exact: true })).toBeVisible();
+  await captureState(page, "voting-loading");
+
+  await page.unroute(isFirestoreUrl);
+  const restoreBackend = await blockBackend(page);
+  await page.reload();
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureState(page, "voting-error");
+  await restoreBackend();
+  await expect(page.getByRole("listitem")).toHaveCount(5, { timeout: 90_000 });
 });
