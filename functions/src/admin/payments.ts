@@ -15,7 +15,11 @@ const FLAGGED_STATES: PaymentState[] = ["mismatch", "unresolved"];
 /** What the operator's statement shows for a flagged payment, and the change that follows. */
 const RESOLUTIONS = {
   paid: (step: PurchaseStep) => acceptDebit(step, step.payment.transactionId),
-  unpaid: (step: PurchaseStep) => markFailed(step, "OPERATOR_UNAVAILABLE"),
+  unpaid(step: PurchaseStep) {
+    const { order, payment } = markFailed(step, "OPERATOR_UNAVAILABLE");
+    // The statement is final. Another unanswered query would flag the payment again.
+    return { order, payment: { ...payment, nextCheckAt: null } };
+  },
   refunded: markRefunded,
 };
 

@@ -18,10 +18,10 @@ async function hasUndecidedOrder({ firestore }: Context, competitionId: string):
   const queries = [
     orders.where("status", "==", "pending"),
     payments.where("state", "in", ["open", "mismatch", "unresolved"]),
-    // A reported failure is queried once more, and can still turn out to be a debit.
+    // A reported failure is queried again, and can still turn out to be a debit.
     payments.where("state", "==", "failed").where("nextCheckAt", ">", 0),
-    // That last query can also find a mismatch.
-    payments.where("state", "==", "mismatch"),
+    // Those queries can also end in a flag.
+    payments.where("state", "in", ["mismatch", "unresolved"]),
   ];
   for (const query of queries) {
     if (!(await query.limit(1).get()).empty) return true;

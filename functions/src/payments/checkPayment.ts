@@ -1,9 +1,9 @@
 import type { Context } from "../context";
 import type { OperatorSession, PaymentStatus } from "../operators/operator";
-import { applyChange, type Purchase } from "../orders/changeOrder";
+import { applyChange, changeOrder, type Purchase } from "../orders/changeOrder";
 import { settleOrder } from "../orders/settleOrder";
 import { consumeRateLimit } from "../runtime/rateLimit";
-import { getOperatorAccess, getPayments, isAwaitingDebit } from "./paymentDocument";
+import { getOperatorAccess, getPayments, isAwaitingDebit, isCheckDue } from "./paymentDocument";
 
 const BUYER_QUERY_LIMIT = { name: "paymentStatusQuery", maxCount: 1, windowMs: 4000 };
 
@@ -31,6 +31,15 @@ async function queryStatus(context: Context, { order, payment }: Purchase): Prom
   return adapter.getPaymentStatus(attempt);
 }
 
+/** Ends the checks of a failed payment, unless its prompt may still be approved. */
+function confirmFailure(context: Context, { order }: Purchase): Promise<Purchase> {
+  return changeOrder(context, "order", order, ({ payment, now }) =>
+    payment.state === "failed" && isCheckDue(payment, now)
+      ? { payment: { nextCheckAt: null } }
+      : {},
+  );
+}
+
 /**
  * Asks the operator for the payment's status and settles the order if the answer is final.
  * Callbacks, the buyer's refresh, reconciliation and expiry all end here.
@@ -38,6 +47,8 @@ async function queryStatus(context: Context, { order, payment }: Purchase): Prom
 export async function checkPayment(context: Context, purchase: Purchase): Promise<Purchase> {
   if (!isAwaitingDebit(purchase.payment)) return purchase;
   const status = await queryStatus(context, purchase);
+  const isNotDebited = status.state === "failed" || status.state === "not_found";
+  if (purchase.payment.state === "failed" && isNotDebited) return confirmFailure(context, purchase);
   const recoveredSession = "session" in status && !purchase.payment.session && status.session;
   const updatedPurchase = recoveredSession
     ? await saveSession(context, purchase, recoveredSession)

@@ -62,7 +62,7 @@ export interface PaymentDocument {
 const FIRST_CHECK_DELAYS_MS: Partial<Record<PaymentState, number>> = {
   open: 0,
   refund_queued: 0,
-  // Checked once more after the prompt's lifetime: Moov's failure codes are ambiguous, and no
+  // Checked again after the prompt's lifetime: Moov's failure codes are ambiguous, and no
   // callback would report a later debit.
   failed: 15 * MINUTE_MS,
 };
@@ -80,6 +80,10 @@ export function createStateFields(state: PaymentState, now: number) {
 /** A failed payment qualifies too, because a success is honored whenever it is confirmed. */
 export function isAwaitingDebit({ state }: PaymentDocument): boolean {
   return state === "open" || state === "failed" || state === "unresolved";
+}
+
+export function isCheckDue({ nextCheckAt }: PaymentDocument, now: number): boolean {
+  return nextCheckAt !== null && nextCheckAt <= now;
 }
 
 export function isOperatorEnabled({ operators }: Context, operator: Operator, payerPhone: string) {

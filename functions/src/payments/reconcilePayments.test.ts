@@ -1,5 +1,6 @@
 import { createShop } from "@test/functions/shop";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@tamani/domain";
+import { listFlaggedPayments, resolvePayment } from "../admin/payments";
 import { cancelOrder } from "../orders/cancelOrder";
 import { reconcilePayments } from "./reconcilePayments";
 
@@ -50,22 +51,60 @@ test("flags a payment that is still unresolved after 24 hours", async () => {
   expect(await shop.readPayment(orderId)).toMatchObject({ state: "unresolved", nextCheckAt: null });
 });
 
-test("delivers a debit that follows a reported failure without a callback", async () => {
-  const shop = await createShop();
-  shop.script.createResult = { outcome: "refused", failureCode: "DECLINED" };
-  const { orderId } = await shop.startOrder();
-  shop.approvePayment(orderId);
-  await runJobAfter(shop, 15 * MINUTE_MS);
-  expect(await shop.readOrder(orderId)).toMatchObject({ status: "paid", failureCode: null });
-});
+describe("a failed payment", () => {
+  async function createFailedPayment() {
+    const shop = await createShop();
+    shop.script.createResult = { outcome: "refused", failureCode: "DECLINED" };
+    const { orderId } = await shop.startOrder();
+    return { shop, orderId };
+  }
 
-test("checks a failed payment only once more", async () => {
-  const shop = await createShop();
-  shop.script.createResult = { outcome: "refused", failureCode: "DECLINED" };
-  await shop.startOrder();
-  await runJobAfter(shop, HOUR_MS);
-  await runJobAfter(shop, DAY_MS);
-  expect(shop.script.queriedOrderIds).toHaveLength(1);
+  test("is delivered when a debit follows without a callback", async () => {
+    const { shop, orderId } = await createFailedPayment();
+    shop.approvePayment(orderId);
+    await runJobAfter(shop, 15 * MINUTE_MS);
+    expect(await shop.readOrder(orderId)).toMatchObject({ status: "paid", failureCode: null });
+  });
+
+  test.each(["unavailable", "pending"])("is queried again after the answer %s", async (state) => {
+    const { shop, orderId } = await createFailedPayment();
+    shop.script.statuses.set(orderId, { state });
+    await runJobAfter(shop, 15 * MINUTE_MS);
+    shop.approvePayment(orderId);
+    await runJobAfter(shop, 15 * MINUTE_MS);
+    expect(await shop.readOrder(orderId)).toMatchObject({ status: "paid" });
+  });
+
+  test.each(["failed", "not_found"])("is not queried after the answer %s", async (state) => {
+    const { shop, orderId } = await createFailedPayment();
+    shop.script.statuses.set(orderId, { state, failureCode: "DECLINED" });
+    await runJobAfter(shop, HOUR_MS);
+    await runJobAfter(shop, DAY_MS);
+    expect(shop.script.queriedOrderIds).toHaveLength(1);
+  });
+
+  test("is still queried after an early callback that repeats the failure", async () => {
+    const { shop, orderId } = await createFailedPayment();
+    shop.script.statuses.set(orderId, { state: "failed", failureCode: "DECLINED" });
+    await shop.sendCallback(orderId);
+    shop.approvePayment(orderId);
+    await runJobAfter(shop, 15 * MINUTE_MS);
+    expect(await shop.readOrder(orderId)).toMatchObject({ status: "paid" });
+  });
+
+  test("is flagged after 24 hours without a definite answer", async () => {
+    const { shop, orderId } = await createFailedPayment();
+    await runJobAfter(shop, DAY_MS);
+    expect(await listFlaggedPayments(shop.context)).toMatchObject([{ orderId }]);
+  });
+
+  test("is not flagged again once the administrator has found it unpaid", async () => {
+    const { shop, orderId } = await createFailedPayment();
+    await runJobAfter(shop, DAY_MS);
+    await resolvePayment(shop.context, { orderId, note: "Not in the statement" }, "unpaid");
+    await runJobAfter(shop, DAY_MS);
+    expect(await listFlaggedPayments(shop.context)).toEqual([]);
+  });
 });
 
 test("repeats a pending refund with the same reference until it succeeds", async () => {

@@ -11,6 +11,8 @@ import {
   createStateFields,
   getOperatorAccess,
   getPayments,
+  isAwaitingDebit,
+  isCheckDue,
   type PaymentState,
 } from "./paymentDocument";
 
@@ -21,22 +23,20 @@ const MAX_CHECK_DELAY_MS = HOUR_MS;
 /** The delay before the next check, as a fraction of the time already waited. */
 const BACKOFF_RATIO = 0.25;
 
-function isCheckDue(context: Context, { payment }: Purchase): boolean {
-  return payment.nextCheckAt !== null && payment.nextCheckAt <= context.getCurrentTime();
-}
-
 /** Schedules the next check or, after the reconciliation period, flags the payment. */
 async function postponeCheck(context: Context, { order, payment: { state } }: Purchase) {
   const result = await changeOrder(context, "order", order, ({ payment, now }) => {
     if (payment.state !== state) return {};
-    if (state === "failed") return { payment: { nextCheckAt: null } };
     const elapsedMs = now - payment.stateChangedAt;
     if (elapsedMs < RECONCILIATION_PERIOD_MS) {
       const delayMs = Math.max(MIN_CHECK_DELAY_MS, Math.round(elapsedMs * BACKOFF_RATIO));
       return { payment: { nextCheckAt: now + Math.min(delayMs, MAX_CHECK_DELAY_MS) } };
     }
     return {
-      payment: createStateFields(state === "open" ? "unresolved" : "refund_unresolved", now),
+      payment: createStateFields(
+        isAwaitingDebit(payment) ? "unresolved" : "refund_unresolved",
+        now,
+      ),
     };
   });
   if (result.isChanged && result.payment.state !== state)
@@ -62,13 +62,13 @@ async function sendRefund(context: Context, purchase: Purchase): Promise<Purchas
 
 async function reconcilePayment(context: Context, orderId: string): Promise<void> {
   const purchase = await readPurchase(context, orderId);
-  if (!purchase || !isCheckDue(context, purchase)) return;
+  if (!purchase || !isCheckDue(purchase.payment, context.getCurrentTime())) return;
   const checkedPurchase = await checkPayment(context, purchase);
   const result =
     checkedPurchase.payment.state === "refund_queued"
       ? await sendRefund(context, checkedPurchase)
       : checkedPurchase;
-  if (isCheckDue(context, result)) await postponeCheck(context, result);
+  if (isCheckDue(result.payment, context.getCurrentTime())) await postponeCheck(context, result);
 }
 
 function reconcileOperator(
