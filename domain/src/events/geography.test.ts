@@ -31,6 +31,13 @@ test("the area of every city fits in one list request", () => {
   ).toEqual([]);
 });
 
+test("a list request with 14 cities is refused", () => {
+  const cityIds = CITIES.slice(0, 14).map(({ id }) => id);
+  const request = { ...EMPTY_EVENT_FILTERS, cityIds, cursor: null };
+
+  expect(listEventsContract.request.safeParse(request).success).toBe(false);
+});
+
 test("an online event has no position, even with coordinates", () => {
   expect(getEventPosition({ mode: "online", lat: 5.3, lng: -4 })).toBeNull();
 });

@@ -6,8 +6,11 @@ import { categorySchema, eventModeSchema, eventSchema } from "./event";
 /** The most documents that one call of a list reads. */
 export const MAX_READS_PER_CALL = 60;
 export const EVENT_PAGE_SIZE = 12;
-/** Firestore's limit for an `in` filter. */
-const MAX_CITY_COUNT = 30;
+/**
+ * Firestore allows a query 100 filters and sort orders in disjunctive normal form. `listEvents` has
+ * up to 7 filters per city and 3 sort orders.
+ */
+const MAX_CITY_COUNT = 13;
 
 /** What a card or a pin shows. */
 export const listedEventSchema = eventSchema.pick({

@@ -27,9 +27,9 @@ test("every position within an area lies in one of the cells that cover it", () 
   );
 });
 
-test("an area needs at most 30 cells", () => {
+test("an area needs at most 12 cells", () => {
   fc.assert(
-    fc.property(area, (bounds) => getCoveringCells(bounds).length <= 30),
+    fc.property(area, (bounds) => getCoveringCells(bounds).length <= 12),
     RUN_OPTIONS,
   );
 });

@@ -7,8 +7,11 @@ import type { Bounds } from "./bounds";
 /** Prefix lengths, from a cell of 1.2 × 0.6 km to the whole world. */
 const PRECISIONS = [6, 5, 4, 3, 2, 1, 0];
 const BITS_PER_CHARACTER = 5;
-/** Firestore's limit for an `array-contains-any` filter. */
-const MAX_CELL_COUNT = 30;
+/**
+ * Firestore allows a query 100 filters and sort orders in disjunctive normal form. `listMapEvents`
+ * has 7 filters per cell and 5 sort orders.
+ */
+const MAX_CELL_COUNT = 12;
 
 /** Returns the cell that contains `position` at each precision. */
 export function getContainingCells(position: Coordinates): string[] {
@@ -32,7 +35,7 @@ function interpolateValues(first: number, last: number, count: number): number[]
   return [...Array.from({ length: count - 1 }, (_, index) => first + index * step), last];
 }
 
-/** Returns at most 30 cells that together cover `bounds`, as small as that count allows. */
+/** Returns at most 12 cells that together cover `bounds`, as small as that count allows. */
 export function getCoveringCells(bounds: Bounds): string[] {
   const precision =
     PRECISIONS.find((candidate) => {
