@@ -1,4 +1,5 @@
 // The app's offline logic against the real handlers.
+import { setImmediate } from "node:timers/promises";
 import { DomainError, HOUR_MS, MINUTE_MS, SECOND_MS } from "@tamani/domain";
 import { createId } from "@test/builders";
 import { createVenue } from "@test/functions/venue";
@@ -76,6 +77,46 @@ test("after one unanswered scan, listed tickets do not wait for the server", asy
 
   expect(await device.scanTicket(nextTicket)).toMatchObject({ outcome: "admitted" });
   expect(device.callServer).not.toHaveBeenCalled();
+});
+
+/** The server handles the next call at once. The returned function delivers its answer. */
+function delayNextAnswer(device) {
+  let deliverAnswer;
+  device.callServer.mockImplementationOnce((contract, request) => {
+    const answer = device.callHandler(contract, request);
+    return new Promise((resolve) => (deliverAnswer = async () => resolve(await answer)));
+  });
+  return async () => {
+    await deliverAnswer();
+    await setImmediate();
+  };
+}
+
+test("after a late answer, a ticket used at another gate is refused", async () => {
+  const venue = await createVenue();
+  const nextTicket = await venue.addTicket();
+  const device = await createDevice(venue);
+  await (await createDevice(venue, { gateName: "B" })).scanTicket(nextTicket);
+  const deliverAnswer = delayNextAnswer(device);
+  await device.scanTicket(venue.ticket);
+
+  await deliverAnswer();
+
+  expect(await device.scanTicket(nextTicket)).toMatchObject({ outcome: "alreadyUsed" });
+});
+
+test("one answer of a refresh that then fails makes the server reachable", async () => {
+  const venue = await createVenue();
+  const device = await createDevice(venue);
+  device.callServer.mockRejectedValueOnce(new DomainError("NETWORK"));
+  await device.scanTicket(venue.ticket);
+  device.callServer
+    .mockImplementationOnce(device.callHandler)
+    .mockRejectedValueOnce(new DomainError("NETWORK"));
+
+  await expect(device.door.refresh()).rejects.toMatchObject({ code: "NETWORK" });
+
+  expect(device.door.getSnapshot().isServerReachable).toBe(true);
 });
 
 function loseNextAnswer(device) {

@@ -11,7 +11,7 @@ import {
   type ScanVerdict,
 } from "@tamani/domain";
 import { DoorList, type ListState } from "./doorList";
-import { isAccessRefused } from "./doorServer";
+import { isAccessRefused, type CallServer } from "./doorServer";
 import { downloadList, type DoorOptions } from "./downloadList";
 import type { ScanQueue } from "./scanQueue";
 import { getListPrefix } from "./storedLists";
@@ -70,9 +70,9 @@ export class Door {
   /** Brings the list up to date, then uploads the queue. */
   async refresh(signal?: AbortSignal): Promise<void> {
     try {
-      await downloadList(this.options, this.list, () => this.publishSnapshot(), signal);
-      await this.queue.upload(this.options.callServer);
-      this.isServerReachable = true;
+      const options = { ...this.options, callServer: this.callServer };
+      await downloadList(options, this.list, () => this.publishSnapshot(), signal);
+      await this.queue.upload(this.callServer);
     } catch (error) {
       await this.closeIfRefused(error);
       throw error;
@@ -117,15 +117,25 @@ export class Door {
     return { outcome: "notListed", downloadedAt };
   }
 
+  /** Any answer, however late, sends the next scans to the server again. */
+  private readonly callServer: CallServer = async (contract, request) => {
+    const response = await this.options.callServer(contract, request);
+    if (!this.isServerReachable) {
+      this.isServerReachable = true;
+      this.publishSnapshot();
+    }
+    return response;
+  };
+
   /** With `canFallBack`, returns null when the server fails or does not answer in time. */
   private async askServer(scan: Scan, canFallBack: boolean): Promise<ScanVerdict | null> {
-    const { callServer, eventId } = this.options;
+    const { eventId } = this.options;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<null>((resolve) => {
       if (canFallBack) timer = setTimeout(() => resolve(null), FALLBACK_TIMEOUT_MS);
     });
     const verdict = await Promise.race([
-      callServer(scanTicketContract, { ...scan, eventId }),
+      this.callServer(scanTicketContract, { ...scan, eventId }),
       timeout,
     ])
       .finally(() => clearTimeout(timer))
@@ -134,7 +144,7 @@ export class Door {
         if (this.isRefused || !canFallBack) throw error;
         return null;
       });
-    this.isServerReachable = verdict !== null;
+    if (!verdict) this.isServerReachable = false;
     return verdict;
   }
 
