@@ -31,7 +31,9 @@ async function createDevice(venue, { gateName = "A", clockErrorMs = 0 } = {}) {
       };
       device.door = await Door.open(options, await ScanQueue.load(storage));
     },
-    scanTicket: (ticket) => device.door.scan({ code: getQrCode(ticket), gateName }),
+    onLateVerdict: jest.fn(),
+    scanTicket: (ticket) =>
+      device.door.scan({ code: getQrCode(ticket), gateName }, device.onLateVerdict),
     countQueued: () => device.door.queue.countScans(venue.eventId),
   };
   await device.restart();
@@ -148,6 +150,54 @@ test("an unlisted ticket whose answer was lost is admitted when scanned again", 
   await device.door.refresh();
 
   expect(await device.scanTicket(lateTicket)).toMatchObject({ outcome: "admitted" });
+});
+
+describe("a ticket bought at the gate, whose answer is late,", () => {
+  async function scanUnlistedTicket() {
+    const venue = await createVenue();
+    const device = await createDevice(venue);
+    const ticket = await venue.addTicket();
+    const deliverAnswer = delayNextAnswer(device);
+    expect(await device.scanTicket(ticket)).toMatchObject({ outcome: "notListed" });
+    return { venue, device, ticket, deliverAnswer };
+  }
+
+  test("is already used once the late admission has been shown", async () => {
+    const { device, ticket, deliverAnswer } = await scanUnlistedTicket();
+    await deliverAnswer();
+
+    expect(device.onLateVerdict.mock.calls).toMatchObject([[{ outcome: "admitted" }]]);
+    expect(await device.scanTicket(ticket)).toMatchObject({ outcome: "alreadyUsed" });
+  });
+
+  test("does not replace the next person's result", async () => {
+    const { venue, device, deliverAnswer } = await scanUnlistedTicket();
+    await device.scanTicket(venue.ticket);
+
+    await deliverAnswer();
+
+    expect(device.onLateVerdict).not.toHaveBeenCalled();
+  });
+
+  test("is admitted once on a retry, even offline, if the admission was not shown", async () => {
+    const { venue, device, ticket, deliverAnswer } = await scanUnlistedTicket();
+    await device.scanTicket(venue.ticket);
+    await deliverAnswer();
+    device.isOnline = false;
+
+    expect(await device.scanTicket(ticket)).toMatchObject({ outcome: "admitted" });
+    expect(await device.scanTicket(ticket)).toMatchObject({ outcome: "alreadyUsed" });
+  });
+
+  test("is admitted by its entry code after a retry that failed too", async () => {
+    const { venue, device, ticket } = await scanUnlistedTicket();
+    await device.door.refresh();
+    device.callServer.mockRejectedValueOnce(new DomainError("NETWORK"));
+    await device.scanTicket(ticket);
+    const code = { kind: "entryCode", value: (await venue.readTicket(ticket.id)).entryCode };
+
+    expect(await device.door.scan({ code, gateName: "A" })).toMatchObject({ outcome: "admitted" });
+  });
 });
 
 test("a ticket transferred after the download and uploaded twice is one conflict", async () => {

@@ -28,6 +28,13 @@ export interface ScanInput {
 
 export type ScanResult = ScanVerdict | { outcome: "notListed"; downloadedAt: number };
 
+interface Decision {
+  result: ScanResult;
+  /** False for a refusal from the list that the server could overrule. */
+  isFinal: boolean;
+  request: Promise<ScanVerdict> | null;
+}
+
 export interface DoorSnapshot {
   listState: ListState | null;
   rowCount: number;
@@ -46,6 +53,9 @@ export class Door {
   private readonly listeners = new Set<() => void>();
   /** By code digest. The server may have admitted these, and repeats that only for the same id. */
   private readonly unansweredScanIds = new Map<string, string>();
+  /** By scan id. A retry gets these even if the server is slow again. */
+  private readonly lateAdmissions = new Map<string, ScanVerdict>();
+  private scanCount = 0;
 
   private constructor(
     private readonly options: DoorOptions,
@@ -81,40 +91,76 @@ export class Door {
     }
   }
 
-  async scan({ code, gateName, qrDigest }: ScanInput): Promise<ScanResult> {
+  /**
+   * When the list refuses a ticket that the server may have admitted, `onLateVerdict` receives the
+   * server's answer, unless another scan has started since.
+   */
+  async scan(
+    { code, gateName, qrDigest }: ScanInput,
+    onLateVerdict?: (verdict: ScanVerdict) => void,
+  ): Promise<ScanResult> {
+    const scanNumber = ++this.scanCount;
     if (code.kind === "qr" && !parseQrPayload(code.value))
       return { outcome: "invalid", reason: "unknown", ticket: null };
     const digest = qrDigest ?? createCodeDigest(code.value);
-    const isRetry = this.unansweredScanIds.has(digest);
-    const scanId = this.unansweredScanIds.get(digest) ?? this.options.createScanId();
-    this.unansweredScanIds.set(digest, scanId);
+    const ticket = this.list.findTicket(digest);
+    const digests = ticket ? [ticket.qrDigest, ticket.entryCodeDigest] : [digest];
+    const previousScanId = digests.map((key) => this.unansweredScanIds.get(key)).find(Boolean);
+    const scan = { scanId: previousScanId ?? this.options.createScanId(), code, gateName };
+    this.unansweredScanIds.set(digest, scan.scanId);
+    const markAnswered = () => digests.forEach((key) => this.unansweredScanIds.delete(key));
+
+    const receiveLateVerdict = (verdict: ScanVerdict) => {
+      if (verdict.outcome === "admitted") this.lateAdmissions.set(scan.scanId, verdict);
+      if (verdict.ticket) this.list.putTicket(verdict.ticket);
+      this.publishSnapshot();
+      if (!onLateVerdict || scanNumber !== this.scanCount) return;
+      markAnswered();
+      onLateVerdict(verdict);
+    };
+
     try {
-      const result = await this.decideScan({ scanId, code, gateName }, digest, isRetry);
-      if (result.outcome !== "notListed") this.unansweredScanIds.delete(digest);
+      const isRetry = previousScanId !== undefined;
+      const { result, isFinal, request } = await this.decideScan(scan, ticket, isRetry);
+      if (isFinal) markAnswered();
+      // After a failed request, the list's result stands.
+      else request?.then(receiveLateVerdict, () => {});
       return result;
     } finally {
       this.publishSnapshot();
     }
   }
 
-  private async decideScan(scan: Scan, digest: string, isRetry: boolean): Promise<ScanResult> {
+  private async decideScan(
+    scan: Scan,
+    listedTicket: DoorTicket | null,
+    isRetry: boolean,
+  ): Promise<Decision> {
+    const { isOnline, eventId } = this.options;
     const scannedAt = this.getServerTime();
-    const listedTicket = this.list.findTicket(digest);
     const ticket = listedTicket && this.applyQueuedScan(listedTicket);
     const downloadedAt = this.list.state?.downloadedAt ?? null;
 
     // The server would admit again a ticket whose first scan is still in the queue.
-    const isKnownUsed = ticket?.status === "used" && !isRetry;
-    const isListPreferred = isKnownUsed || (ticket !== null && !this.isServerReachable);
-    if (this.options.isOnline() && !isListPreferred) {
-      const verdict = await this.askServer(scan, ticket !== null || downloadedAt !== null);
-      if (verdict?.ticket) this.recordTicket(verdict.ticket);
-      if (verdict) return verdict;
-    }
+    const isListPreferred =
+      ticket !== null && !isRetry && (ticket.status === "used" || !this.isServerReachable);
+    const request =
+      isOnline() && !isListPreferred
+        ? this.callServer(scanTicketContract, { ...scan, eventId })
+        : null;
+    const answer =
+      request && (await this.waitForVerdict(request, ticket !== null || downloadedAt !== null));
+    const verdict = answer ?? this.lateAdmissions.get(scan.scanId);
+    if (verdict?.ticket) this.recordTicket(verdict.ticket);
+    if (verdict) return { result: verdict, isFinal: true, request };
 
-    if (ticket) return this.decideOffline(scan, scannedAt, this.applyQueuedScan(ticket));
+    if (ticket) {
+      const result = await this.decideOffline(scan, scannedAt, this.applyQueuedScan(ticket));
+      // On a retry, the list may show the ticket as used by this very scan.
+      return { result, isFinal: !isRetry || result.outcome === "admitted", request };
+    }
     if (downloadedAt === null) throw new DomainError("DOOR_LIST_INCOMPLETE");
-    return { outcome: "notListed", downloadedAt };
+    return { result: { outcome: "notListed", downloadedAt }, isFinal: false, request };
   }
 
   /** Any answer, however late, sends the next scans to the server again. */
@@ -128,16 +174,15 @@ export class Door {
   };
 
   /** With `canFallBack`, returns null when the server fails or does not answer in time. */
-  private async askServer(scan: Scan, canFallBack: boolean): Promise<ScanVerdict | null> {
-    const { eventId } = this.options;
+  private async waitForVerdict(
+    request: Promise<ScanVerdict>,
+    canFallBack: boolean,
+  ): Promise<ScanVerdict | null> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<null>((resolve) => {
       if (canFallBack) timer = setTimeout(() => resolve(null), FALLBACK_TIMEOUT_MS);
     });
-    const verdict = await Promise.race([
-      this.callServer(scanTicketContract, { ...scan, eventId }),
-      timeout,
-    ])
+    const verdict = await Promise.race([request, timeout])
       .finally(() => clearTimeout(timer))
       .catch(async (error: unknown) => {
         await this.closeIfRefused(error);

@@ -140,6 +140,18 @@ test("offline, a code that is not listed says when the list was downloaded", asy
   ).toBeOnTheScreen();
 });
 
+test("a late admission replaces the refusal of a code that is not listed", async () => {
+  let deliverVerdict;
+  mockFunction(scanTicketContract, () => new Promise((resolve) => (deliverVerdict = resolve)));
+  await openScanner();
+  await enterCode("000000000000");
+  await screen.findByText(/not in the list downloaded/, {}, { timeout: 10_000 });
+
+  await act(async () => deliverVerdict({ outcome: "admitted", ticket: usedTicket }));
+
+  expect(await screen.findByText("Admitted")).toBeOnTheScreen();
+});
+
 test("a code of the wrong length is explained and not sent", async () => {
   const scanTicket = mockAdmission();
   await openScanner();

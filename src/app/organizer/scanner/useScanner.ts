@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@tamani/domain";
+import { SECOND_MS, type ScanVerdict } from "@tamani/domain";
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { useStoredValue } from "@/contexts/runtime";
@@ -25,9 +25,15 @@ export function useScanner(door: Door, reconnect: () => unknown) {
   const [acceptFrame] = useState(createFrameFilter);
   // Frames arrive faster than renders, so `isPending` would come too late.
   const isScanning = useRef(false);
+  const [lateVerdict, setLateVerdict] = useState<ScanVerdict | null>(null);
+
+  function showLateVerdict(verdict: ScanVerdict): void {
+    setLateVerdict(verdict);
+    playHaptic(HAPTICS[verdict.outcome]);
+  }
 
   const mutation = useMutation({
-    mutationFn: (input: TicketInput) => door.scan({ ...input, gateName }),
+    mutationFn: (input: TicketInput) => door.scan({ ...input, gateName }, showLateVerdict),
     scope: { id: "scan" },
     onSuccess: ({ outcome }) => playHaptic(HAPTICS[outcome]),
     onError: () => playHaptic("error"),
@@ -37,16 +43,21 @@ export function useScanner(door: Door, reconnect: () => unknown) {
     },
     gcTime: 0,
   });
-  const { data: result, reset, mutate } = mutation;
+  const { reset, mutate } = mutation;
+  const result = lateVerdict ?? mutation.data;
 
   useEffect(() => {
     if (!result) return;
-    const timer = setTimeout(reset, RESULT_LIFETIME_MS);
+    const timer = setTimeout(() => {
+      setLateVerdict(null);
+      reset();
+    }, RESULT_LIFETIME_MS);
     return () => clearTimeout(timer);
   }, [result, reset]);
 
   function scanTicket(input: TicketInput): void {
     isScanning.current = true;
+    setLateVerdict(null);
     mutate(input);
   }
 
