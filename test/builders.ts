@@ -86,12 +86,13 @@ export function buildOrder(overrides: Partial<TicketOrder> = {}): TicketOrder {
 }
 
 export function buildTicket(overrides: Partial<Ticket> = {}): Ticket {
-  const { title, mode, cityId, venue, startsAt, endsAt, timeZone, coverImageId } = buildEvent();
+  const { title, mode, cityId, venue, address, startsAt, endsAt, timeZone, coverImageId } =
+    buildEvent();
   return {
     id: createId(),
     orderId: "order",
     eventId: "event",
-    event: { title, mode, cityId, venue, startsAt, endsAt, timeZone, coverImageId },
+    event: { title, mode, cityId, venue, address, startsAt, endsAt, timeZone, coverImageId },
     ticketTypeId: "standard",
     ticketTypeName: "Standard",
     holderName: "Awa Koné",

@@ -29,6 +29,8 @@ export function useFormat() {
         formatTime(time, timeZone, format, locale),
       formatVenue: ({ mode, venue, cityId }: Pick<EventSummary, "mode" | "venue" | "cityId">) =>
         mode === "online" ? t("common.online") : `${venue}, ${getCity(cityId).name}`,
+      formatAddress: ({ mode, venue, address, cityId }: EventSummary) =>
+        mode === "online" ? t("common.online") : `${venue}, ${address}, ${getCity(cityId).name}`,
       formatErrorCode,
       formatError: (error: unknown) =>
         error instanceof DomainError

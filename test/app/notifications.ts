@@ -23,6 +23,7 @@ export function buildNotification(overrides: Partial<Notification> = {}): Notifi
     startsAt: Date.UTC(2027, 2, 6, 20),
     timeZone: "Africa/Abidjan",
     venue: "Scène de la Lagune",
+    address: "Treichville",
     orderId: "order",
     orderKind: "ticket",
     quantity: 2,

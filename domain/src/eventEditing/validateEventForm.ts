@@ -92,7 +92,7 @@ export function validateEventForm(
   return { input: data && issues.length === 0 ? data : null, issues };
 }
 
-const SCHEDULE_FIELDS = ["startsAt", "endsAt", "mode", "cityId", "venue"] as const;
+const SCHEDULE_FIELDS = ["startsAt", "endsAt", "mode", "cityId", "venue", "address"] as const;
 
 /** Holders are told of a change of time or place, and of no other. */
 export function hasScheduleChanged(previous: EventSummary, next: EventSummary): boolean {

@@ -14,8 +14,9 @@ const eventNotificationSchema = notificationBaseSchema.extend({
   eventId: idSchema,
   startsAt: timeSchema,
   timeZone: z.string(),
-  /** Null for an online event. */
+  /** The venue and its address are null for an online event. */
   venue: z.string().nullable(),
+  address: z.string().nullable(),
 });
 export type EventNotification = z.infer<typeof eventNotificationSchema>;
 

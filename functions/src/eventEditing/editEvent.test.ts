@@ -102,6 +102,19 @@ test("a new venue is announced once to each holder", async () => {
   expect(await shop.readSms()).toHaveLength(2);
 });
 
+test("a new address under the same venue name reaches the ticket and its holder", async () => {
+  const shop = await createEditableShop();
+  await shop.buyTickets({ caller: (await insertUser(shop.context)).caller });
+  const address = "Zone 4, Marcory";
+
+  await shop.editEvent({ address });
+  await shop.runJobs();
+
+  expect(await shop.readTickets()).toMatchObject([{ event: { address } }]);
+  expect(await shop.readNotifications("event_changed")).toMatchObject([{ address }]);
+  expect(await shop.readSms()).toMatchObject([{ text: expect.stringContaining(address) }]);
+});
+
 test.each([
   ["title", { title: "Zouglou Live" }, { event: { title: "Zouglou Live" } }],
   ["cover", { coverImageId: "a".repeat(32) }, { event: { coverImageId: "a".repeat(32) } }],

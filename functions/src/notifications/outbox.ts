@@ -59,6 +59,7 @@ export function createEventEntry(
     startsAt: event.startsAt,
     timeZone: event.timeZone,
     venue: event.venue,
+    address: event.address,
   });
 }
 

@@ -6,9 +6,9 @@ function createText(kind, locale, eventOverrides = {}) {
   return createSmsText({ kind, eventId: event.id, event, changedAt: 1 }, locale);
 }
 
-test("a change states the new time in the event's time zone, and the venue", () => {
+test("a change states the new time in the event's time zone, the venue and its address", () => {
   expect(createText("event_changed", "fr", { timeZone: "Africa/Porto-Novo" })).toBe(
-    'Tamani : "Nuit du Zouglou" a changé : sam. 14 aout 20:00 GMT+1, Scène de la Lagune. Votre billet reste valable.',
+    'Tamani : "Nuit du Zouglou" a changé : sam. 14 aout 20:00 GMT+1, Scène de la Lagune, Treichville. Votre billet reste valable.',
   );
 });
 
@@ -27,10 +27,11 @@ test.each([
   ["event_changed", "en"],
   ["event_cancelled", "fr"],
   ["event_cancelled", "en"],
-])("%s in %s fits one SMS with a long title and venue", (kind, locale) => {
+])("%s in %s fits one SMS with a long title, venue and address", (kind, locale) => {
   const text = createText(kind, locale, {
     title: "T".repeat(120),
     venue: "V".repeat(120),
+    address: "A".repeat(200),
     startsAt: Date.UTC(2027, 8, 25, 19),
     timeZone: "Africa/Porto-Novo",
   });

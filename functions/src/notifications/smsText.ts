@@ -2,8 +2,10 @@ import { formatTime, formatTimeZone, type EventSummary, type Locale } from "@tam
 import type { EventAnnouncement } from "./outbox";
 
 /** With these limits, in characters, every text fits one SMS of 160. */
-const MAX_TITLE_LENGTH = 40;
-const MAX_VENUE_LENGTH = 40;
+const MAX_TITLE_LENGTHS = { event_changed: 26, event_cancelled: 40 };
+const MAX_VENUE_LENGTH = 24;
+/** The venue and its address together. */
+const MAX_LOCATION_LENGTH = 54;
 
 const SMS_TEXTS = {
   fr: {
@@ -38,14 +40,20 @@ function shortenText(text: string, maxLength: number): string {
   return `${characters.slice(0, maxLength - 3).join("")}...`;
 }
 
-function formatSchedule({ startsAt, timeZone, venue }: EventSummary, locale: Locale): string {
+function formatLocation({ venue, address }: EventSummary, locale: Locale): string {
+  if (venue === null) return SMS_TEXTS[locale].online;
+  return shortenText(`${shortenText(venue, MAX_VENUE_LENGTH)}, ${address}`, MAX_LOCATION_LENGTH);
+}
+
+function formatSchedule(event: EventSummary, locale: Locale): string {
+  const { startsAt, timeZone } = event;
   const date = simplifyCharacters(formatTime(startsAt, timeZone, "shortDate", locale));
   const time = formatTime(startsAt, timeZone, "time", locale);
-  const location = shortenText(venue ?? SMS_TEXTS[locale].online, MAX_VENUE_LENGTH);
+  const location = formatLocation(event, locale);
   return `${date} ${time} ${formatTimeZone(startsAt, timeZone)}, ${location}`;
 }
 
 export function createSmsText({ kind, event }: EventAnnouncement, locale: Locale): string {
-  const title = shortenText(event.title, MAX_TITLE_LENGTH);
+  const title = shortenText(event.title, MAX_TITLE_LENGTHS[kind]);
   return SMS_TEXTS[locale][kind](title, formatSchedule(event, locale));
 }

@@ -7,10 +7,16 @@ import { useFormat } from "@/lib/format";
 import { formatZonedTime } from "@/lib/wallet/zonedTime";
 import { InfoRow } from "../InfoRow";
 
+interface TicketEventInfoProps {
+  event: EventSummary;
+  /** Shows the whole address, which is too long for a list row. */
+  hasAddress?: boolean;
+}
+
 /** When and where a ticket's event takes place. */
-export function TicketEventInfo({ event }: { event: EventSummary }) {
+export function TicketEventInfo({ event, hasAddress = false }: TicketEventInfoProps) {
   const { locale } = useSettings();
-  const { formatVenue } = useFormat();
+  const { formatAddress, formatVenue } = useFormat();
   return (
     <>
       <InfoRow
@@ -19,8 +25,8 @@ export function TicketEventInfo({ event }: { event: EventSummary }) {
       />
       <InfoRow
         icon={event.mode === "online" ? Video : MapPin}
-        text={formatVenue(event)}
-        numberOfLines={2}
+        text={hasAddress ? formatAddress(event) : formatVenue(event)}
+        numberOfLines={hasAddress ? undefined : 2}
       />
     </>
   );

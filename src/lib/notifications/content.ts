@@ -13,10 +13,15 @@ export interface NotificationContent {
 
 export function formatSchedule(
   { t, locale }: Wording,
-  { startsAt, timeZone, venue }: Pick<EventNotification, "startsAt" | "timeZone" | "venue">,
+  {
+    startsAt,
+    timeZone,
+    venue,
+    address,
+  }: Pick<EventNotification, "startsAt" | "timeZone" | "venue" | "address">,
 ): string {
   const time = formatZonedTime(startsAt, timeZone, "shortDateTime", locale);
-  return `${time}\n${venue ?? t("common.online")}`;
+  return `${time}\n${venue === null ? t("common.online") : `${venue}, ${address}`}`;
 }
 
 function formatPurchase({ t }: Wording, { orderKind, quantity, amountXof }: OrderNotification) {

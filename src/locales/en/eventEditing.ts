@@ -45,7 +45,7 @@ export const eventEditing: typeof french.eventEditing = {
   },
   inPerson: "In person",
   salesNotice:
-    "Tickets have been sold. If you change the time, the city or the venue name, their holders get an SMS.",
+    "Tickets have been sold. If you change the time, the city, the venue name or the address, their holders get an SMS.",
   artists: {
     hint: "Optional. People can find your event by searching for their names.",
     label: "Artist {{number}}",

@@ -45,7 +45,7 @@ export const eventEditing = {
   },
   inPerson: "Sur place",
   salesNotice:
-    "Des billets sont déjà vendus. Si vous changez l’heure, la ville ou le nom du lieu, leurs titulaires recevront un SMS.",
+    "Des billets sont déjà vendus. Si vous changez l’heure, la ville, le nom du lieu ou l’adresse, leurs titulaires recevront un SMS.",
   artists: {
     hint: "Facultatif. Le public peut trouver votre événement en cherchant leur nom.",
     label: "Artiste {{number}}",

@@ -21,7 +21,7 @@ async function pressButton(name) {
 }
 
 test.each([
-  [{ kind: "reminder_24h" }, "Sat 6 Mar · 20:00 (GMT) Scène de la Lagune"],
+  [{ kind: "reminder_24h" }, "Sat 6 Mar · 20:00 (GMT) Scène de la Lagune, Treichville"],
   [{ kind: "event_changed", venue: null }, "Sat 6 Mar · 20:00 (GMT) Online"],
   [{ kind: "order_paid" }, "2 tickets · 10,000 F CFA"],
   [{ kind: "order_paid", orderKind: "vote", quantity: 10 }, "10 votes · 10,000 F CFA"],

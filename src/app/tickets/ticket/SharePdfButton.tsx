@@ -13,12 +13,16 @@ import { createTicketHtml } from "./ticketHtml";
 export function SharePdfButton({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
   const { locale } = useSettings();
-  const { formatVenue } = useFormat();
+  const { formatAddress } = useFormat();
   const { fileSharing } = useRuntime();
   const showToast = useToast();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const html = await createTicketHtml(ticket, { t, locale, venue: formatVenue(ticket.event) });
+      const html = await createTicketHtml(ticket, {
+        t,
+        locale,
+        venue: formatAddress(ticket.event),
+      });
       await fileSharing.sharePdf(`tamani-${ticket.id}.pdf`, html);
     },
     onError: () => showToast(t("wallet.ticket.shareFailed")),

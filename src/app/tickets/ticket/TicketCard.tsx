@@ -47,7 +47,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
           </Text>
           <TicketStatusPill ticket={ticket} />
         </Row>
-        <TicketEventInfo event={event} />
+        <TicketEventInfo event={event} hasAddress />
         <Row align="flex-start" style={styles.values}>
           {ticket.holderName !== "" && (
             <LabelledValue label={t("wallet.ticket.holder")} value={ticket.holderName} />

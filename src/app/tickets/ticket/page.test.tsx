@@ -53,6 +53,11 @@ test("shows a stored ticket's codes without calling the server", async () => {
   expect(httpsCallable).not.toHaveBeenCalled();
 });
 
+test("shows the venue's address", async () => {
+  await renderTicket(TICKET);
+  expect(screen.getByText("Scène de la Lagune, Treichville, Abidjan")).toBeOnTheScreen();
+});
+
 test("reaches the order's next ticket with a button", async () => {
   await renderTicket(TICKET, SECOND_TICKET);
   await pressButton("Next ticket");
