@@ -137,5 +137,3 @@ export async function createShop(
       ),
   };
 }
-
-export type Shop = Awaited<ReturnType<typeof createShop>>;

@@ -1,8 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
+import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { Chip } from "../Chip";
 import { Row } from "../Stack";
+
+/** A selected chip scrolls to this distance from the edge, which reveals its neighbours. */
+const SELECTED_CHIP_INSET = 72;
 
 interface ChipGroupProps<Value> {
   options: { value: Value; label: string; icon?: LucideIcon }[];
@@ -19,13 +23,25 @@ export function ChipGroup<Value>({
   onChange,
   layout = "scroll",
 }: ChipGroupProps<Value>) {
-  const chips = options.map((option) => (
+  const scrollView = useRef<ScrollView>(null);
+  const chipOffsets = useRef<number[]>([]);
+
+  function selectOption(option: { value: Value }, index: number) {
+    const offset = chipOffsets.current[index] ?? 0;
+    scrollView.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
+    onChange(option.value);
+  }
+
+  const chips = options.map((option, index) => (
     <Chip
       key={option.label}
       label={option.label}
       icon={option.icon}
       isSelected={option.value === value}
-      onPress={() => onChange(option.value)}
+      onPress={() => selectOption(option, index)}
+      onLayout={(event) => {
+        chipOffsets.current[index] = event.nativeEvent.layout.x;
+      }}
       style={layout === "fill" && styles.fillingChip}
     />
   ));
@@ -37,6 +53,7 @@ export function ChipGroup<Value>({
     );
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   DAY_MS,
   HOUR_MS,
@@ -57,7 +58,7 @@ function formatDuration(t: TFunction, durationMs: number): string {
 
 function Countdown({ time, label }: { time: number; label: "opensIn" | "closesIn" }) {
   const { t } = useTranslation();
-  const now = useCurrentTime(SECOND_MS) + useClockOffset();
+  const now = useCurrentTime(useIsFocused() ? SECOND_MS : MINUTE_MS) + useClockOffset();
   const duration = formatDuration(t, Math.max(0, time - now));
   return <InfoRow icon={Clock} text={t(`voting.${label}`, { duration })} />;
 }

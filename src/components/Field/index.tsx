@@ -1,3 +1,4 @@
+import type { ErrorDetails } from "@tamani/domain";
 import type { ReactNode } from "react";
 import { useFormat } from "@/lib/format";
 import { Stack } from "../Stack";
@@ -8,10 +9,17 @@ export interface FieldProps {
   hint?: string;
   /** An `ErrorCode`, which is what the form schemas use as their message. Replaces the hint. */
   errorCode?: string;
+  errorDetails?: ErrorDetails;
 }
 
 /** The label above a control and the hint or error below it. */
-export function Field({ label, hint, errorCode, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  hint,
+  errorCode,
+  errorDetails,
+  children,
+}: FieldProps & { children: ReactNode }) {
   const { formatErrorCode } = useFormat();
   return (
     <Stack gap="xs">
@@ -19,7 +27,7 @@ export function Field({ label, hint, errorCode, children }: FieldProps & { child
       {children}
       {errorCode !== undefined ? (
         <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color="error">
-          {formatErrorCode(errorCode)}
+          {formatErrorCode(errorCode, errorDetails)}
         </Text>
       ) : (
         hint !== undefined && (

@@ -1,24 +1,14 @@
-import {
-  countrySchema,
-  getCallingCode,
-  normalizePhoneNumber,
-  type Country,
-  type PhoneInput,
-} from "@tamani/domain";
-import { useState } from "react";
+import { normalizePhoneNumber, type PhoneInput } from "@tamani/domain";
 import {
   useController,
   type FieldPath,
   type FieldValues,
   type UseControllerProps,
 } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { CountrySelect } from "../CountrySelect";
 import { Field, type FieldProps } from "../Field";
 import { Input } from "../Input";
-import { OptionRow } from "../OptionRow";
-import { SelectButton } from "../SelectButton";
-import { Sheet } from "../Sheet";
 import { Row } from "../Stack";
 
 type PhoneFieldProps<Values extends FieldValues, Output> = Pick<
@@ -34,8 +24,6 @@ export function PhoneField<Values extends FieldValues, Output>({
   label,
   hint,
 }: PhoneFieldProps<Values, Output>) {
-  const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -48,18 +36,12 @@ export function PhoneField<Values extends FieldValues, Output>({
     onChange({ text, country: "country" in result ? result.country : country });
   }
 
-  function selectCountry(country: Country) {
-    changePhone({ ...phone, country });
-    setIsPickerOpen(false);
-  }
-
   return (
     <Field label={label} hint={hint} errorCode={error?.message}>
       <Row>
-        <SelectButton
-          label={t("common.country")}
-          text={`${phone.country} ${getCallingCode(phone.country)}`}
-          onPress={() => setIsPickerOpen(true)}
+        <CountrySelect
+          value={phone.country}
+          onChange={(country) => changePhone({ ...phone, country })}
         />
         <Input
           ref={ref}
@@ -73,23 +55,6 @@ export function PhoneField<Values extends FieldValues, Output>({
           frameStyle={styles.number}
         />
       </Row>
-      <Sheet
-        title={t("common.country")}
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-      >
-        <View role="radiogroup">
-          {countrySchema.options.map((country) => (
-            <OptionRow
-              key={country}
-              label={t(`common.countries.${country}`)}
-              detail={getCallingCode(country)}
-              isSelected={country === phone.country}
-              onPress={() => selectCountry(country)}
-            />
-          ))}
-        </View>
-      </Sheet>
     </Field>
   );
 }

@@ -13,9 +13,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -26,6 +27,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       value={value}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

@@ -20,6 +20,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  errorDetails,
   ...props
 }: TextFieldProps<Values, Output>) {
   const {
@@ -27,7 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} errorCode={error?.message}>
+    <Field label={label} hint={hint} errorCode={error?.message} errorDetails={errorDetails}>
       <Input
         ref={ref}
         label={label}

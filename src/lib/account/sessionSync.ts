@@ -42,9 +42,10 @@ function useUserDocumentListener(userId: string | null): void {
     return onSnapshot(
       doc(firebase.firestore, "users", userId),
       (snapshot) => {
-        if (snapshot.exists())
-          storeUser(deviceStore, userSchema.parse(snapshot.data())).catch(ignoreFailure);
-        else if (hasExisted) signOut(userId);
+        // An exception in a listener terminates a release build, so an unreadable document is skipped.
+        const user = userSchema.safeParse(snapshot.data()).data;
+        if (user) storeUser(deviceStore, user).catch(ignoreFailure);
+        else if (!snapshot.exists() && hasExisted) signOut(userId);
         hasExisted = snapshot.exists();
       },
       ignoreFailure,

@@ -2,7 +2,6 @@ import { SECOND_MS } from "@tamani/domain";
 import { onlineManager, useMutation, useQueryClient, type Query } from "@tanstack/react-query";
 import { signOut } from "firebase/auth";
 import { deleteDoc, doc } from "firebase/firestore";
-import { Platform } from "react-native";
 import { useRuntime, type Runtime } from "@/contexts/runtime";
 import { getOwnerKeyPrefix, STORED_MEMBER } from "@/contexts/session";
 import { SESSION_MUTATION_OPTIONS } from "./sessionState";
@@ -10,21 +9,21 @@ import { SESSION_MUTATION_OPTIONS } from "./sessionState";
 const PUSH_TOKEN_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** Best effort: the write needs the session, but Firestore settles it only once it is online. */
-function deletePushToken({ firebase }: Runtime, userId: string): Promise<void> {
+function deletePushToken({ firebase, push }: Runtime, userId: string): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, onlineManager.isOnline() ? PUSH_TOKEN_TIMEOUT_MS : 0);
     function finishDeletion() {
       clearTimeout(timer);
       resolve();
     }
-    deleteDoc(doc(firebase.firestore, "pushTokens", `${userId}_${Platform.OS}`)).then(
+    deleteDoc(doc(firebase.firestore, "pushTokens", `${userId}_${push.platform}`)).then(
       finishDeletion,
       finishDeletion,
     );
   });
 }
 
-/** Not every private query names its member. Only public data is persisted or in a guest's use. */
+/** Not every private query names its member. One that does not is public if it is persisted or in a guest's use. */
 function isMemberQuery(query: Query, userId: string): boolean {
   if (query.queryHash.includes(userId)) return true;
   return query.meta?.isPersisted !== true && query.getObserversCount() === 0;

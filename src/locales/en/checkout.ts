@@ -13,13 +13,6 @@ export const checkout: typeof french.checkout = {
   addTicket: "Add a ticket",
   removeTicket: "Remove a ticket",
   orderLimit: "Up to {{maxCount}} tickets per order.",
-  stock: {
-    on_sale_one: "Last ticket",
-    on_sale_other: "{{count, integer}} left",
-    on_sale_many: "{{count, integer}} left",
-    sold_out: "Sold out",
-    ended: "Sales ended",
-  },
   stockProblems: {
     sold_out: "This ticket is sold out. Some may come back if a payment doesn’t go through.",
     ended: "This ticket is no longer on sale. Choose another one.",

@@ -15,6 +15,7 @@ export const common: typeof french.common = {
   free: "Free",
   online: "Online",
   total: "Total",
+  unnamed: "No name given",
   country: "Country",
   errorTitle: "Couldn’t load",
   offlineBanner: "Offline · your tickets are still available",
@@ -24,6 +25,15 @@ export const common: typeof french.common = {
   crashMessage: "Your tickets and payments are not affected.",
   openWallet: "See my tickets",
   tabs: { home: "Home", explore: "Explore", votes: "Votes", wallet: "Tickets", profile: "Profile" },
+  stock: {
+    on_sale_one: "{{count, integer}} ticket left",
+    on_sale_many: "{{count, integer}} tickets left",
+    on_sale_other: "{{count, integer}} tickets left",
+    low_one: "Only 1 left",
+    low_other: "Only {{count}} left",
+    sold_out: "Sold out",
+    ended: "Sales ended",
+  },
   categories: {
     concert: "Concert",
     party: "Party",

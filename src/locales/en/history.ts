@@ -46,7 +46,6 @@ export const history: typeof french.history = {
     followPayment: "Follow the payment",
     help: "Get help",
     helpMessage: "Hello, I need help with my Tamani order {{orderId}}.",
-    helpFailed: "No app on this phone can open the message to support.",
     notFoundTitle: "Receipt not found",
     notFoundMessage: "This order was placed on another phone or with another account.",
     openHistory: "See my history",

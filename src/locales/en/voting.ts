@@ -86,7 +86,6 @@ export const voting: typeof french.voting = {
   share: {
     label: "Share the link of {{name}}",
     message: "Vote for {{name}} in “{{competitionName}}” on Tamani:",
-    failed: "Sharing could not open. Try again.",
   },
   sheet: {
     title: "Your vote",

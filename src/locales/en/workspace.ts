@@ -70,7 +70,6 @@ export const workspace: typeof french.workspace = {
     filters: { all: "All", used: "Checked in", valid: "Expected" },
     statuses: { valid: "Expected", used: "Checked in", cancelled: "Cancelled" },
     scannedAt: "Scanned on {{time}}",
-    unnamed: "No name given",
     emptyTitle: "No attendees yet",
     emptyMessage: "Each ticket appears here as soon as it is paid.",
     noMatchTitle: "No results",

@@ -13,13 +13,6 @@ export const checkout = {
   addTicket: "Ajouter un billet",
   removeTicket: "Retirer un billet",
   orderLimit: "{{maxCount}} billets au plus par commande.",
-  stock: {
-    on_sale_one: "Dernière place",
-    on_sale_other: "{{count, integer}} places restantes",
-    on_sale_many: "{{count, integer}} places restantes",
-    sold_out: "Épuisé",
-    ended: "Vente terminée",
-  },
   stockProblems: {
     sold_out: "Ce billet est épuisé. Des places peuvent se libérer si un paiement n’aboutit pas.",
     ended: "Ce billet n’est plus en vente. Choisissez-en un autre.",

@@ -15,6 +15,7 @@ export const common = {
   free: "Gratuit",
   online: "En ligne",
   total: "Total",
+  unnamed: "Nom non renseigné",
   country: "Pays",
   errorTitle: "Chargement impossible",
   offlineBanner: "Hors connexion · vos billets restent disponibles",
@@ -29,6 +30,15 @@ export const common = {
     votes: "Votes",
     wallet: "Billets",
     profile: "Profil",
+  },
+  stock: {
+    on_sale_one: "{{count, integer}} place restante",
+    on_sale_many: "{{count, integer}} de places restantes",
+    on_sale_other: "{{count, integer}} places restantes",
+    low_one: "Plus qu’une place",
+    low_other: "Plus que {{count}} places",
+    sold_out: "Épuisé",
+    ended: "Vente terminée",
   },
   categories: {
     concert: "Concert",

@@ -44,7 +44,6 @@ export const history = {
     followPayment: "Suivre le paiement",
     help: "Obtenir de l’aide",
     helpMessage: "Bonjour, j’ai besoin d’aide pour ma commande Tamani {{orderId}}.",
-    helpFailed: "Aucune application de ce téléphone ne peut ouvrir le message au support.",
     notFoundTitle: "Reçu introuvable",
     notFoundMessage: "Cette commande a été passée sur un autre téléphone ou avec un autre compte.",
     openHistory: "Voir mon historique",

@@ -87,7 +87,6 @@ export const voting = {
   share: {
     label: "Partager le lien de {{name}}",
     message: "Votez pour {{name}} dans «\u00a0{{competitionName}}\u00a0» sur Tamani\u00a0:",
-    failed: "Le partage n’a pas pu s’ouvrir. Réessayez.",
   },
   sheet: {
     title: "Votre vote",

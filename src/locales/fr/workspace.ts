@@ -77,7 +77,6 @@ export const workspace = {
     filters: { all: "Tous", used: "Entrés", valid: "Attendus" },
     statuses: { valid: "Attendu", used: "Entré", cancelled: "Annulé" },
     scannedAt: "Scanné le {{time}}",
-    unnamed: "Nom non renseigné",
     emptyTitle: "Aucun participant",
     emptyMessage: "Chaque billet s’affiche ici dès qu’il est payé.",
     noMatchTitle: "Aucun résultat",

@@ -12,7 +12,7 @@ import { useMember } from "@/contexts/session";
 import { useCurrentTime } from "@/lib/clock";
 import { useSearchAction } from "@/lib/discovery/searchAction";
 import { useInbox } from "@/lib/notifications/inbox";
-import { DeliveryNotice, useDeliveryObstacle } from "./DeliveryNotice";
+import { DeliveryNotice, useDeliveryObstacle } from "@/components/DeliveryNotice";
 import { InboxRow } from "./InboxRow";
 
 function GuestInbox({ notice }: { notice: ReactNode }) {

@@ -3,10 +3,11 @@ import { countGuestPurchasesContract, DomainError } from "@tamani/domain";
 import { pressControl } from "@test/app/account";
 import { backend, mockFunction, setDocument } from "@test/app/backend";
 import { authDouble, firestoreDouble, setAuthUser } from "@test/app/firebaseDoubles";
+import { createPushDouble } from "@test/app/pushDouble";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildTicket, buildUser } from "@test/builders";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 import { STORED_MEMBER } from "@/contexts/session";
 import { readWallet, updateWallet } from "@/lib/wallet/walletStore";
 
@@ -143,7 +144,7 @@ describe("signing out", () => {
 
   test("deletes this platform's push token", async () => {
     const { member } = await renderMemberProfile();
-    const tokenPath = `pushTokens/${member.id}_${Platform.OS}`;
+    const tokenPath = `pushTokens/${member.id}_${createPushDouble().platform}`;
     setDocument(tokenPath, { token: "token" });
     await signOut();
     expect(backend.documents.has(tokenPath)).toBe(false);

@@ -29,7 +29,7 @@ export function AboutCard({ event }: { event: Event }) {
           <Text variant="caption" color="secondaryText">
             {t("discovery.event.organizer")}
           </Text>
-          <Text weight="bold">{event.organizerName}</Text>
+          <Text weight="bold">{event.organizerName || t("common.unnamed")}</Text>
         </Stack>
       </Row>
     </Card>

@@ -1,41 +1,23 @@
-import { getRemainingCount, getSalesStatus, type TicketType } from "@tamani/domain";
+import { getSalesStatus, type TicketType } from "@tamani/domain";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { Row, Stack } from "@/components/Stack";
+import { StockLabel, useStock } from "@/components/StockLabel";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/format";
 
-const LOW_STOCK_COUNT = 10;
-
 function TicketTypeRow({ ticketType, now }: { ticketType: TicketType; now: number }) {
-  const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const status = getSalesStatus(ticketType, now);
-  const count = getRemainingCount(ticketType);
-  const isOnSale = status === "on_sale";
-  const isLowStock = isOnSale && count <= LOW_STOCK_COUNT;
-  const stockText = {
-    on_sale: t(isLowStock ? "discovery.event.fewRemaining" : "discovery.event.remaining", {
-      count,
-    }),
-    sold_out: t("discovery.event.soldOut"),
-    ended: t("discovery.event.salesEnded"),
-  }[status];
+  const stock = useStock(ticketType, now);
+  const isOnSale = getSalesStatus(ticketType, now) === "on_sale";
   return (
     <Row accessible gap="md">
       <Stack gap="none" isFlexible>
         <Text weight="bold">{ticketType.name}</Text>
-        <Text
-          variant="caption"
-          color={isLowStock ? "price" : "secondaryText"}
-          weight={isLowStock ? "bold" : "regular"}
-          isTabular
-        >
-          {stockText}
-        </Text>
+        <StockLabel stock={stock} />
       </Stack>
       <Text
         variant="cardTitle"

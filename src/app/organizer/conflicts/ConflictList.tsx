@@ -28,7 +28,7 @@ function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone
     <Card>
       <Row gap="md" align="flex-start">
         <Stack gap="none" isFlexible>
-          <Text variant="cardTitle">{ticket.holderName}</Text>
+          <Text variant="cardTitle">{ticket.holderName || t("common.unnamed")}</Text>
           <Text variant="metadata" color="secondaryText">
             {ticket.ticketTypeName}
           </Text>

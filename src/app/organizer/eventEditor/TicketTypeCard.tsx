@@ -15,7 +15,6 @@ import { Pill } from "@/components/Pill";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { SPACING } from "@/constants/layout";
-import { CapacityField } from "./CapacityField";
 import { EventTimeField } from "./EventTimeField";
 
 interface TicketTypeCardProps {
@@ -73,7 +72,19 @@ export function TicketTypeCard({ control, index, stocks, onRemove }: TicketTypeC
         inputMode="numeric"
         trailing={<Text color="secondaryText">{"F\u00a0CFA"}</Text>}
       />
-      <CapacityField control={control} index={index} minimum={allocatedCount} />
+      <TextField
+        control={control}
+        name={`${path}.capacity`}
+        label={t("eventEditing.ticketType.capacity")}
+        hint={
+          allocatedCount > 0
+            ? t("errors.CAPACITY_BELOW_ALLOCATED", { minimum: allocatedCount })
+            : undefined
+        }
+        errorDetails={{ minimum: allocatedCount }}
+        maxLength={MAX_NUMBER_TEXT_LENGTH}
+        inputMode="numeric"
+      />
       <EventTimeField
         control={control}
         name={`${path}.salesEndAt`}

@@ -34,7 +34,7 @@ function AttendeeRow({ attendee, timeZone }: { attendee: Attendee; timeZone: str
     <Card accessible style={styles.row}>
       <Row justify="space-between" align="flex-start">
         <Text weight="bold" numberOfLines={2}>
-          {holderName || t("workspace.attendees.unnamed")}
+          {holderName || t("common.unnamed")}
         </Text>
         <Pill
           tone={STATUS_TONES[status]}

@@ -20,7 +20,7 @@ import { AttendeesTab } from "./AttendeesTab";
 import { StaffTab } from "./StaffTab";
 import { StatisticsSkeleton, StatisticsTab } from "./StatisticsTab";
 
-const TABS = ["statistics", "attendees", "staff", "conflicts", "details"] as const;
+const TABS = ["statistics", "attendees", "staff", "details", "conflicts"] as const;
 
 function ScannerButton({ eventId }: { eventId: string }) {
   const { t } = useTranslation();

@@ -51,8 +51,9 @@ interface OutcomeProps {
 }
 
 function Outcome({ appearance, title, ticket, detail, children }: OutcomeProps) {
+  const { t } = useTranslation();
   const { icon, fill, text } = APPEARANCES[appearance];
-  const holder = ticket && `${ticket.holderName} · ${ticket.ticketTypeName}`;
+  const holder = ticket && `${ticket.holderName || t("common.unnamed")} · ${ticket.ticketTypeName}`;
   const announcement = [title, holder, detail].filter(Boolean).join(". ");
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
   return (

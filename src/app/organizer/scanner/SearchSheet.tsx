@@ -30,7 +30,8 @@ interface SearchProps {
 function AttendeeRow({ attendee, event, onSubmit }: SearchProps & { attendee: DoorAttendee }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const { id, qrDigest, holderName, ticketTypeName, phoneSuffix, status, usedAt } = attendee;
+  const { id, qrDigest, ticketTypeName, phoneSuffix, status, usedAt } = attendee;
+  const holderName = attendee.holderName || t("common.unnamed");
   return (
     <Row gap="md">
       <Stack gap="none" isFlexible>
@@ -111,7 +112,12 @@ function SearchForm(props: SearchProps) {
   if (!isOnline) return <Notice tone="warning" icon={WifiOff} message={t("door.search.offline")} />;
   return (
     <>
-      <SearchField label={t("door.search.label")} value={typedText} onChange={setTypedText} />
+      <SearchField
+        label={t("door.search.label")}
+        value={typedText}
+        onChange={setTypedText}
+        autoFocus
+      />
       {searchText.length < MIN_SEARCH_LENGTH ? (
         <Notice tone="info" icon={UserSearch} message={t("door.search.hint")} />
       ) : (

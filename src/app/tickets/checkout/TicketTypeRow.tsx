@@ -1,4 +1,4 @@
-import { getRemainingCount, getSalesStatus, type TicketType } from "@tamani/domain";
+import { getSalesStatus, type TicketType } from "@tamani/domain";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Minus from "lucide-react-native/icons/minus";
@@ -8,14 +8,13 @@ import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Row, Stack } from "@/components/Stack";
+import { StockLabel, useStock } from "@/components/StockLabel";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/contexts/theme";
 import { useFormat } from "@/lib/format";
 import { getMaxQuantity, type Selection } from "./selection";
-
-const LOW_STOCK_COUNT = 20;
 
 interface TicketTypeRowProps {
   ticketType: TicketType;
@@ -28,20 +27,17 @@ export function TicketTypeRow({ ticketType, selection, now }: TicketTypeRowProps
   const { formatPrice } = useFormat();
   const styles = useStyles();
   const { quantity, setQuantity } = selection;
-  const status = getSalesStatus(ticketType, now);
-  const isOnSale = status === "on_sale";
+  const isOnSale = getSalesStatus(ticketType, now) === "on_sale";
   const isSelected = isOnSale && ticketType.id === selection.ticketType?.id;
   const maxQuantity = getMaxQuantity(ticketType);
-  const remainingCount = getRemainingCount(ticketType);
-  const isStockLow = isOnSale && remainingCount <= LOW_STOCK_COUNT;
   const price = formatPrice(isSelected ? selection.priceXof : ticketType.priceXof, "F");
-  const stock = t(`checkout.stock.${status}`, { count: remainingCount });
+  const stock = useStock(ticketType, now);
 
   return (
     <View style={[styles.frame, isSelected && styles.selectedFrame]}>
       <Touchable
         role="radio"
-        label={`${ticketType.name}, ${price}, ${stock}`}
+        label={`${ticketType.name}, ${price}, ${stock.text}`}
         aria-checked={isSelected}
         isDisabled={!isOnSale}
         onPress={() => selection.selectType(ticketType)}
@@ -54,13 +50,7 @@ export function TicketTypeRow({ ticketType, selection, now }: TicketTypeRowProps
         />
         <Stack gap="none" isFlexible>
           <Text variant="control">{ticketType.name}</Text>
-          <Text
-            variant="caption"
-            weight={isStockLow ? "semibold" : "regular"}
-            color={isStockLow ? "warning" : "secondaryText"}
-          >
-            {stock}
-          </Text>
+          <StockLabel stock={stock} />
         </Stack>
         <Text variant="control" weight="extrabold" color="price" style={styles.price}>
           {price}

@@ -26,7 +26,7 @@ export function AboutCard({ competition }: { competition: Competition }) {
           <Divider />
         </>
       )}
-      <DetailRow label={t("voting.about.organizer")} value={organizerName} />
+      <DetailRow label={t("voting.about.organizer")} value={organizerName || t("common.unnamed")} />
       <DetailRow label={t("voting.about.start")} value={formatZonedTime(startsAt)} />
       <DetailRow label={t("voting.about.end")} value={formatZonedTime(endsAt)} />
       {eventId !== null && (

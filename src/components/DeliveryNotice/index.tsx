@@ -1,8 +1,8 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { Notice } from "@/components/Notice";
+import { ErrorNotice } from "../ErrorNotice";
+import { Notice } from "../Notice";
 import { useSettings } from "@/contexts/settings";
 import { useUpdateProfile } from "@/lib/account/profile";
 import { usePushPermission } from "@/lib/notifications/permission";
