@@ -20,16 +20,20 @@ const environment = parseEnvironment({
   EXPO_PUBLIC_SUPPORT_URL: process.env.EXPO_PUBLIC_SUPPORT_URL,
 });
 
-const firebase = createFirebaseClients({
-  apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
-  projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-  appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
-});
+const functionsUrl = getProductionFunctionsUrl(environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID);
+const firebase = createFirebaseClients(
+  {
+    apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
+  },
+  functionsUrl,
+);
 restartFirestoreOnReconnection(firebase.firestore);
 
 const runtimePromise = loadRuntime({
   firebase,
-  functionsUrl: getProductionFunctionsUrl(environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
+  functionsUrl,
   supportUrl: environment.EXPO_PUBLIC_SUPPORT_URL,
   credentials: createCredentialServices({
     webClientId: environment.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,

@@ -1,24 +1,32 @@
-import { onRequest } from "firebase-functions/https";
+import express from "express";
+import { onRequest, type HttpsFunction } from "firebase-functions/https";
 import type { ScheduleFunction } from "firebase-functions/scheduler";
 import { createFunctions } from "../../functions/src/createFunctions";
 import { createDevDependencies } from "./dependencies";
 
 const functions = createFunctions(createDevDependencies);
 
-function isJob(
-  cloudFunction: Pick<ScheduleFunction, "__endpoint">,
-): cloudFunction is ScheduleFunction {
+function isJob(cloudFunction: HttpsFunction): cloudFunction is ScheduleFunction {
   return cloudFunction.__endpoint.scheduleTrigger !== undefined;
 }
 
-/** The emulator never fires schedules, so the dev scheduler and the e2e tests call this instead. */
-const runScheduledJobs = onRequest(
-  { region: "europe-west1", timeoutSeconds: 540 },
-  async (_request, response) => {
-    const jobs = Object.values<Pick<ScheduleFunction, "__endpoint">>(functions).filter(isJob);
-    await Promise.all(jobs.map((job) => job.run({ scheduleTime: new Date().toISOString() })));
-    response.sendStatus(204);
-  },
-);
+const router = express();
 
-export = { ...functions, runScheduledJobs };
+for (const [name, cloudFunction] of Object.entries<HttpsFunction>(functions)) {
+  if (!isJob(cloudFunction)) router.use(`/${name}`, cloudFunction as express.RequestHandler);
+}
+
+// The emulator never fires schedules, so the dev scheduler and the e2e tests call this instead.
+router.all("/runScheduledJobs", async (_request, response) => {
+  const jobs = Object.values<HttpsFunction>(functions).filter(isJob);
+  await Promise.all(jobs.map((job) => job.run({ scheduleTime: new Date().toISOString() })));
+  response.sendStatus(204);
+});
+
+/**
+ * The emulator starts a process per function, at 2 s and 150 MB each. Behind one function, they
+ * all share a few warm processes.
+ */
+const api = onRequest({ region: "europe-west1", timeoutSeconds: 540 }, router);
+
+export = { ...functions, api };

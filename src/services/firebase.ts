@@ -28,12 +28,13 @@ export function getProductionFunctionsUrl(projectId: string): string {
 
 export function createFirebaseClients(
   options: FirebaseOptions,
+  functionsUrl: string,
   persistence: Persistence = getReactNativePersistence(AsyncStorage),
 ): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app, REGION),
+    functions: getFunctions(app, functionsUrl),
   };
 }
