@@ -30,7 +30,9 @@ export function useFormat() {
       formatVenue: ({ mode, venue, cityId }: Pick<EventSummary, "mode" | "venue" | "cityId">) =>
         mode === "online" ? t("common.online") : `${venue}, ${getCity(cityId).name}`,
       formatAddress: ({ mode, venue, address, cityId }: EventSummary) =>
-        mode === "online" ? t("common.online") : `${venue}, ${address}, ${getCity(cityId).name}`,
+        mode === "online"
+          ? t("common.online")
+          : [venue, address, getCity(cityId).name].filter(Boolean).join(", "),
       formatErrorCode,
       formatError: (error: unknown) =>
         error instanceof DomainError

@@ -12,7 +12,7 @@ export const EVENT_PAGE_SIZE = 12;
  */
 const MAX_CITY_COUNT = 13;
 
-/** What a card or a pin shows. */
+/** What a card, a pin or the reminder of a favorite shows. */
 export const listedEventSchema = eventSchema.pick({
   id: true,
   title: true,
@@ -20,6 +20,7 @@ export const listedEventSchema = eventSchema.pick({
   mode: true,
   cityId: true,
   venue: true,
+  address: true,
   lat: true,
   lng: true,
   startsAt: true,

@@ -1,4 +1,4 @@
-import { getCity, type Event } from "@tamani/domain";
+import { type Event } from "@tamani/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MicVocal from "lucide-react-native/icons/mic-vocal";
@@ -14,6 +14,7 @@ import { InfoRow } from "@/components/InfoRow";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
+import { useFormat } from "@/lib/format";
 import { useShareLink } from "@/lib/shareLink";
 
 /** A longer title is set smaller, so that the date stays in view on a small screen. */
@@ -22,12 +23,11 @@ const LONG_TITLE_LENGTH = 40;
 export function EventHero({ event }: { event: Event }) {
   const { t } = useTranslation();
   const { formatFullSchedule, formatDistance } = useEventFormat();
+  const { formatAddress } = useFormat();
   const shareLink = useShareLink();
   const isOnline = event.mode === "online";
   const schedule = formatFullSchedule(event);
-  const address = isOnline
-    ? t("common.online")
-    : [event.venue, event.address, getCity(event.cityId).name].filter(Boolean).join(", ");
+  const address = formatAddress(event);
 
   function shareEvent() {
     shareLink([event.title, schedule, address].join("\n"), `events/${event.id}`);
