@@ -1,17 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, type Operator, type TicketType } from "@tamani/domain";
-import { createContext, type Context } from "../../functions/src/context";
+import { DAY_MS, type TicketType } from "@tamani/domain";
+import type { Context } from "../../functions/src/context";
 import { getTicketTypes } from "../../functions/src/events/collections";
 import { createOrder } from "../../functions/src/orders/createOrder";
 import { settleOrder } from "../../functions/src/orders/settleOrder";
 import { startPayment } from "../../functions/src/payments/startPayment";
-import { createCaller } from "../../functions/src/runtime/caller";
 import { scanTicket } from "../../functions/src/scans/scanTicket";
 import { getTickets } from "../../functions/src/tickets/ticketDocument";
 import { grantStaffAccess } from "../../functions/src/workspace/staff";
-import { createScriptedOperator } from "../../test/functions/scriptedOperator";
 import { TEST_LOGINS } from "../testLogins";
 import { createBuyer, type Buyer } from "./buyers";
+import { createSalesContext, createSeedCaller } from "./salesContext";
 
 const ORDER_COUNTS = {
   "festival-du-baobab": 70,
@@ -28,25 +27,6 @@ interface Sale extends Buyer {
   ticketType: TicketType;
   userId: string | null;
   time: number;
-}
-
-function createSeedCaller(userId: string | null) {
-  return createCaller(userId, randomUUID(), "127.0.0.1");
-}
-
-/** The simulator approves after a delay and at the current time, so past sales use a scripted operator. */
-function createSalesContext(context: Context): Context {
-  const { adapter } = createScriptedOperator();
-  const operators: Record<Operator, typeof adapter> = {
-    wave: adapter,
-    mtn: adapter,
-    orange: adapter,
-    moov: adapter,
-  };
-  return createContext(
-    { ...context, operators: { CI: operators }, logger: { ...context.logger, info: () => {} } },
-    { stockIntervalMs: 0, settlementIntervalMs: 0 },
-  );
 }
 
 async function planSales(context: Context, eventId: string, orderCount: number): Promise<Sale[]> {

@@ -1,16 +1,11 @@
-import { SECOND_MS, type getEventJobProgressContract } from "@tamani/domain";
-import pMap from "p-map";
+import type { getEventJobProgressContract } from "@tamani/domain";
 import type { Context } from "../context";
+import { runResumableJobs } from "../runtime/resumableJobs";
 import type { Handler } from "../runtime/triggers";
 import { requireOwnEvent } from "../workspace/access";
 import { getEventJobs } from "./collections";
 import { cancelOrderPage, invalidatePendingOrders } from "./orderPhase";
 import { updateTicketPage } from "./ticketPhase";
-
-/** A run starts no page after this time, so that runs rarely overlap. Overlapping is safe. */
-const RUN_TIME_LIMIT_MS = 50 * SECOND_MS;
-const MAX_JOBS_PER_RUN = 100;
-const JOB_CONCURRENCY = 3;
 
 /** Processes one page of the event's job. Returns false when there was nothing left to do. */
 export async function advanceEventJob(context: Context, eventId: string): Promise<boolean> {
@@ -23,27 +18,9 @@ export async function advanceEventJob(context: Context, eventId: string): Promis
   return true;
 }
 
-/** A failure is logged, so that it cannot block the other events; the next run resumes the job. */
-async function runEventJob(context: Context, eventId: string, deadline: number): Promise<void> {
-  try {
-    let hasAdvanced = true;
-    while (hasAdvanced && performance.now() < deadline)
-      hasAdvanced = await advanceEventJob(context, eventId);
-  } catch (error) {
-    context.logger.error("Event job failed", { eventId, error: String(error) });
-  }
-}
-
-export async function runEventJobs(context: Context): Promise<void> {
-  const deadline = performance.now() + RUN_TIME_LIMIT_MS;
-  const { docs } = await getEventJobs(context.firestore)
-    .where("phase", "in", ["orders", "tickets"])
-    .limit(MAX_JOBS_PER_RUN)
-    .select()
-    .get();
-  await pMap(docs, ({ id }) => runEventJob(context, id, deadline), {
-    concurrency: JOB_CONCURRENCY,
-  });
+export function runEventJobs(context: Context): Promise<void> {
+  const jobs = getEventJobs(context.firestore).where("phase", "in", ["orders", "tickets"]);
+  return runResumableJobs(context, jobs, advanceEventJob);
 }
 
 export const getEventJobProgress: Handler<typeof getEventJobProgressContract> = async (

@@ -1,7 +1,7 @@
 // The first phase of an event job. Once it ends, no order can issue a ticket with the old state.
 import { FieldValue } from "firebase-admin/firestore";
 import type { Context } from "../context";
-import { cancelOrder } from "../orders/cancelOrder";
+import { cancelOpenOrders } from "../orders/cancelOpenOrders";
 import { getOrders } from "../orders/orderDocument";
 import { getEventJobs, type EventJob } from "./collections";
 
@@ -15,18 +15,12 @@ function finishOrderPhase({ firestore }: Context, { eventId, changedAt }: EventJ
   });
 }
 
-/** A cancelled order leaves the query, so the phase needs no cursor and ends on an empty page. */
 export async function cancelOrderPage(context: Context, job: EventJob, pageSize: number) {
   const { firestore } = context;
-  const { docs } = await getOrders(firestore)
-    .where("eventId", "==", job.eventId)
-    .where("status", "in", ["pending", "paid"])
-    .limit(pageSize)
-    .get();
-  if (docs.length === 0) return finishOrderPhase(context, job);
+  const query = getOrders(firestore).where("eventId", "==", job.eventId);
+  const orders = await cancelOpenOrders(context, query, pageSize);
+  if (orders.length === 0) return finishOrderPhase(context, job);
 
-  const orders = docs.map((document) => document.data());
-  await Promise.all(orders.map((order) => cancelOrder(context, order)));
   const ticketCount = orders.reduce((count, { quantity }) => count + quantity, 0);
   await getEventJobs(firestore)
     .doc(job.eventId)

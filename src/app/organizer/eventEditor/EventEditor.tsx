@@ -4,6 +4,7 @@ import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { DeleteDraftButton } from "@/components/DeleteDraftButton";
 import { EditorFooter } from "@/components/EditorFooter";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
@@ -11,9 +12,12 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
 import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
 import { useToast } from "@/contexts/toast";
-import { usePublishEvent, useSaveEventDraft } from "@/lib/eventEditing/eventForm";
+import {
+  useDeleteEventDraft,
+  usePublishEvent,
+  useSaveEventDraft,
+} from "@/lib/eventEditing/eventForm";
 import { ArtistsCard } from "./ArtistsCard";
-import { DeleteDraftButton } from "./DeleteDraftButton";
 import { useEventForm } from "./form";
 import { getInvalidFieldLabels } from "./invalidFields";
 import { LocationCard } from "./LocationCard";
@@ -41,6 +45,7 @@ export function EventEditor({ eventId, status, storedForm, stocks }: EventEditor
     compute: ({ length }) => length,
   });
   const saveDraft = useSaveEventDraft();
+  const deleteDraft = useDeleteEventDraft();
   const publish = usePublishEvent();
   const [hasSavedDraft, setHasSavedDraft] = useState(false);
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
@@ -81,7 +86,8 @@ export function EventEditor({ eventId, status, storedForm, stocks }: EventEditor
   const invalidFieldLabels = getInvalidFieldLabels(t, errors, ticketTypeCount);
   const deleteButton = currentStatus === "draft" && (
     <DeleteDraftButton
-      eventId={eventId}
+      mutation={deleteDraft}
+      request={{ eventId }}
       onDeleted={() => setExitAction(StackActions.popTo("Dashboard"))}
     />
   );

@@ -1,4 +1,3 @@
-import { toNestErrors } from "@hookform/resolvers";
 import {
   getCity,
   getDistanceKm,
@@ -10,14 +9,9 @@ import {
 } from "@tamani/domain";
 import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 import { randomUUID } from "expo-crypto";
-import { useEffect } from "react";
-import {
-  useForm,
-  useWatch,
-  type Control,
-  type Resolver,
-  type UseFormReturn,
-} from "react-hook-form";
+import { useCallback } from "react";
+import { useWatch, type Control, type UseFormReturn } from "react-hook-form";
+import { useEditorForm } from "@/lib/editorForm";
 
 /** Gives the map and the date pickers a place until the organizer has chosen one. */
 const DEFAULT_CITY_ID = "abidjan";
@@ -46,28 +40,12 @@ export function createEmptyForm(): EventForm {
   };
 }
 
-function createResolver(stocks: TicketTypeStock[]): Resolver<EventForm> {
-  return (values, _context, options) => {
-    const { issues } = validateEventForm(values, { now: Date.now(), stocks });
-    if (issues.length === 0) return { values, errors: {} };
-    const errors = issues.map(({ field, code }) => [field, { type: code, message: code }]);
-    return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
-  };
-}
-
 export function useEventForm(initialForm: EventForm, stocks: TicketTypeStock[]) {
-  const form = useForm<EventForm>({ defaultValues: initialForm, resolver: createResolver(stocks) });
-  const { subscribe, trigger } = form;
-  const { isSubmitted } = form.formState;
-
-  // React Hook Form checks only the changed field again, but a rule can span several.
-  useEffect(() => {
-    if (!isSubmitted) return;
-    void trigger();
-    return subscribe({ formState: { values: true }, callback: () => void trigger() });
-  }, [isSubmitted, stocks, subscribe, trigger]);
-
-  return form;
+  const findIssues = useCallback(
+    (values: EventForm) => validateEventForm(values, { now: Date.now(), stocks }).issues,
+    [stocks],
+  );
+  return useEditorForm<EventForm>(initialForm, findIssues);
 }
 
 export function useEventCity(control: Control<EventForm>): City {
