@@ -1,5 +1,5 @@
 import express from "express";
-import { onRequest, type HttpsFunction } from "firebase-functions/https";
+import { onRequest, type HttpsFunction, type Request } from "firebase-functions/https";
 import type { ScheduleFunction } from "firebase-functions/scheduler";
 import { createFunctions } from "../../functions/src/createFunctions";
 import { createDevDependencies } from "./dependencies";
@@ -13,7 +13,9 @@ function isJob(cloudFunction: HttpsFunction): cloudFunction is ScheduleFunction 
 const router = express();
 
 for (const [name, cloudFunction] of Object.entries<HttpsFunction>(functions)) {
-  if (!isJob(cloudFunction)) router.use(`/${name}`, cloudFunction as express.RequestHandler);
+  if (isJob(cloudFunction)) continue;
+  // The emulator has already parsed the request and added `rawBody`.
+  router.use(`/${name}`, (request, response) => cloudFunction(request as Request, response));
 }
 
 // The emulator never fires schedules, so the dev scheduler and the e2e tests call this instead.
