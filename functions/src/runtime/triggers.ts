@@ -33,6 +33,9 @@ const HTTP_OPTIONS = {
   maxInstances: 4,
 } as const;
 
+/** An export page holds thousands of documents in memory, so few may share an instance. */
+export const EXPORT_OPTIONS = { concurrency: 4 };
+
 export type Handler<C extends Contract> = (
   context: Context,
   caller: Caller,

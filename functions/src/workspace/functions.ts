@@ -8,15 +8,12 @@ import {
   listOrganizerEventsContract,
   revokeStaffAccessContract,
 } from "@tamani/domain";
-import type { Triggers } from "../runtime/triggers";
+import { EXPORT_OPTIONS, type Triggers } from "../runtime/triggers";
 import { exportAttendees, listAttendees } from "./attendees";
 import { becomeOrganizer } from "./becomeOrganizer";
 import { getEventStatistics } from "./getEventStatistics";
 import { listOrganizerEvents } from "./listOrganizerEvents";
 import { grantStaffAccess, listEventStaff, revokeStaffAccess } from "./staff";
-
-/** An export page holds thousands of tickets in memory, so few may share an instance. */
-const EXPORT_OPTIONS = { concurrency: 4 };
 
 export function createWorkspaceFunctions(triggers: Triggers) {
   return {
