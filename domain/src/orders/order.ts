@@ -45,6 +45,7 @@ const orderBaseSchema = z.object({
   operator: operatorSchema.nullable(),
   status: orderStatusSchema,
   failureCode: failureCodeSchema.nullable(),
+  /** "CANCELLED" on an expired order means that the organizer cancelled during its payment. */
   refundReason: z.enum(["LATE_PAYMENT", "CANCELLED"]).nullable(),
   /** The operator reported a payment that differs from the order; an administrator resolves it. */
   isUnderReview: z.boolean(),

@@ -30,6 +30,16 @@ test("closes a free order without a refund", async () => {
   });
 });
 
+test("records the cancellation on a pending order", async () => {
+  const shop = await createShop();
+  const { order } = await shop.startOrder();
+  await cancelOrder(shop.context, order);
+  expect(await shop.readOrder(order.id)).toMatchObject({
+    status: "expired",
+    refundReason: "CANCELLED",
+  });
+});
+
 test("refunds a debit that is confirmed after its pending order was cancelled", async () => {
   const shop = await createShop();
   const { order } = await shop.startOrder();

@@ -1,7 +1,7 @@
 import type { Context } from "../context";
 import { changeOrder, type Purchase } from "./changeOrder";
 import type { OrderDocument } from "./orderDocument";
-import { markForRefund } from "./transitions";
+import { markCancelled, markForRefund } from "./transitions";
 
 /**
  * Closes an order of a cancelled event or competition, whatever its status has become, and
@@ -12,6 +12,6 @@ import { markForRefund } from "./transitions";
 export function cancelOrder(context: Context, knownOrder: OrderDocument): Promise<Purchase> {
   return changeOrder(context, "stock", knownOrder, (step) => {
     if (step.order.status === "paid") return markForRefund(step, "CANCELLED");
-    return step.order.status === "pending" ? { order: { status: "expired" } } : {};
+    return step.order.status === "pending" ? markCancelled() : {};
   });
 }

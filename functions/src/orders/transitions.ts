@@ -62,6 +62,11 @@ export function markForRefund(step: PurchaseStep, refundReason: RefundReason): P
   };
 }
 
+/** Ends a pending order of a cancelled event or competition. A later debit is refunded. */
+export function markCancelled(): PurchaseChange {
+  return { order: { status: "expired", refundReason: "CANCELLED" } };
+}
+
 export function markRefunded(step: PurchaseStep): PurchaseChange {
   notifyBuyer(step, "refund_done");
   return {

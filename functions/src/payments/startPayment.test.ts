@@ -52,6 +52,6 @@ test("requests no debit once the event is cancelled", async () => {
   const { caller, orderId } = await shop.placeOrder();
   await shop.closeSales();
   const { order } = await startPayment(shop.context, caller, { orderId });
-  expect(order.status).toBe("expired");
+  expect(order).toMatchObject({ status: "expired", refundReason: "CANCELLED" });
   expect(shop.script.debitRequests).toEqual([]);
 });

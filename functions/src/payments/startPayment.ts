@@ -9,6 +9,7 @@ import {
 } from "../orders/changeOrder";
 import { readOwnPurchase } from "../orders/readOrders";
 import { settleOrder } from "../orders/settleOrder";
+import { markCancelled } from "../orders/transitions";
 import type { Handler } from "../runtime/triggers";
 import { checkPaymentOnRequest, saveSession } from "./checkPayment";
 import { createStateFields, getOperatorAccess } from "./paymentDocument";
@@ -16,8 +17,9 @@ import { createStateFields, getOperatorAccess } from "./paymentDocument";
 /** Opens the payment, unless the order can no longer be delivered, in which case it expires. */
 function decideStart({ order, product, now }: PurchaseStep): PurchaseChange {
   if (order.status !== "pending" || order.isPaymentStarted) return {};
-  if (now >= order.expiresAt || product.getRefundReason(order, now))
-    return { order: { status: "expired" } };
+  const refundReason = product.getRefundReason(order, now);
+  if (refundReason === "CANCELLED") return markCancelled();
+  if (now >= order.expiresAt || refundReason) return { order: { status: "expired" } };
   return {
     order: { isPaymentStarted: true, expiresAt: order.createdAt + ORDER_TIMEOUT_MS },
     payment: createStateFields("open", now),

@@ -33,6 +33,7 @@ const APPEARANCES: Record<
   PROMPT_TIMED_OUT: { icon: TimerOff, tone: "warning" },
   OPERATOR_UNAVAILABLE: { icon: CloudOff, tone: "warning" },
   EXPIRED: { icon: TimerOff, tone: "warning" },
+  CANCELLED_DURING_PAYMENT: { icon: Ban, tone: "warning" },
   UNDER_REVIEW: { icon: ShieldAlert, tone: "warning" },
   REFUND_LATE_PAYMENT: { icon: Undo2, tone: "warning" },
   REFUND_CANCELLED: { icon: Undo2, tone: "warning" },

@@ -9,6 +9,7 @@ const STATUS_TONES = {
   free: "success",
   failed: "error",
   expired: "neutral",
+  cancelled: "neutral",
   refund_pending: "warning",
   refunded: "info",
   under_review: "warning",

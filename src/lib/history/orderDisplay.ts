@@ -1,9 +1,12 @@
 import type { Order } from "@tamani/domain";
 import type { TFunction } from "i18next";
+import { isCancelledDuringPayment } from "../orders/outcome";
 
-/** The order's status, refined by the two cases that need words of their own. */
-export function getDisplayStatus({ status, isUnderReview, amountXof }: Order) {
+/** The order's status, refined by the cases that need words of their own. */
+export function getDisplayStatus(order: Order) {
+  const { status, isUnderReview, amountXof } = order;
   if (isUnderReview) return "under_review";
+  if (isCancelledDuringPayment(order)) return "cancelled";
   return status === "paid" && amountXof === 0 ? "free" : status;
 }
 

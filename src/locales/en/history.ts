@@ -13,6 +13,7 @@ export const history: typeof french.history = {
     free: "Confirmed",
     failed: "Failed",
     expired: "Expired",
+    cancelled: "Cancelled",
     refund_pending: "Refund pending",
     refunded: "Refunded",
     under_review: "Under review",
@@ -24,6 +25,7 @@ export const history: typeof french.history = {
     failed: "The payment did not go through. If your account was debited, contact us.",
     expired:
       "The payment was not confirmed in time. If it reaches us, your order will be honoured or refunded.",
+    cancelled: "Any payment that reaches us will be refunded.",
     refund_pending: "Your refund is on its way to the number that paid.",
     refunded: "The amount was sent back to the number that paid.",
     under_review:

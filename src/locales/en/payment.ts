@@ -95,6 +95,11 @@ export const payment: typeof french.payment = {
       title: "Order expired",
       message: "No payment was confirmed in time.",
     },
+    CANCELLED_DURING_PAYMENT: {
+      title: "Order cancelled",
+      message:
+        "The organizer cancelled. If your {{operator}} account is debited, {{amount}} will go back to it.",
+    },
     UNDER_REVIEW: {
       title: "Payment under review",
       message:

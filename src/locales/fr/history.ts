@@ -11,6 +11,7 @@ export const history = {
     free: "Confirmé",
     failed: "Échoué",
     expired: "Expiré",
+    cancelled: "Annulé",
     refund_pending: "Remb. en cours",
     refunded: "Remboursé",
     under_review: "En vérification",
@@ -22,6 +23,7 @@ export const history = {
     failed: "Le paiement n’a pas abouti. Si votre compte a été débité, contactez-nous.",
     expired:
       "Le paiement n’a pas été confirmé à temps. S’il nous parvient, votre commande sera honorée ou remboursée.",
+    cancelled: "Tout paiement qui nous parvient sera remboursé.",
     refund_pending: "Votre remboursement est en cours, vers le numéro qui a payé.",
     refunded: "Le montant a été renvoyé au numéro qui a payé.",
     under_review:

@@ -94,6 +94,11 @@ export const payment = {
       title: "Commande expirée",
       message: "Aucun paiement n’a été confirmé à temps.",
     },
+    CANCELLED_DURING_PAYMENT: {
+      title: "Commande annulée",
+      message:
+        "L’organisateur a annulé. Si votre compte {{operator}} est débité, {{amount}} y seront reversés.",
+    },
     UNDER_REVIEW: {
       title: "Paiement en vérification",
       message:

@@ -82,6 +82,7 @@ describe("an outcome", () => {
   test.each([
     ["Payment under review", { status: "expired", isUnderReview: true }],
     ["Refund in progress", { status: "refund_pending", refundReason: "LATE_PAYMENT" }],
+    ["Order cancelled", { status: "expired", refundReason: "CANCELLED" }],
     ["Order refunded", { status: "refunded" }],
   ])("%s offers no retry", async (title, order) => {
     await renderPayment(order);

@@ -27,6 +27,7 @@ test.each([
     /too late\. Your refund is on its way/,
   ],
   [{ status: "refunded", refundReason: "CANCELLED" }, /cancelled\. The amount was sent back/],
+  [{ status: "expired", refundReason: "CANCELLED" }, /cancelled\. Any payment .+ refunded/],
   [{ status: "expired", isUnderReview: true }, /Our team is checking it/],
   [{ amountXof: 0, operator: null }, /This order is free/],
 ])("explains an order with %j", async (overrides, expectedText) => {
