@@ -11,6 +11,7 @@ import { getOwnerKeyPrefix } from "@/contexts/session";
 import { useCallableQuery } from "../callableHooks";
 import { callFunction } from "../callFunction";
 import { moveGuestFavorites, useGuestFavorites } from "../favorites/favorites";
+import { moveGuestAttempts } from "../orders/attempts";
 
 export interface GuestData extends GuestPurchases {
   favoriteCount: number;
@@ -39,6 +40,7 @@ export function useMoveGuestData(onMoved: () => void) {
       await callFunction(runtime, moveGuestPurchasesContract, {}, { userId });
       // Otherwise the moved orders would show offline after the member signs out.
       await runtime.deviceStore.removeAll(`${getOwnerKeyPrefix(null)}history`);
+      await moveGuestAttempts(runtime.deviceStore, userId);
       await moveGuestFavorites(runtime, userId);
     },
     onSuccess: onMoved,

@@ -32,6 +32,10 @@ export function getStoredAttempts(userId: string | null): StoredValue<OrderAttem
   };
 }
 
+function compareByNewest(left: OrderAttempt, right: OrderAttempt): number {
+  return right.createdAt - left.createdAt;
+}
+
 /** Parsing fixes the order of the keys. */
 function serializeValues(values: OrderValues): string {
   return JSON.stringify(orderValuesSchema.parse(values));
@@ -82,6 +86,19 @@ function createAttemptStore(deviceStore: DeviceStore, userId: string | null) {
   };
 }
 
+/** The attempts hold a name and phone numbers, which must leave the device with the member. */
+export async function moveGuestAttempts(deviceStore: DeviceStore, userId: string): Promise<void> {
+  const guestAttempts = deviceStore.get(getStoredAttempts(null));
+  const guestKeys = new Set(guestAttempts.map(({ idempotencyKey }) => idempotencyKey));
+  await deviceStore.update(getStoredAttempts(userId), (attempts) =>
+    // An interrupted move may have copied them already.
+    [...guestAttempts, ...attempts.filter(({ idempotencyKey }) => !guestKeys.has(idempotencyKey))]
+      .sort(compareByNewest)
+      .slice(0, MAX_ATTEMPT_COUNT),
+  );
+  await deviceStore.set(getStoredAttempts(null), []);
+}
+
 export function useAttemptStore() {
   const { deviceStore } = useRuntime();
   const userId = useMember()?.id ?? null;
@@ -93,10 +110,7 @@ export function useOrderAttempts(): OrderAttempt[] {
   const ownAttempts = useStoredValue(getStoredAttempts(useMember()?.id ?? null));
   const guestAttempts = useStoredValue(getStoredAttempts(null));
   return useMemo(
-    () =>
-      [...new Set([...ownAttempts, ...guestAttempts])].sort(
-        (left, right) => right.createdAt - left.createdAt,
-      ),
+    () => [...new Set([...ownAttempts, ...guestAttempts])].sort(compareByNewest),
     [guestAttempts, ownAttempts],
   );
 }

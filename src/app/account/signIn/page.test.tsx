@@ -6,12 +6,14 @@ import {
 } from "@tamani/domain";
 import { mockSignIn, pressControl } from "@test/app/account";
 import { mockFunction } from "@test/app/backend";
+import { buildAttempt } from "@test/app/orders";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildOrder, buildUser } from "@test/builders";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { z } from "zod";
 import { STORED_MEMBER } from "@/contexts/session";
 import { getFavoriteIds, getStoredFavorites } from "@/lib/favorites/favoriteState";
+import { getStoredAttempts } from "@/lib/orders/attempts";
 
 const GUEST_PURCHASES = { ticketCount: 2, orderCount: 1 };
 
@@ -71,6 +73,18 @@ test("accepting the offer removes the guest's offline history", async () => {
   await pressControl("Add to my account");
   await waitForProfile();
   expect(runtime.deviceStore.get(history)).toEqual([]);
+});
+
+test("accepting the offer moves the name and phones that prefill checkout", async () => {
+  mockFunction(moveGuestPurchasesContract, () => ({}));
+  const { user, services } = mockSignIn(GUEST_PURCHASES);
+  const attempt = buildAttempt({ isOutcomeShown: true });
+  const prepare = ({ deviceStore }) => deviceStore.set(getStoredAttempts(null), [attempt]);
+  const { runtime, waitForProfile } = await signIn({ services, prepare });
+  await pressControl("Add to my account");
+  await waitForProfile();
+  const readAttempts = (userId) => runtime.deviceStore.get(getStoredAttempts(userId));
+  expect([readAttempts(null), readAttempts(user.id)]).toEqual([[], [attempt]]);
 });
 
 test("declining the offer moves nothing", async () => {
