@@ -12,16 +12,20 @@ export const BUYER_PHONE = "+2250501234567";
 export const FRIEND_EMAIL: Recipient = { kind: "email", identifier: "moussa@example.com" };
 export const FRIEND_PHONE: Recipient = { kind: "phone", identifier: "+2250701020304" };
 
-/** A member has bought the only ticket of an event, and a friend has an account. */
-export async function createTransferScenario() {
-  const shop = await createShop({ capacity: 1 });
+/** A member has bought every ticket of an event, and a friend has an account. */
+export async function createTransferScenario(quantity = 1) {
+  const shop = await createShop({ capacity: quantity });
   const { context, event } = shop;
   const sender = await insertUser(context);
   const friend = await insertUser(context, {
     displayName: "Moussa Diop",
     email: FRIEND_EMAIL.identifier,
   });
-  const { orderId } = await shop.buyTickets({ caller: sender.caller, payerPhone: BUYER_PHONE });
+  const { orderId } = await shop.buyTickets({
+    caller: sender.caller,
+    payerPhone: BUYER_PHONE,
+    quantity,
+  });
   const [ticket] = await shop.readTickets();
 
   return {

@@ -5,3 +5,8 @@ import { getCollection } from "../runtime/collection";
 export function getUsers(firestore: Firestore) {
   return getCollection<User>(firestore, "users");
 }
+
+/** Finds the account of `email`, which must be normalized. */
+export function createEmailQuery(firestore: Firestore, email: string) {
+  return getUsers(firestore).where("email", "==", email).limit(1);
+}

@@ -4,6 +4,8 @@ import type { Context } from "../context";
 import { getCollection } from "../runtime/collection";
 import { createKeyedHash } from "../runtime/keyedHash";
 
+const MAX_ATTEMPT_COUNT = 5;
+
 /** `claimCodes/{keyed hash of purpose and phone}`: the latest code. Only the server reads it. */
 export interface ClaimCodeDocument {
   purpose: ClaimPurpose;
@@ -27,4 +29,17 @@ export function getClaimCodeReference(
 
 export function hashClaimCode({ hashKey }: Context, phone: string, code: string): string {
   return createKeyedHash(hashKey, "claimCode", `${phone}:${code}`);
+}
+
+export function isCodeActive(
+  { expiresAt, failedAttemptCount }: ClaimCodeDocument,
+  now: number,
+): boolean {
+  return now < expiresAt && failedAttemptCount < MAX_ATTEMPT_COUNT;
+}
+
+/** Whether `phone` has an active, unused transfer code, which claims every ticket sent to it. */
+export async function hasUsableTransferCode(context: Context, phone: string): Promise<boolean> {
+  const code = (await getClaimCodeReference(context, phone, "transfer").get()).data();
+  return code?.claim === null && isCodeActive(code, context.getCurrentTime());
 }

@@ -7,12 +7,10 @@ import { getOrders } from "../orders/orderDocument";
 import type { Caller } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
 import { readClaimableTickets } from "./claimableTickets";
-import { getClaimCodeReference, hashClaimCode } from "./claimCodeDocument";
+import { getClaimCodeReference, hashClaimCode, isCodeActive } from "./claimCodeDocument";
 import { createHolderNameFields, getTickets, type TicketDocument } from "./ticketDocument";
 
-const MAX_ATTEMPT_COUNT = 5;
-
-/** Reads the phone's codes, one per purpose, that have neither expired nor run out of attempts. */
+/** Reads the phone's active codes, one per purpose. */
 async function readActiveCodes(context: Context, transaction: Transaction, phone: string) {
   const snapshots = await transaction.getAll(
     ...claimPurposeSchema.options.map((purpose) => getClaimCodeReference(context, phone, purpose)),
@@ -20,10 +18,7 @@ async function readActiveCodes(context: Context, transaction: Transaction, phone
   return snapshots
     .map((snapshot) => snapshot.data())
     .filter((code) => code !== undefined)
-    .filter(
-      ({ expiresAt, failedAttemptCount }) =>
-        context.getCurrentTime() < expiresAt && failedAttemptCount < MAX_ATTEMPT_COUNT,
-    );
+    .filter((code) => isCodeActive(code, context.getCurrentTime()));
 }
 
 /** An order follows the tickets of its buyer. The order of a transferred ticket is the sender's. */

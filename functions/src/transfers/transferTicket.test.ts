@@ -1,3 +1,4 @@
+import { DAY_MS } from "@tamani/domain";
 import { readNotifications } from "@test/functions/audience";
 import { createTestCaller } from "@test/functions/context";
 import {
@@ -95,6 +96,26 @@ describe("to a phone", () => {
       { ownerKey: null, holderUserId: null, holderName: "", holderPhone: FRIEND_PHONE.identifier },
     ]);
     expect(sentSms).toMatchObject([{ phone: FRIEND_PHONE.identifier }]);
+  });
+
+  test("six transfers send one code, which claims them all", async () => {
+    const { transfer, claim, sender, readTickets, sentSms } = await createTransferScenario(6);
+    for (const { id } of await readTickets()) await transfer(FRIEND_PHONE, sender.caller, id);
+    expect(sentSms).toHaveLength(1);
+    expect(await claim()).toEqual({ ticketCount: 6 });
+  });
+
+  test.each([
+    ["used", ({ claim }) => claim()],
+    ["expired", ({ clock }) => (clock.now += DAY_MS)],
+  ])("sends a new code when the previous one is %s", async (_condition, invalidateCode) => {
+    const scenario = await createTransferScenario(2);
+    const { transfer, sender, sentSms } = scenario;
+    const [first, second] = await scenario.readTickets();
+    await transfer(FRIEND_PHONE, sender.caller, first.id);
+    await invalidateCode(scenario);
+    await transfer(FRIEND_PHONE, sender.caller, second.id);
+    expect(sentSms).toHaveLength(2);
   });
 
   test("the ticket takes the name of the member who claims it", async () => {

@@ -9,7 +9,7 @@ import {
   type transferTicketContract,
 } from "@tamani/domain";
 import type { Transaction } from "firebase-admin/firestore";
-import { getUsers } from "../accounts/collections";
+import { createEmailQuery, getUsers } from "../accounts/collections";
 import type { Context } from "../context";
 import { getEvents } from "../events/collections";
 import { createTicketReceivedEntry } from "../notifications/outbox";
@@ -18,6 +18,7 @@ import { requireData } from "../runtime/collection";
 import { createKeyedHash } from "../runtime/keyedHash";
 import { consumeRateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
+import { hasUsableTransferCode } from "../tickets/claimCodeDocument";
 import { consumeClaimCodeLimits, sendClaimCode } from "../tickets/sendClaimCode";
 import { createTicketDocument, getTickets, isOwnedBy } from "../tickets/ticketDocument";
 import { getTransfers } from "./transferDocument";
@@ -46,11 +47,16 @@ async function isAlreadyCommitted(
   );
 }
 
-async function consumeLimits(context: Context, caller: Caller, { kind, identifier }: Recipient) {
+/** A new code would replace one whose SMS promised that it stays valid. */
+async function isCodeNeeded(context: Context, { kind, identifier }: Recipient): Promise<boolean> {
+  return kind === "phone" && !(await hasUsableTransferCode(context, identifier));
+}
+
+async function consumeLimits(context: Context, caller: Caller, recipient: Recipient) {
   if (!(await consumeRateLimit(context, TRANSFER_LIMIT, caller.ownerKey)))
     throw new DomainError("TOO_MANY_TRANSFERS");
-  if (kind !== "phone") return;
-  await consumeClaimCodeLimits(context, caller, identifier).catch((error: unknown) => {
+  if (!(await isCodeNeeded(context, recipient))) return;
+  await consumeClaimCodeLimits(context, caller, recipient.identifier).catch((error: unknown) => {
     const isRefusal = getErrorCode(error) === "TOO_MANY_CLAIM_CODES";
     throw isRefusal ? new DomainError("TOO_MANY_TRANSFER_SMS") : error;
   });
@@ -82,8 +88,7 @@ async function readNewHolder(
 ) {
   if (kind === "phone")
     return { ownerKey: null, holderUserId: null, holderName: "", holderPhone: identifier, locale };
-  const query = getUsers(firestore).where("email", "==", identifier).limit(1);
-  const user = (await transaction.get(query)).docs[0]?.data();
+  const user = (await transaction.get(createEmailQuery(firestore, identifier))).docs[0]?.data();
   if (!user) throw new DomainError("RECIPIENT_NOT_FOUND");
   if (user.id === caller.userId) throw new DomainError("RECIPIENT_IS_SENDER");
   return {
@@ -156,7 +161,8 @@ export const transferTicket: Handler<typeof transferTicketContract> = async (
   if (await isAlreadyCommitted(context, caller, request)) return {};
   await consumeLimits(context, caller, recipient);
   const isNewTransfer = await commitTransfer(context, caller, request);
-  if (isNewTransfer && recipient.kind === "phone")
+  // Read again, because the recipient may have used the code before the commit.
+  if (isNewTransfer && (await isCodeNeeded(context, recipient)))
     await sendClaimCode(context, { phone: recipient.identifier, purpose: "transfer", locale });
   return {};
 };

@@ -8,7 +8,7 @@ import {
   type revokeStaffAccessContract,
   type User,
 } from "@tamani/domain";
-import { getUsers } from "../accounts/collections";
+import { createEmailQuery, getUsers } from "../accounts/collections";
 import type { Context } from "../context";
 import { consumeRateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
@@ -22,7 +22,7 @@ function createGrantQuery({ firestore }: Context, eventId: string) {
 }
 
 async function findUser({ firestore }: Context, email: string): Promise<User> {
-  const { docs } = await getUsers(firestore).where("email", "==", email).limit(1).get();
+  const { docs } = await createEmailQuery(firestore, email).get();
   if (!docs[0]) throw new DomainError("STAFF_ACCOUNT_NOT_FOUND");
   return docs[0].data();
 }
