@@ -33,7 +33,7 @@ function getSchedule(seed: SeedCompetition, now: number) {
   };
 }
 
-function withTime(context: Context, time: number): Context {
+function createContextAtTime(context: Context, time: number): Context {
   return { ...context, getCurrentTime: () => time };
 }
 
@@ -58,7 +58,7 @@ async function publishSeed(context: Context, seed: SeedCompetition): Promise<voi
   }));
   const form = { name, description, eventId, coverImageId, contestants, votePacks, ...schedule };
   await publishCompetition(
-    withTime(context, Math.min(now, schedule.startsAt) - DAY_MS),
+    createContextAtTime(context, Math.min(now, schedule.startsAt) - DAY_MS),
     createSeedCaller(TEST_LOGINS.organizer.id),
     { competitionId: seed.id, form: { ...form, timeZone: TIME_ZONES.CI } },
   );
@@ -85,7 +85,7 @@ function planVotes(seed: SeedCompetition, now: number) {
 
 async function startVote(salesContext: Context, vote: ReturnType<typeof planVotes>[number]) {
   const { competitionId, contestantId, votePack, operator, payerPhone, time } = vote;
-  const context = withTime(salesContext, time);
+  const context = createContextAtTime(salesContext, time);
   const caller = createSeedCaller(null);
   const { order } = await createOrder(context, caller, {
     idempotencyKey: randomUUID(),
@@ -105,7 +105,7 @@ async function seedCompetition(context: Context, seed: SeedCompetition): Promise
   // The commit queue keeps the order of these calls, so each vote row gets its planned time.
   await Promise.all(
     orders.map((order) =>
-      settleOrder(withTime(context, order.createdAt), order, {
+      settleOrder(createContextAtTime(context, order.createdAt), order, {
         state: "succeeded",
         transactionId: `TX${order.id}`,
       }),

@@ -42,7 +42,7 @@ async function planSales(context: Context, eventId: string, orderCount: number):
   }));
 }
 
-async function makeSale(salesContext: Context, sale: Sale): Promise<void> {
+async function createSale(salesContext: Context, sale: Sale): Promise<void> {
   const { ticketType, quantity, holderName, operator, payerPhone, userId, time } = sale;
   const context = { ...salesContext, getCurrentTime: () => time };
   const caller = createSeedCaller(userId);
@@ -93,6 +93,6 @@ export async function seedSales(baseContext: Context): Promise<void> {
     .slice(0, 2)
     .flatMap((sales) => sales.slice(10, 11))
     .map((sale) => ({ ...sale, userId, holderName, quantity: 2 }));
-  await Promise.all([...plans.flat(), ...memberSales].map((sale) => makeSale(context, sale)));
+  await Promise.all([...plans.flat(), ...memberSales].map((sale) => createSale(context, sale)));
   await seedDoor(context);
 }

@@ -1,10 +1,10 @@
+import { ORDER_ID_LENGTH } from "@tamani/domain";
 import { z } from "zod";
 import { getCallbackUrl } from "./operators/environment";
 import { MAX_ORANGE_URL_LENGTH } from "./operators/orange";
 import { httpsUrlSchema, operatorSettingsSchema } from "./operators/settings";
 import { kannelSettingsSchema } from "./sms/kannel";
 
-const ORDER_ID_LENGTH = 26;
 const MIN_HASH_KEY_LENGTH = 32;
 
 const jsonSchema = z.string().transform((text, context): unknown => {

@@ -106,3 +106,9 @@ export const OPERATOR_COLORS = {
   orange: "#FF7900",
   moov: "#7DB5EC",
 };
+
+export const EVENT_STATUS_TONES = {
+  published: "success",
+  ended: "neutral",
+  cancelled: "error",
+} as const;

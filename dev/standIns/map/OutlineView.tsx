@@ -75,7 +75,7 @@ export function OutlineView({
     onTap: (point) => onPress(getPositionAt(point, viewport)),
   });
 
-  const zoomBy = (step: number) => moveCamera({ ...viewport, zoom: viewport.zoom + step });
+  const changeZoom = (step: number) => moveCamera({ ...viewport, zoom: viewport.zoom + step });
 
   return (
     <View
@@ -92,8 +92,8 @@ export function OutlineView({
       </View>
       {hasSize && children(viewport, moveCamera)}
       <Stack gap="sm" style={styles.zoomButtons}>
-        <IconButton icon={Plus} label="Zoom in" onPress={() => zoomBy(1)} />
-        <IconButton icon={Minus} label="Zoom out" onPress={() => zoomBy(-1)} />
+        <IconButton icon={Plus} label="Zoom in" onPress={() => changeZoom(1)} />
+        <IconButton icon={Minus} label="Zoom out" onPress={() => changeZoom(-1)} />
       </Stack>
     </View>
   );

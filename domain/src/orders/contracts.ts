@@ -12,6 +12,9 @@ import {
 } from "../common";
 import { MAX_TICKETS_PER_ORDER, operatorSchema, orderSchema } from "./order";
 
+/** 26 base-36 digits hold 134 bits, and fit every operator's reference field. */
+export const ORDER_ID_LENGTH = 26;
+
 const orderIdRequestSchema = z.object({ orderId: idSchema });
 
 /** `serverTime` lets the countdown ignore a wrong device clock. */

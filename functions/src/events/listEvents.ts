@@ -1,5 +1,4 @@
 import {
-  DomainError,
   EVENT_PAGE_SIZE,
   getDayRangeTimes,
   idSchema,
@@ -14,6 +13,7 @@ import {
 import { FieldPath, type Query } from "firebase-admin/firestore";
 import { z } from "zod";
 import type { Context } from "../context";
+import { joinCursor, splitCursor } from "../runtime/cursor";
 import type { Handler } from "../runtime/triggers";
 import { getEvents } from "./collections";
 import type { EventDocument } from "./eventDocument";
@@ -22,13 +22,7 @@ const cursorTimeSchema = z.coerce.number().int();
 const cursorValuesSchema = z.tuple([cursorTimeSchema, cursorTimeSchema, idSchema]);
 
 function createCursor({ startsAt, endsAt, id }: EventDocument): string {
-  return [startsAt, endsAt, id].join("/");
-}
-
-function parseCursor(cursor: string) {
-  const result = cursorValuesSchema.safeParse(cursor.split("/"));
-  if (!result.success) throw new DomainError("INVALID_REQUEST", { fields: "cursor" });
-  return result.data;
+  return joinCursor([startsAt, endsAt, id]);
 }
 
 /** Keeps what falls within `dayRange` in any time zone; `isWithinDayRange` then applies the exact one. */
@@ -69,7 +63,7 @@ export const listEvents: Handler<typeof listEventsContract> = async (context, _c
   const query = createQuery(context, request, longestWord).limit(readLimit);
 
   const { docs } = await (
-    request.cursor ? query.startAfter(...parseCursor(request.cursor)) : query
+    request.cursor ? query.startAfter(...splitCursor(request.cursor, cursorValuesSchema)) : query
   ).get();
 
   const candidates = docs.map((document) => document.data());

@@ -1,5 +1,4 @@
 import {
-  DomainError,
   getCoveringCells,
   idSchema,
   MAP_PAGE_SIZE,
@@ -11,6 +10,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { getEvents } from "../events/collections";
 import type { EventDocument } from "../events/eventDocument";
+import { joinCursor, splitCursor } from "../runtime/cursor";
 import type { Handler } from "../runtime/triggers";
 
 const numberSchema = z.coerce.number();
@@ -23,13 +23,7 @@ const cursorValuesSchema = z.tuple([
 ]);
 
 function createCursor({ startsAt, endsAt, lat, lng, id }: EventDocument): string {
-  return [startsAt, endsAt, lat, lng, id].join("/");
-}
-
-function parseCursor(cursor: string) {
-  const result = cursorValuesSchema.safeParse(cursor.split("/"));
-  if (!result.success) throw new DomainError("INVALID_REQUEST", { fields: "cursor" });
-  return result.data;
+  return joinCursor([startsAt, endsAt, lat, lng, id]);
 }
 
 /** The cells bound the index scan; the exact filters keep events outside `bounds` from being read. */
@@ -56,7 +50,9 @@ export const listMapEvents: Handler<typeof listMapEventsContract> = async (
 ) => {
   // The event after the page tells whether the map may claim that there are more.
   const query = createQuery(context, bounds).limit(MAP_PAGE_SIZE + 1);
-  const { docs } = await (cursor ? query.startAt(...parseCursor(cursor)) : query).get();
+  const { docs } = await (
+    cursor ? query.startAt(...splitCursor(cursor, cursorValuesSchema)) : query
+  ).get();
   const events = docs.map((document) => document.data());
   const nextEvent = events[MAP_PAGE_SIZE];
   return {

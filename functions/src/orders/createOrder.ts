@@ -2,6 +2,7 @@ import { createHash, randomUUID } from "node:crypto";
 import {
   DomainError,
   getPhoneCountry,
+  ORDER_ID_LENGTH,
   UNSTARTED_ORDER_TIMEOUT_MS,
   type createOrderContract,
   type RequestOf,
@@ -31,9 +32,6 @@ import { FREE_TICKET_QUOTA, loadQuota, PENDING_ORDER_QUOTA, PROMPT_QUOTA } from 
 import { markPaid } from "./transitions";
 
 type OrderRequest = RequestOf<typeof createOrderContract>;
-
-/** 26 base-36 digits hold 134 bits, and fit every operator's reference field. */
-const ORDER_ID_LENGTH = 26;
 
 function createOrderId({ ownerKey }: Caller, idempotencyKey: string): string {
   const digest = createHash("sha256").update(`${ownerKey}:${idempotencyKey}`).digest("hex");

@@ -1,4 +1,4 @@
-import { DAY_MS, getDayKey, type SalesTotals } from "@tamani/domain";
+import { DAY_MS, DAYS_PER_WEEK, getDayKey, type SalesTotals } from "@tamani/domain";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
@@ -12,7 +12,6 @@ import { IconButton } from "../IconButton";
 import { Row, Stack } from "../Stack";
 import { Text } from "../Text";
 
-const DAYS_PER_WEEK = 7;
 const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 3;
 

@@ -7,21 +7,21 @@ import { useSettings } from "@/contexts/settings";
 import { useUpdateProfile } from "@/lib/account/profile";
 import { usePushPermission } from "@/lib/notifications/permission";
 
-type Obstacle = "disabled" | "requestable" | "blocked";
+type DeliveryProblem = "disabled" | "requestable" | "blocked";
 
-/** Returns what keeps notifications off this phone, or null. */
-export function useDeliveryObstacle(): Obstacle | null {
+/** Returns why this device cannot display notifications, or null. */
+export function useDeliveryProblem(): DeliveryProblem | null {
   const { notificationsEnabled } = useSettings();
   const { permission } = usePushPermission();
   if (!notificationsEnabled) return "disabled";
   return permission === undefined || permission === "granted" ? null : permission;
 }
 
-export function DeliveryNotice({ obstacle }: { obstacle: Obstacle }) {
+export function DeliveryNotice({ problem }: { problem: DeliveryProblem }) {
   const { t } = useTranslation();
   const { requestPermission } = usePushPermission();
   const { mutate: updateProfile, error } = useUpdateProfile();
-  const remedies = {
+  const actions = {
     disabled: () => updateProfile({ notificationsEnabled: true }),
     requestable: () => requestPermission(),
     blocked: () => void Linking.openSettings(),
@@ -29,11 +29,11 @@ export function DeliveryNotice({ obstacle }: { obstacle: Obstacle }) {
   return (
     <>
       <Notice
-        tone={obstacle === "blocked" ? "warning" : "info"}
+        tone={problem === "blocked" ? "warning" : "info"}
         icon={BellOff}
-        title={t(`notifications.${obstacle}.title`)}
-        message={t(`notifications.${obstacle}.message`)}
-        action={{ label: t(`notifications.${obstacle}.action`), onPress: remedies[obstacle] }}
+        title={t(`notifications.${problem}.title`)}
+        message={t(`notifications.${problem}.message`)}
+        action={{ label: t(`notifications.${problem}.action`), onPress: actions[problem] }}
       />
       <ErrorNotice error={error} />
     </>

@@ -14,7 +14,6 @@ export const common: typeof french.common = {
   loading: "Loading",
   free: "Free",
   online: "Online",
-  total: "Total",
   unnamed: "No name given",
   country: "Country",
   errorTitle: "Couldn’t load",

@@ -14,7 +14,6 @@ export const common = {
   loading: "Chargement",
   free: "Gratuit",
   online: "En ligne",
-  total: "Total",
   unnamed: "Nom non renseigné",
   country: "Pays",
   errorTitle: "Chargement impossible",

@@ -12,7 +12,7 @@ import { useMember } from "@/contexts/session";
 import { useCurrentTime } from "@/lib/clock";
 import { useSearchAction } from "@/lib/discovery/searchAction";
 import { useInbox } from "@/lib/notifications/inbox";
-import { DeliveryNotice, useDeliveryObstacle } from "@/components/DeliveryNotice";
+import { DeliveryNotice, useDeliveryProblem } from "@/components/DeliveryNotice";
 import { InboxRow } from "./InboxRow";
 
 function GuestInbox({ notice }: { notice: ReactNode }) {
@@ -63,8 +63,8 @@ function MemberInbox({ userId, notice }: { userId: string; notice: ReactNode }) 
 export function InboxPage() {
   const { t } = useTranslation();
   const member = useMember();
-  const obstacle = useDeliveryObstacle();
-  const notice = obstacle && <DeliveryNotice obstacle={obstacle} />;
+  const problem = useDeliveryProblem();
+  const notice = problem && <DeliveryNotice problem={problem} />;
   return (
     <Screen header={<ScreenHeader title={t("notifications.title")} />}>
       {member ? (

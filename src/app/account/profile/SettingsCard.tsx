@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { AppearancePicker } from "@/components/AppearancePicker";
 import { Card } from "@/components/Card";
-import { DeliveryNotice, useDeliveryObstacle } from "@/components/DeliveryNotice";
+import { DeliveryNotice, useDeliveryProblem } from "@/components/DeliveryNotice";
 import { Divider } from "@/components/Divider";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { Toggle } from "@/components/Toggle";
@@ -11,7 +11,7 @@ import { useUpdateProfile } from "@/lib/account/profile";
 export function SettingsCard() {
   const { t } = useTranslation();
   const settings = useSettings();
-  const obstacle = useDeliveryObstacle();
+  const problem = useDeliveryProblem();
   const { mutate: updateProfile, error } = useUpdateProfile();
   return (
     <Card title={t("account.settings.title")}>
@@ -23,7 +23,7 @@ export function SettingsCard() {
         value={settings.notificationsEnabled}
         onChange={(notificationsEnabled) => updateProfile({ notificationsEnabled })}
       />
-      {obstacle === "blocked" && <DeliveryNotice obstacle={obstacle} />}
+      {problem === "blocked" && <DeliveryNotice problem={problem} />}
       <ErrorNotice error={error} />
     </Card>
   );

@@ -1,9 +1,7 @@
-import type { DayRange } from "@tamani/domain";
+import { DATE_LOCALES, DAYS_PER_WEEK, type DayRange } from "@tamani/domain";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
-import { enGB } from "date-fns/locale/en-GB";
-import { fr } from "date-fns/locale/fr";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { startOfMonth } from "date-fns/startOfMonth";
@@ -21,8 +19,6 @@ import { useSettings } from "@/contexts/settings";
 import { createThemedStyles } from "@/contexts/theme";
 import { getLocalDayKey } from "./dayRanges";
 
-const DATE_LOCALES = { fr, en: enGB };
-const DAYS_PER_WEEK = 7;
 /** Every month shows the most weeks that one can span, so that the arrows stay in place. */
 const WEEK_COUNT = 6;
 

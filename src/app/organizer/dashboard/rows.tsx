@@ -3,10 +3,9 @@ import { getEventStatus, type DashboardDraft, type DashboardEvent } from "@taman
 import { useTranslation } from "react-i18next";
 import { DashboardDraftRow, DashboardRow } from "@/components/DashboardRow";
 import { ProgressBar } from "@/components/ProgressBar";
+import { EVENT_STATUS_TONES } from "@/constants/colors";
 import { useCurrentTime } from "@/lib/clock";
 import { useFormat } from "@/lib/format";
-
-const STATUS_TONES = { published: "success", ended: "neutral", cancelled: "error" } as const;
 
 export function DraftRow({ draft }: { draft: DashboardDraft }) {
   const { t } = useTranslation();
@@ -36,7 +35,7 @@ export function EventRow({ event }: { event: DashboardEvent }) {
       imageId={event.coverImageId}
       title={title}
       dateText={dateText}
-      status={{ tone: STATUS_TONES[status], label: statusText }}
+      status={{ tone: EVENT_STATUS_TONES[status], label: statusText }}
       soldText={soldText}
       netXof={event.netXof}
       onPress={() => navigation.navigate("EventWorkspace", { eventId: id })}

@@ -8,10 +8,9 @@ import { Hero } from "@/components/Hero";
 import { InfoRow } from "@/components/InfoRow";
 import { Pill } from "@/components/Pill";
 import { Text } from "@/components/Text";
+import { EVENT_STATUS_TONES } from "@/constants/colors";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 import { useFormat } from "@/lib/format";
-
-const STATUS_TONES = { published: "success", cancelled: "error", ended: "neutral" } as const;
 
 export function EventSummary({ event, status }: { event: Event; status: Event["status"] }) {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export function EventSummary({ event, status }: { event: Event; status: Event["s
       variant="thumbnail"
       overlay={<Pill tone="overlay" label={t(`common.categories.${event.category}`)} />}
     >
-      <Pill tone={STATUS_TONES[status]} label={t(`eventEditing.details.status.${status}`)} />
+      <Pill tone={EVENT_STATUS_TONES[status]} label={t(`eventEditing.details.status.${status}`)} />
       <Text role="heading" variant="section">
         {event.title}
       </Text>

@@ -1,12 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import {
-  formatPhoneNumber,
-  getPhoneCountry,
-  phoneInputSchema,
-  type ClaimPurpose,
-  type PhoneInput,
-} from "@tamani/domain";
+import { phoneInputSchema, type ClaimPurpose } from "@tamani/domain";
 import Gift from "lucide-react-native/icons/gift";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import UserRound from "lucide-react-native/icons/user-round";
@@ -20,6 +14,7 @@ import { ListRow } from "@/components/ListRow";
 import { PhoneField } from "@/components/PhoneField";
 import { useMember } from "@/contexts/session";
 import { useSettings } from "@/contexts/settings";
+import { createPhoneInput } from "@/lib/orders/paymentForm";
 import { useRequestClaimCode } from "@/lib/wallet/claim";
 import { StepCard } from "./StepCard";
 
@@ -32,11 +27,6 @@ interface PhoneStepProps {
   onContinue: (phone: string, requestedAt: number | null) => void;
 }
 
-function createPhoneInput(phone: string | null): PhoneInput {
-  if (phone === null) return { country: "CI", text: "" };
-  return { country: getPhoneCountry(phone), text: formatPhoneNumber(phone, "NATIONAL") };
-}
-
 export function PhoneStep({ purpose, initialPhone, onContinue }: PhoneStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,7 +35,7 @@ export function PhoneStep({ purpose, initialPhone, onContinue }: PhoneStepProps)
   const codeRequest = useRequestClaimCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { phone: createPhoneInput(initialPhone) },
+    defaultValues: { phone: createPhoneInput(initialPhone, "CI") },
   });
 
   const requestCode = {
