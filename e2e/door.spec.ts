@@ -46,7 +46,7 @@ async function openScanner(page: Page): Promise<void> {
   await pressButton(page, /Scan tickets/);
 }
 
-async function nameGate(page: Page, gateName: string): Promise<void> {
+async function setGateName(page: Page, gateName: string): Promise<void> {
   await pressButton(page, "Name this gate");
   await page.getByRole("textbox", { name: "Gate name" }).fill(gateName);
   await captureState(page, "door-gate-name");
@@ -130,7 +130,7 @@ test("staff check tickets online until their access is revoked", async ({ openCa
   releaseEvent();
   await expectText(page, /Downloading the list/);
   await captureState(page, "door-downloading");
-  await nameGate(page, "Porte B");
+  await setGateName(page, "Porte B");
   await enterCode(page, ticket.entryCode);
   await expectText(page, "Checking…");
   await captureState(page, "door-checking");

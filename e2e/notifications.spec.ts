@@ -34,7 +34,7 @@ async function fillInbox(userId: string): Promise<void> {
     ...serverContext,
     getCurrentTime: () => Date.now() - ageMs,
   });
-  const announce = (ageMs: number, kind, overrides = {}) =>
+  const buildEventEntry = (ageMs: number, kind, overrides = {}) =>
     createEventEntry(createContext(ageMs), userId, {
       kind,
       eventId: event.id,
@@ -42,15 +42,15 @@ async function fillInbox(userId: string): Promise<void> {
       changedAt: ageMs,
     });
   const entries = [
-    announce(5 * MINUTE_MS, "reminder_2h"),
-    announce(HOUR_MS, "event_changed", { title: LONG_TITLE }),
+    buildEventEntry(5 * MINUTE_MS, "reminder_2h"),
+    buildEventEntry(HOUR_MS, "event_changed", { title: LONG_TITLE }),
     createTicketReceivedEntry(createContext(3 * HOUR_MS), userId, buildTicket()),
     createOrderEntry(createContext(DAY_MS), userId, "refund_done", order),
     createOrderEntry(createContext(2 * DAY_MS), userId, "refund_pending", order),
-    announce(3 * DAY_MS, "event_cancelled"),
+    buildEventEntry(3 * DAY_MS, "event_cancelled"),
     createOrderEntry(createContext(4 * DAY_MS), userId, "order_paid", order),
     ...Array.from({ length: NOTIFICATION_PAGE_SIZE }, (_, index) =>
-      announce((5 + index) * DAY_MS, "reminder_24h", { title: `Concert ${index + 1}` }),
+      buildEventEntry((5 + index) * DAY_MS, "reminder_24h", { title: `Concert ${index + 1}` }),
     ),
   ];
   await Promise.all(entries.map(({ reference, data }) => reference.set(data)));

@@ -32,7 +32,7 @@ async function enterRecipient(page: Page, text: string) {
   await pressButton(page, "Continue");
 }
 
-async function transferTo(page: Page, text: string) {
+async function submitTransfer(page: Page, text: string) {
   await enterRecipient(page, text);
   await pressButton(page, "Transfer the ticket");
 }
@@ -129,7 +129,7 @@ test("a cancelled transfer returns the ticket with a new code", async ({ page })
   });
   await openOwnTicket(page, event);
   await pressButton(page, "Transfer to a friend");
-  await transferTo(page, `+225 ${createPayerPhone()}`);
+  await submitTransfer(page, `+225 ${createPayerPhone()}`);
   await pressButton(page, "See my tickets");
   await captureState(page, "transfers-wallet-header");
 
@@ -155,10 +155,10 @@ test("refusals keep the ticket, and a lost response is retried safely", async ({
   const { member } = await openOwnTicket(page, event, 2);
   await captureState(page, "transfer-ticket-of-two");
   await pressButton(page, "Transfer to a friend");
-  await transferTo(page, `unknown-${friend.email}`);
+  await submitTransfer(page, `unknown-${friend.email}`);
   await expect(getVisibleText(page, /No Tamani account/)).toBeVisible();
   await captureState(page, "transfer-unknown-email");
-  await transferTo(page, member.email);
+  await submitTransfer(page, member.email);
   await expect(getVisibleText(page, /your own address/)).toBeVisible();
 
   await enterRecipient(page, friend.email);
@@ -194,7 +194,7 @@ test("a guest signs in, then transfers the device's ticket", async ({ page }) =>
   await pressButton(page, "Not now");
 
   await pressButton(page, "Transfer to a friend");
-  await transferTo(page, friend.email);
+  await submitTransfer(page, friend.email);
   await pressButton(page, "See my tickets");
   await expect(getVisibleText(page, "No upcoming tickets")).toBeVisible();
 });

@@ -13,19 +13,19 @@ function getContrastRatio(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function combine(texts, fills) {
+function createColorPairs(texts, fills) {
   return texts.flatMap((text) => fills.map((fill) => [text, fill]));
 }
 
 const TEXT_PAIRS = [
-  ...combine(
+  ...createColorPairs(
     ["text", "secondaryText", "link", "error"],
     ["pageTop", "pageMiddle", "pageBottom", "card", "input", "brandSoft"],
   ),
-  ...combine(["price", "success", "warning"], ["card"]),
-  ...combine(["onFill"], ["action", "successFill", "errorFill"]),
-  ...combine(["onBrightFill"], ["brand", "warningFill"]),
-  ...Object.values(TONES).flatMap(({ text, fill }) => combine([text, "text"], [fill])),
+  ...createColorPairs(["price", "success", "warning"], ["card"]),
+  ...createColorPairs(["onFill"], ["action", "successFill", "errorFill"]),
+  ...createColorPairs(["onBrightFill"], ["brand", "warningFill"]),
+  ...Object.values(TONES).flatMap(({ text, fill }) => createColorPairs([text, "text"], [fill])),
 ];
 
 describe.each(Object.entries(THEMES))("the %s theme meets WCAG AA", (_scheme, { colors }) => {

@@ -3,12 +3,12 @@ import { getCompetitionForm } from "../../functions/src/competitionEditing/getCo
 import { publishCompetition } from "../../functions/src/competitionEditing/publishCompetition";
 import { insertUser } from "./context";
 import { readCollection } from "./editing";
-import { createVoteShop } from "./voteShop";
+import { createVoteHarness } from "./voteHarness";
 
-/** A vote shop with the organizer of its competition. */
-export async function createEditableVoteShop(overrides: Partial<Competition> = {}) {
-  const shop = await createVoteShop(overrides);
-  const { context, competition } = shop;
+/** Adds the organizer of its competition to a vote harness. */
+export async function createCompetitionEditingHarness(overrides: Partial<Competition> = {}) {
+  const harness = await createVoteHarness(overrides);
+  const { context, competition } = harness;
   const request = { competitionId: competition.id };
   const { caller } = await insertUser(context, { id: competition.organizerId, isOrganizer: true });
   const paths = [
@@ -20,7 +20,7 @@ export async function createEditableVoteShop(overrides: Partial<Competition> = {
   ];
   const readForm = () => getCompetitionForm(context, caller, request);
   return {
-    ...shop,
+    ...harness,
     request,
     organizer: caller,
     readForm,

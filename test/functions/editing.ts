@@ -7,21 +7,21 @@ import { publishEvent } from "../../functions/src/eventEditing/publishEvent";
 import { getEvents } from "../../functions/src/events/collections";
 import { buildEventForm } from "../eventForm";
 import { insertUser } from "./context";
-import { createShop } from "./shop";
+import { createPurchaseHarness } from "./purchaseHarness";
 
 export async function readCollection({ firestore }: Context, path: string) {
   return (await firestore.collection(path).get()).docs.map((document) => document.data());
 }
 
-/** A shop with its organizer. Its jobs use pages of 2, so that a few tickets span several. */
-export async function createEditableShop(ticketTypeOverrides: Partial<TicketType> = {}) {
-  const shop = await createShop(ticketTypeOverrides);
-  const { context, event } = shop;
+/** Adds the organizer to a purchase harness. Jobs use pages of 2, so a few tickets span several. */
+export async function createEventEditingHarness(ticketTypeOverrides: Partial<TicketType> = {}) {
+  const harness = await createPurchaseHarness(ticketTypeOverrides);
+  const { context, event } = harness;
   const eventId = event.id;
   const { caller } = await insertUser(context, { id: event.organizerId, isOrganizer: true });
   const jobContext = createContext(context, { ...context.settings, maxBatchSize: 2 });
   return {
-    ...shop,
+    ...harness,
     eventId,
     organizer: caller,
     jobContext,

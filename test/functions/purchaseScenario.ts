@@ -7,7 +7,7 @@ import { expireOrders } from "../../functions/src/orders/expireOrders";
 import { refreshOrder } from "../../functions/src/orders/refreshOrder";
 import { reconcilePayments } from "../../functions/src/payments/reconcilePayments";
 import { startPayment } from "../../functions/src/payments/startPayment";
-import type { VoteShop } from "./voteShop";
+import type { VoteHarness } from "./voteHarness";
 
 const ACTION_WEIGHTS = {
   order: 20,
@@ -64,10 +64,10 @@ type ValueOf<A> = A extends fc.Arbitrary<infer Value> ? Value : never;
 
 class CrashError extends Error {}
 
-function createCrashingInstance(shop: VoteShop, isCommitApplied: boolean): Context {
-  const firestore = Object.create(shop.context.firestore);
+function createCrashingInstance(harness: VoteHarness, isCommitApplied: boolean): Context {
+  const firestore = Object.create(harness.context.firestore);
   firestore.batch = () => {
-    const batch = shop.context.firestore.batch();
+    const batch = harness.context.firestore.batch();
     const commit = batch.commit.bind(batch);
     batch.commit = async () => {
       if (isCommitApplied) await commit();
@@ -75,19 +75,19 @@ function createCrashingInstance(shop: VoteShop, isCommitApplied: boolean): Conte
     };
     return batch;
   };
-  return shop.createInstance({ firestore });
+  return harness.createInstance({ firestore });
 }
 
 /** Returns a function that plays one round. The operator answers only prompts that it received. */
-export function createRoundPlayer(shop: VoteShop) {
-  const { script } = shop;
+export function createRoundPlayer(harness: VoteHarness) {
+  const { script } = harness;
   const instances = [
-    shop.context,
-    shop.createInstance(),
-    createCrashingInstance(shop, false),
-    createCrashingInstance(shop, true),
+    harness.context,
+    harness.createInstance(),
+    createCrashingInstance(harness, false),
+    createCrashingInstance(harness, true),
   ];
-  const purchases: Awaited<ReturnType<VoteShop["placeOrder"]>>[] = [];
+  const purchases: Awaited<ReturnType<VoteHarness["placeOrder"]>>[] = [];
 
   async function performAction(action: ValueOf<typeof actionArbitrary>): Promise<unknown> {
     const { name, quantity, operator, vote } = action;
@@ -96,8 +96,8 @@ export function createRoundPlayer(shop: VoteShop) {
     if (name === "reconcile") return reconcilePayments(instance);
     if (name === "toggleOutage") return (script.isAvailable = quantity > 1);
     if (name === "order" || name === "orderWithoutPayment") {
-      const selection = vote ? shop.selectVotes(vote) : undefined;
-      const purchase = await shop.placeOrder({ quantity, operator, selection }, instance);
+      const selection = vote ? harness.selectVotes(vote) : undefined;
+      const purchase = await harness.placeOrder({ quantity, operator, selection }, instance);
       purchases.push(purchase);
       return name === "order" && startPayment(instance, purchase.caller, purchase);
     }
@@ -111,16 +111,16 @@ export function createRoundPlayer(shop: VoteShop) {
 
     const isPrompted = script.debitRequests.some((request) => request.orderId === orderId);
     if (isPrompted && !script.statuses.has(orderId) && name !== "repeatCallback") {
-      if (name !== "decline") shop.approvePayment(orderId);
+      if (name !== "decline") harness.approvePayment(orderId);
       else script.statuses.set(orderId, { state: "failed", failureCode: "DECLINED" });
     }
     return (
-      name !== "approveWithoutCallback" && shop.sendCallback(orderId, instance, order.operator!)
+      name !== "approveWithoutCallback" && harness.sendCallback(orderId, instance, order.operator!)
     );
   }
 
   return async function playRound(round: ValueOf<typeof roundArbitrary>): Promise<void> {
-    shop.clock.now += round.elapsedMinutes * MINUTE_MS;
+    harness.clock.now += round.elapsedMinutes * MINUTE_MS;
     const results = await Promise.allSettled(round.actions.map(performAction));
     for (const result of results) {
       if (result.status === "fulfilled") continue;

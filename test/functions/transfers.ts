@@ -6,7 +6,7 @@ import { transferTicket } from "../../functions/src/transfers/transferTicket";
 import { scanTicket } from "../../functions/src/scans/scanTicket";
 import { createId } from "../builders";
 import { createTestCaller, insertUser } from "./context";
-import { createShop } from "./shop";
+import { createPurchaseHarness } from "./purchaseHarness";
 
 export const BUYER_PHONE = "+2250501234567";
 export const FRIEND_EMAIL: Recipient = { kind: "email", identifier: "moussa@example.com" };
@@ -14,35 +14,35 @@ export const FRIEND_PHONE: Recipient = { kind: "phone", identifier: "+2250701020
 
 /** A member has bought every ticket of an event, and a friend has an account. */
 export async function createTransferScenario(quantity = 1) {
-  const shop = await createShop({ capacity: quantity });
-  const { context, event } = shop;
+  const harness = await createPurchaseHarness({ capacity: quantity });
+  const { context, event } = harness;
   const sender = await insertUser(context);
   const friend = await insertUser(context, {
     displayName: "Moussa Diop",
     email: FRIEND_EMAIL.identifier,
   });
-  const { orderId } = await shop.buyTickets({
+  const { orderId } = await harness.buyTickets({
     caller: sender.caller,
     payerPhone: BUYER_PHONE,
     quantity,
   });
-  const [ticket] = await shop.readTickets();
+  const [ticket] = await harness.readTickets();
 
   return {
-    ...shop,
+    ...harness,
     sender,
     friend,
     orderId,
     ticket,
-    transfer: (recipient: Recipient, caller = sender.caller, ticketId = ticket.id) =>
+    sendTransfer: (recipient: Recipient, caller = sender.caller, ticketId = ticket.id) =>
       transferTicket(context, caller, { ticketId, recipient, locale: "en" }),
     /** Claims with the code of the last SMS. */
-    claim: (caller = createTestCaller()) =>
+    claimTransfer: (caller = createTestCaller()) =>
       claimTickets(context, caller, {
-        phone: shop.sentSms.at(-1).phone,
-        code: claimCodeSchema.parse(shop.sentSms.at(-1).text),
+        phone: harness.sentSms.at(-1).phone,
+        code: claimCodeSchema.parse(harness.sentSms.at(-1).text),
       }),
-    scan: ({ entryCode }) =>
+    scanEntryCode: ({ entryCode }) =>
       scanTicket(context, createTestCaller(event.organizerId), {
         eventId: event.id,
         scanId: createId(),
@@ -50,7 +50,7 @@ export async function createTransferScenario(quantity = 1) {
         gateName: null,
       }),
     readValidTickets: async () =>
-      (await shop.readTickets()).filter(({ status }) => status === "valid"),
+      (await harness.readTickets()).filter(({ status }) => status === "valid"),
   };
 }
 

@@ -1,104 +1,27 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, ORDER_TIMEOUT_MS } from "@tamani/domain";
-import { START_TIME } from "@test/builders";
-import { insertFavorite } from "@test/functions/audience";
+import {
+  createDeletionScenario,
+  insertPersonalData,
+  PAST,
+  queueSms,
+} from "@test/functions/accountDeletion";
 import { createTestCaller, insertEvent, insertUser } from "@test/functions/context";
 import { insertCompetition } from "@test/functions/insertCompetition";
 import { insertTickets } from "@test/functions/insertTickets";
 import { searchDatabase } from "@test/functions/searchDatabase";
-import { createShop } from "@test/functions/shop";
-import {
-  BUYER_PHONE,
-  createTransferScenario,
-  FRIEND_EMAIL,
-  FRIEND_PHONE,
-} from "@test/functions/transfers";
-import { createVoteShop } from "@test/functions/voteShop";
+import { BUYER_PHONE, createTransferScenario, FRIEND_PHONE } from "@test/functions/transfers";
+import { createVoteHarness } from "@test/functions/voteHarness";
 import { registerMember } from "../accounts/registerMember";
-import { createSmsEntry, getSmsOutbox } from "../notifications/smsOutbox";
+import { getSmsOutbox } from "../notifications/smsOutbox";
 import { cancelOrder } from "../orders/cancelOrder";
 import { expireOrders } from "../orders/expireOrders";
 import { reconcilePayments } from "../payments/reconcilePayments";
-import { transferTicket } from "../transfers/transferTicket";
-import { deleteAccount, finishAccountDeletions } from "./deleteAccount";
-import { previewAccountDeletion } from "./previewDeletion";
+import { deleteAccount } from "./deleteAccount";
 import { releaseRetainedPayments } from "./retainedPayments";
-
-/** The name, as stored and as a search token, the e-mail and the phone. */
-const PERSONAL_DATA = /\bawa\b|\bkon[eé]["\s]|0501234567/i;
-const PAST = { startsAt: START_TIME - 2 * DAY_MS, endsAt: START_TIME - DAY_MS };
-
-async function createScenario() {
-  const shop = await createShop();
-  const { context, clock } = shop;
-  const { user, caller } = await insertUser(context, { isOrganizer: true });
-  const providerData = [{ providerId: "google.com", uid: user.id }];
-  await context.auth.importUsers([{ uid: user.id, email: user.email, providerData }]);
-  const preview = () => previewAccountDeletion(context, caller, {});
-  return {
-    ...shop,
-    user,
-    caller,
-    preview,
-    buyer: { caller, payerPhone: BUYER_PHONE },
-    deleteOwnAccount: async () =>
-      deleteAccount(context, caller, {
-        displayedTicketCount: (await preview()).upcomingTicketCount,
-      }),
-    findPersonalData: () => searchDatabase(context.firestore, PERSONAL_DATA),
-    async runJobsAfter(delayMs) {
-      clock.now += delayMs;
-      await finishAccountDeletions(context);
-      await releaseRetainedPayments(context);
-    },
-  };
-}
-
-function queueSms({ context, event }) {
-  const announcement = { kind: "event_changed", eventId: event.id, event, changedAt: 1 };
-  const entry = createSmsEntry(context, { phone: BUYER_PHONE, locale: "fr" }, announcement);
-  return entry.reference.set(entry.data);
-}
-
-/** Leaves the member's data in every collection that can hold it. Returns the paid order's id. */
-async function insertPersonalData(scenario) {
-  const { context, user, caller, buyer, event } = scenario;
-  const { orderId } = await scenario.buyTickets({ ...buyer, quantity: 3 });
-  const tickets = await scenario.readTickets();
-  const friend = await insertUser(context, {
-    displayName: "Moussa",
-    email: FRIEND_EMAIL.identifier,
-  });
-  const transfer = (sender, { id }, recipient) =>
-    transferTicket(context, sender, { ticketId: id, recipient, locale: "fr" });
-  await transfer(caller, tickets[0], FRIEND_EMAIL);
-  await transfer(caller, tickets[1], FRIEND_PHONE);
-  const [friendTicket] = await insertTickets(context, {
-    eventId: event.id,
-    ownerKey: friend.caller.ownerKey,
-    holderName: "Moussa",
-  });
-  await transfer(friend.caller, friendTicket, { kind: "email", identifier: user.email });
-  await insertTickets(context, { holderName: "Koffi", status: "used", scannedBy: user.id });
-
-  const organizer = { organizerId: user.id, organizerName: user.displayName };
-  const { event: ownEvent } = await insertEvent(context, { ...organizer, ...PAST });
-  await insertCompetition(context, { ...organizer, ...PAST });
-  await insertFavorite(context, event, user.id);
-  await queueSms(scenario);
-  const documents = {
-    [`pushTokens/${user.id}_ios`]: { userId: user.id, token: "token", platform: "ios" },
-    [`staffGrants/${event.id}_${user.id}`]: { eventId: event.id, userId: user.id },
-    [`eventSecrets/${ownEvent.id}`]: { organizerId: user.id, onlineUrl: "https://live.test/awa" },
-    "eventDrafts/draft": { organizerId: user.id, title: "Anniversaire d’Awa" },
-    "competitionDrafts/draft": { organizerId: user.id, name: "Prix Awa Koné" },
-  };
-  for (const [path, data] of Object.entries(documents)) await context.firestore.doc(path).set(data);
-  return orderId;
-}
 
 describe("after a deletion", () => {
   test("the only personal data in the database is the payer phone of a refundable payment", async () => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     const orderId = await insertPersonalData(scenario);
     expect((await scenario.findPersonalData()).length).toBeGreaterThan(15);
     await scenario.deleteOwnAccount();
@@ -106,7 +29,7 @@ describe("after a deletion", () => {
   });
 
   test("the jobs leave neither personal data nor the user id once the event is over", async () => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     await insertPersonalData(scenario);
     await scenario.deleteOwnAccount();
     await scenario.runJobsAfter(8 * DAY_MS);
@@ -115,7 +38,7 @@ describe("after a deletion", () => {
   });
 
   test("the Auth user is gone", async () => {
-    const { context, user, deleteOwnAccount } = await createScenario();
+    const { context, user, deleteOwnAccount } = await createDeletionScenario();
     await deleteOwnAccount();
     await expect(context.auth.getUser(user.id)).rejects.toMatchObject({
       code: "auth/user-not-found",
@@ -123,7 +46,7 @@ describe("after a deletion", () => {
   });
 
   test("a paid order and the sales totals stay", async () => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     const { orderId } = await scenario.buyTickets(scenario.buyer);
     await scenario.deleteOwnAccount();
     await scenario.runJobsAfter(2 * DAY_MS);
@@ -132,7 +55,7 @@ describe("after a deletion", () => {
   });
 
   test("a cancelled event still refunds the payer, whose phone is then erased", async () => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     const { context, script } = scenario;
     const { orderId } = await scenario.buyTickets(scenario.buyer);
     await scenario.deleteOwnAccount();
@@ -146,24 +69,24 @@ describe("after a deletion", () => {
   });
 
   test("a vote still counts, and its payer phone goes once the competition is over", async () => {
-    const shop = await createVoteShop();
-    const { context, clock, competition } = shop;
+    const harness = await createVoteHarness();
+    const { context, clock, competition } = harness;
     const { caller } = await insertUser(context);
-    const { orderId } = await shop.startOrder({
+    const { orderId } = await harness.startOrder({
       caller,
       payerPhone: BUYER_PHONE,
-      selection: shop.selectVotes(),
+      selection: harness.selectVotes(),
     });
     await deleteAccount(context, caller, { displayedTicketCount: 0 });
-    await shop.confirmPayment(orderId);
+    await harness.confirmPayment(orderId);
     clock.now = competition.endsAt + DAY_MS;
     await releaseRetainedPayments(context);
-    expect((await shop.readCompetition()).voteCount).toBe(10);
+    expect((await harness.readCompetition()).voteCount).toBe(10);
     expect(await searchDatabase(context.firestore, /0501234567|voterKey/)).toEqual([]);
   });
 
   test("a queued SMS stays if another holder has the same phone", async () => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     await scenario.buyTickets(scenario.buyer);
     await scenario.buyTickets({ payerPhone: BUYER_PHONE });
     await queueSms(scenario);
@@ -172,24 +95,25 @@ describe("after a deletion", () => {
   });
 
   test("more tickets than fit one page are anonymized", async () => {
-    const { context, caller, deleteOwnAccount, readTickets } = await createScenario();
+    const { context, caller, deleteOwnAccount, readTickets } = await createDeletionScenario();
     await insertTickets(context, { ownerKey: caller.ownerKey }, 101);
     await deleteOwnAccount();
     expect((await readTickets()).filter(({ holderName }) => holderName === "")).toHaveLength(101);
   });
 
   test("an unclaimed transfer can still be claimed", async () => {
-    const { context, sender, transfer, claim } = await createTransferScenario();
-    await transfer(FRIEND_PHONE);
+    const { context, sender, sendTransfer, claimTransfer } = await createTransferScenario();
+    await sendTransfer(FRIEND_PHONE);
     await deleteAccount(context, sender.caller, { displayedTicketCount: 0 });
-    expect(await claim()).toEqual({ ticketCount: 1 });
+    expect(await claimTransfer()).toEqual({ ticketCount: 1 });
   });
 
   test("the account's remaining token cannot claim a ticket", async () => {
-    const { context, friend, transfer, claim, readValidTickets } = await createTransferScenario();
-    await transfer(FRIEND_PHONE);
+    const { context, friend, sendTransfer, claimTransfer, readValidTickets } =
+      await createTransferScenario();
+    await sendTransfer(FRIEND_PHONE);
     await deleteAccount(context, friend.caller, { displayedTicketCount: 0 });
-    await expect(claim(friend.caller)).rejects.toMatchObject({ code: "SIGN_IN_REQUIRED" });
+    await expect(claimTransfer(friend.caller)).rejects.toMatchObject({ code: "SIGN_IN_REQUIRED" });
     expect(await readValidTickets()).toMatchObject([{ ownerKey: null }]);
   });
 });
@@ -208,7 +132,7 @@ describe("a payment confirmed after the deletion", () => {
     ["pending", 0],
     ["expired", ORDER_TIMEOUT_MS],
   ])("is refunded when its order was %s, and copies no personal data", async (_status, delayMs) => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     const { orderId } = await scenario.startOrder(scenario.buyer);
     scenario.clock.now += delayMs;
     await expireOrders(scenario.context);
@@ -221,7 +145,7 @@ describe("a payment confirmed after the deletion", () => {
   });
 
   test("is refunded when the account's remaining token placed the order", async () => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     await scenario.deleteOwnAccount();
     await scenario.runJobsAfter(30 * MINUTE_MS);
     const { orderId } = await scenario.buyTickets(scenario.buyer);
@@ -232,7 +156,7 @@ describe("a payment confirmed after the deletion", () => {
 
 describe("an interrupted deletion", () => {
   async function interruptDeletion(service = "auth", method = "deleteUser") {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     const orderId = await insertPersonalData(scenario);
     jest.spyOn(scenario.context[service], method).mockRejectedValueOnce(new Error("Unavailable"));
     await expect(scenario.deleteOwnAccount()).rejects.toThrow("Unavailable");
@@ -265,7 +189,7 @@ describe("an interrupted deletion", () => {
 });
 
 test("a repeat after a lost response succeeds and refunds nothing", async () => {
-  const scenario = await createScenario();
+  const scenario = await createDeletionScenario();
   const { orderId } = await scenario.buyTickets(scenario.buyer);
   await scenario.deleteOwnAccount();
   await scenario.deleteOwnAccount();
@@ -273,12 +197,15 @@ test("a repeat after a lost response succeeds and refunds nothing", async () => 
 });
 
 test("the preview counts only valid tickets of events that are not over", async () => {
-  const { context, caller, event, preview } = await createScenario();
+  const { context, caller, event, previewDeletion } = await createDeletionScenario();
   const { ownerKey } = caller;
   await insertTickets(context, { ownerKey }, 2);
   await insertTickets(context, { ownerKey, status: "transferred" });
   await insertTickets(context, { ownerKey, event: { ...event, ...PAST } });
-  expect(await preview()).toMatchObject({ upcomingTicketCount: 2, hasPendingTicketOrder: false });
+  expect(await previewDeletion()).toMatchObject({
+    upcomingTicketCount: 2,
+    hasPendingTicketOrder: false,
+  });
 });
 
 describe("refuses, and deletes nothing, for", () => {
@@ -299,7 +226,7 @@ describe("refuses, and deletes nothing, for", () => {
       ({ buyTickets, buyer }) => buyTickets(buyer),
     ],
   ])("%s", async (_condition, code, arrange) => {
-    const scenario = await createScenario();
+    const scenario = await createDeletionScenario();
     const { context, caller, user } = scenario;
     await arrange(scenario);
     const dataBefore = await scenario.findPersonalData();
@@ -312,7 +239,7 @@ describe("refuses, and deletes nothing, for", () => {
   });
 
   test("a guest", async () => {
-    const { context } = await createScenario();
+    const { context } = await createDeletionScenario();
     const deletion = deleteAccount(context, createTestCaller(), { displayedTicketCount: 0 });
     await expect(deletion).rejects.toMatchObject({ code: "SIGN_IN_REQUIRED" });
     expect((await context.firestore.collection("accountDeletions").get()).empty).toBe(true);

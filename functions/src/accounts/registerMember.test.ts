@@ -1,6 +1,6 @@
 import { createId } from "@test/builders";
 import { createTestCaller, createTestContext } from "@test/functions/context";
-import { createShop } from "@test/functions/shop";
+import { createPurchaseHarness } from "@test/functions/purchaseHarness";
 import { getUsers } from "./collections";
 import { registerMember } from "./registerMember";
 
@@ -81,10 +81,13 @@ test("shortens a name to the length that the security rules accept", async () =>
 });
 
 test("reports what was bought on the device as a guest", async () => {
-  const shop = await createShop();
-  const { caller: guest } = await shop.buyTickets({ quantity: 2 });
-  const caller = { ...(await createAuthUser(shop.context)), deviceOwnerKey: guest.deviceOwnerKey };
-  const { guestPurchases } = await registerMember(shop.context, caller, PREFERENCES);
+  const harness = await createPurchaseHarness();
+  const { caller: guest } = await harness.buyTickets({ quantity: 2 });
+  const caller = {
+    ...(await createAuthUser(harness.context)),
+    deviceOwnerKey: guest.deviceOwnerKey,
+  };
+  const { guestPurchases } = await registerMember(harness.context, caller, PREFERENCES);
   expect(guestPurchases).toEqual({ ticketCount: 2, orderCount: 1 });
 });
 

@@ -1,51 +1,51 @@
-import { createShop } from "@test/functions/shop";
+import { createPurchaseHarness } from "@test/functions/purchaseHarness";
 import { cancelOrder } from "../orders/cancelOrder";
 import { runCommand } from "./commands";
 
 async function createManualRefund() {
-  const shop = await createShop();
-  const { order } = await shop.buyTickets({ operator: "orange", payerPhone: "+2250700000001" });
-  await cancelOrder(shop.context, order);
-  return { shop, orderId: order.id };
+  const harness = await createPurchaseHarness();
+  const { order } = await harness.buyTickets({ operator: "orange", payerPhone: "+2250700000001" });
+  await cancelOrder(harness.context, order);
+  return { harness, orderId: order.id };
 }
 
 async function createMismatch() {
-  const shop = await createShop();
-  const { orderId } = await shop.startOrder();
-  shop.script.statuses.set(orderId, { state: "mismatch", field: "amount", reportedValue: "50" });
-  await shop.sendCallback(orderId);
-  const resolve = (outcome) =>
-    runCommand(shop.context, ["resolve-payment", orderId, outcome, "Statement 12"]);
-  return { shop, orderId, resolve };
+  const harness = await createPurchaseHarness();
+  const { orderId } = await harness.startOrder();
+  harness.script.statuses.set(orderId, { state: "mismatch", field: "amount", reportedValue: "50" });
+  await harness.sendCallback(orderId);
+  const resolvePayment = (outcome) =>
+    runCommand(harness.context, ["resolve-payment", orderId, outcome, "Statement 12"]);
+  return { harness, orderId, resolvePayment };
 }
 
 test("lists a manual refund with its payer and amount", async () => {
-  const { shop, orderId } = await createManualRefund();
-  expect(await runCommand(shop.context, ["list-refunds"])).toMatch(
+  const { harness, orderId } = await createManualRefund();
+  expect(await runCommand(harness.context, ["list-refunds"])).toMatch(
     new RegExp(`\n${orderId},refund_manual,.*,orange,CI,'\\+2250700000001,5000,`),
   );
 });
 
 test("records a manual refund, whatever the letter case of the order id", async () => {
-  const { shop, orderId } = await createManualRefund();
-  await runCommand(shop.context, ["record-refund", orderId.toLowerCase(), "Transfer 42"]);
-  expect(await shop.readOrder(orderId)).toMatchObject({ status: "refunded" });
-  expect(await shop.readPayment(orderId)).toMatchObject({ administratorNotes: ["Transfer 42"] });
-  expect(await runCommand(shop.context, ["list-refunds"])).toBe("No payment is waiting.");
+  const { harness, orderId } = await createManualRefund();
+  await runCommand(harness.context, ["record-refund", orderId.toLowerCase(), "Transfer 42"]);
+  expect(await harness.readOrder(orderId)).toMatchObject({ status: "refunded" });
+  expect(await harness.readPayment(orderId)).toMatchObject({ administratorNotes: ["Transfer 42"] });
+  expect(await runCommand(harness.context, ["list-refunds"])).toBe("No payment is waiting.");
 });
 
 test("refuses to record a refund for a paid order", async () => {
-  const shop = await createShop();
-  const { orderId } = await shop.buyTickets();
-  await expect(runCommand(shop.context, ["record-refund", orderId, "Typo"])).rejects.toThrow(
+  const harness = await createPurchaseHarness();
+  const { orderId } = await harness.buyTickets();
+  await expect(runCommand(harness.context, ["record-refund", orderId, "Typo"])).rejects.toThrow(
     'is "succeeded"',
   );
-  expect(await shop.readOrder(orderId)).toMatchObject({ status: "paid" });
+  expect(await harness.readOrder(orderId)).toMatchObject({ status: "paid" });
 });
 
 test("lists a mismatch with the value that the operator reported", async () => {
-  const { shop, orderId } = await createMismatch();
-  expect(await runCommand(shop.context, ["list-flagged"])).toMatch(
+  const { harness, orderId } = await createMismatch();
+  expect(await runCommand(harness.context, ["list-flagged"])).toMatch(
     new RegExp(`\n${orderId},mismatch,.*,amount,50$`),
   );
 });
@@ -55,21 +55,21 @@ test.each([
   ["unpaid", "failed", 0],
   ["refunded", "refunded", 0],
 ])("resolving a mismatch as %s leaves the order %s", async (outcome, status, ticketCount) => {
-  const { shop, orderId, resolve } = await createMismatch();
-  await resolve(outcome);
-  expect(await shop.readOrder(orderId)).toMatchObject({ status, isUnderReview: false });
-  expect(await shop.readTickets()).toHaveLength(ticketCount);
-  expect(await shop.readAllocatedCount()).toBe(ticketCount);
+  const { harness, orderId, resolvePayment } = await createMismatch();
+  await resolvePayment(outcome);
+  expect(await harness.readOrder(orderId)).toMatchObject({ status, isUnderReview: false });
+  expect(await harness.readTickets()).toHaveLength(ticketCount);
+  expect(await harness.readAllocatedCount()).toBe(ticketCount);
 });
 
 test("does not flag a resolved mismatch again when its callback repeats", async () => {
-  const { shop, orderId, resolve } = await createMismatch();
-  await resolve("unpaid");
-  await shop.sendCallback(orderId);
-  expect(await shop.readPayment(orderId)).toMatchObject({ state: "failed" });
+  const { harness, orderId, resolvePayment } = await createMismatch();
+  await resolvePayment("unpaid");
+  await harness.sendCallback(orderId);
+  expect(await harness.readPayment(orderId)).toMatchObject({ state: "failed" });
 });
 
 test("prints the usage for an unknown command", async () => {
-  const shop = await createShop();
-  await expect(runCommand(shop.context, ["refund-all"])).rejects.toThrow("Usage:");
+  const harness = await createPurchaseHarness();
+  await expect(runCommand(harness.context, ["refund-all"])).rejects.toThrow("Usage:");
 });

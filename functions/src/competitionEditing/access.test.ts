@@ -1,6 +1,6 @@
 import { getStaffGrantId } from "@tamani/domain";
 import { buildCompetitionForm } from "@test/competitionForm";
-import { createEditableVoteShop } from "@test/functions/competitionEditing";
+import { createCompetitionEditingHarness } from "@test/functions/competitionEditing";
 import { createTestCaller, insertUser } from "@test/functions/context";
 import { getStaffGrants } from "../workspace/access";
 import { cancelCompetition, previewCompetitionCancellation } from "./cancelCompetition";
@@ -22,20 +22,20 @@ const ALL_HANDLERS = {
   getCompetitionStatistics,
 };
 const callers = { "a guest": createTestCaller() };
-let shop;
+let harness;
 let storedData;
 
 async function expectRefusal(role, handler, competitionId) {
   const request = { competitionId, form: buildCompetitionForm({ name: "Changed" }), cursor: null };
   const code = role === "a guest" ? "SIGN_IN_REQUIRED" : "FORBIDDEN";
-  await expect(handler(shop.context, callers[role], request)).rejects.toMatchObject({ code });
-  expect(await shop.readStoredData()).toEqual(storedData);
+  await expect(handler(harness.context, callers[role], request)).rejects.toMatchObject({ code });
+  expect(await harness.readStoredData()).toEqual(storedData);
 }
 
 beforeAll(async () => {
-  shop = await createEditableVoteShop();
-  const { context, organizer, event } = shop;
-  await shop.editCompetition({ eventId: event.id });
+  harness = await createCompetitionEditingHarness();
+  const { context, organizer, event } = harness;
+  await harness.editCompetition({ eventId: event.id });
   await saveCompetitionDraft(context, organizer, {
     competitionId: "draft",
     form: buildCompetitionForm(),
@@ -45,13 +45,13 @@ beforeAll(async () => {
   callers["another organizer"] = (await insertUser(context, { isOrganizer: true })).caller;
   const grant = { eventId: event.id, userId: callers["door staff"].userId };
   await getStaffGrants(context.firestore).doc(getStaffGrantId(event.id, grant.userId)).set(grant);
-  storedData = await shop.readStoredData();
+  storedData = await harness.readStoredData();
 });
 
 describe.each(["a guest", "a member", "door staff", "another organizer"])("%s", (role) => {
   test.each(Object.entries(ALL_HANDLERS))(
     "is refused by %s on someone's competition",
-    (_name, handler) => expectRefusal(role, handler, shop.competition.id),
+    (_name, handler) => expectRefusal(role, handler, harness.competition.id),
   );
 
   test.each(Object.entries(DRAFT_HANDLERS))(
@@ -67,7 +67,7 @@ describe.each(["a guest", "a member", "door staff"])("%s", (role) => {
 });
 
 test("another organizer's list holds none of these competitions", async () => {
-  const page = await listOrganizerCompetitions(shop.context, callers["another organizer"], {
+  const page = await listOrganizerCompetitions(harness.context, callers["another organizer"], {
     cursor: null,
   });
 

@@ -1,4 +1,4 @@
-import { createEditableVoteShop } from "@test/functions/competitionEditing";
+import { createCompetitionEditingHarness } from "@test/functions/competitionEditing";
 import { createContext } from "../context";
 import {
   advanceCancellation,
@@ -9,13 +9,13 @@ import {
 import { getCompetitionStatistics } from "./statistics";
 
 const PAGE_SIZE = 2;
-let shop;
+let harness;
 
-const callHandler = (handler) => handler(shop.context, shop.organizer, shop.request);
-const buyVotePacks = (length) => Promise.all(Array.from({ length }, () => shop.buyVotes()));
-const readStatuses = async () => (await shop.readOrders()).map(({ status }) => status).sort();
+const callHandler = (handler) => handler(harness.context, harness.organizer, harness.request);
+const buyVotePacks = (length) => Promise.all(Array.from({ length }, () => harness.buyVotes()));
+const readStatuses = async () => (await harness.readOrders()).map(({ status }) => status).sort();
 
-function createJobContext(instance = shop.context) {
+function createJobContext(instance = harness.context) {
   return createContext(instance, { ...instance.settings, maxBatchSize: PAGE_SIZE });
 }
 
@@ -25,11 +25,11 @@ async function cancelAndRunJob() {
 }
 
 beforeEach(async () => {
-  shop = await createEditableVoteShop();
+  harness = await createCompetitionEditingHarness();
 });
 
 test("the preview counts paid and pending orders, and the money to return", async () => {
-  await Promise.all([buyVotePacks(2), shop.startVote()]);
+  await Promise.all([buyVotePacks(2), harness.startVote()]);
 
   expect(await callHandler(previewCompetitionCancellation)).toEqual({
     paidOrderCount: 2,
@@ -41,18 +41,18 @@ test("the preview counts paid and pending orders, and the money to return", asyn
 test("voting stops before the job has run", async () => {
   await callHandler(cancelCompetition);
 
-  await expect(shop.startVote()).rejects.toMatchObject({ code: "COMPETITION_CANCELLED" });
-  expect(await shop.readOrders()).toEqual([]);
+  await expect(harness.startVote()).rejects.toMatchObject({ code: "COMPETITION_CANCELLED" });
+  expect(await harness.readOrders()).toEqual([]);
 });
 
 test("a cancellation at the end time is refused", async () => {
-  const storedData = await shop.readStoredData();
-  shop.clock.now = shop.competition.endsAt;
+  const storedData = await harness.readStoredData();
+  harness.clock.now = harness.competition.endsAt;
 
   await expect(callHandler(cancelCompetition)).rejects.toMatchObject({
     code: "COMPETITION_ALREADY_ENDED",
   });
-  expect(await shop.readStoredData()).toEqual(storedData);
+  expect(await harness.readStoredData()).toEqual(storedData);
 });
 
 test("a repeat after the job queues nothing", async () => {
@@ -76,7 +76,7 @@ test("the job refunds every paid order, over several pages", async () => {
 });
 
 test("the job leaves ticket orders as they are", async () => {
-  await shop.buyTickets();
+  await harness.buyTickets();
 
   await cancelAndRunJob();
 
@@ -86,8 +86,8 @@ test("the job leaves ticket orders as they are", async () => {
 test("a run after a crash refunds the remaining orders once", async () => {
   await buyVotePacks(3);
   await callHandler(cancelCompetition);
-  await advanceCancellation(createJobContext(), shop.competition.id);
-  const { instance } = shop.createInterruptedInstance(() => Promise.reject(new Error("crash")));
+  await advanceCancellation(createJobContext(), harness.competition.id);
+  const { instance } = harness.createInterruptedInstance(() => Promise.reject(new Error("crash")));
   await runCompetitionCancellations(createJobContext(instance));
   expect(await readStatuses()).toEqual(["paid", "refund_pending", "refund_pending"]);
 
@@ -100,7 +100,7 @@ test("a run after a crash refunds the remaining orders once", async () => {
 test("overlapping runs refund an order once", async () => {
   await buyVotePacks(1);
   await callHandler(cancelCompetition);
-  const { instance, attempts } = shop.createInterruptedInstance(cancelAndRunJob);
+  const { instance, attempts } = harness.createInterruptedInstance(cancelAndRunJob);
 
   await runCompetitionCancellations(instance);
 
@@ -109,35 +109,35 @@ test("overlapping runs refund an order once", async () => {
 });
 
 test("a pending order that is paid after the job is refunded", async () => {
-  const { orderId } = await shop.startVote();
+  const { orderId } = await harness.startVote();
   await cancelAndRunJob();
 
-  await shop.confirmPayment(orderId);
+  await harness.confirmPayment(orderId);
 
-  expect(await shop.readOrder(orderId)).toMatchObject({
+  expect(await harness.readOrder(orderId)).toMatchObject({
     status: "refund_pending",
     refundReason: "CANCELLED",
   });
 });
 
 test("a settlement that read the open competition refunds instead of counting", async () => {
-  const { orderId } = await shop.startVote();
-  const { instance, attempts } = shop.createInterruptedInstance(() =>
+  const { orderId } = await harness.startVote();
+  const { instance, attempts } = harness.createInterruptedInstance(() =>
     callHandler(cancelCompetition),
   );
 
-  await shop.confirmPayment(orderId, instance);
+  await harness.confirmPayment(orderId, instance);
 
   expect(attempts.count).toBe(2);
   expect(await readStatuses()).toEqual(["refund_pending"]);
-  expect(await shop.readVoteRows()).toEqual([]);
+  expect(await harness.readVoteRows()).toEqual([]);
 });
 
 test("an order that commits after the job's last page expires without a debit", async () => {
-  const { instance } = shop.createInterruptedInstance(cancelAndRunJob);
+  const { instance } = harness.createInterruptedInstance(cancelAndRunJob);
 
-  await shop.startOrder({ selection: shop.selectVotes() }, instance);
+  await harness.startOrder({ selection: harness.selectVotes() }, instance);
 
   expect(await readStatuses()).toEqual(["expired"]);
-  expect(shop.script.debitRequests).toEqual([]);
+  expect(harness.script.debitRequests).toEqual([]);
 });

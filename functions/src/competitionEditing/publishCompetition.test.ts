@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from "@tamani/domain";
 import { START_TIME } from "@test/builders";
 import { buildCompetitionForm } from "@test/competitionForm";
-import { createEditableVoteShop } from "@test/functions/competitionEditing";
+import { createCompetitionEditingHarness } from "@test/functions/competitionEditing";
 import { createTestContext, insertEvent, insertUser } from "@test/functions/context";
 import { readCollection } from "@test/functions/editing";
 import { MAX_DRAFT_COUNT } from "../eventEditing/drafts";
@@ -123,32 +123,32 @@ describe("before voting opens", () => {
   const startsAt = START_TIME + DAY_MS;
 
   test("an edit replaces the contestants and packs", async () => {
-    const shop = await createEditableVoteShop({ startsAt });
+    const harness = await createCompetitionEditingHarness({ startsAt });
     const changes = { contestants: [FANTA, contestants[0]], votePacks: [votePacks[1]] };
 
-    await shop.editCompetition(changes);
+    await harness.editCompetition(changes);
 
-    expect((await shop.readForm()).form).toMatchObject(changes);
+    expect((await harness.readForm()).form).toMatchObject(changes);
   });
 
   test.each([
     ["published", MINUTE_MS + 1],
     ["locked", MINUTE_MS],
   ])("the form is %s %i ms before the start", async (status, remainingMs) => {
-    const shop = await createEditableVoteShop({ startsAt });
+    const harness = await createCompetitionEditingHarness({ startsAt });
 
-    shop.clock.now = startsAt - remainingMs;
+    harness.clock.now = startsAt - remainingMs;
 
-    expect((await shop.readForm()).status).toBe(status);
+    expect((await harness.readForm()).status).toBe(status);
   });
 });
 
 describe("once voting is open", () => {
-  let shop;
+  let harness;
 
   beforeAll(async () => {
-    shop = await createEditableVoteShop();
-    await shop.buyVotes();
+    harness = await createCompetitionEditingHarness();
+    await harness.buyVotes();
   });
 
   test.each([
@@ -164,19 +164,19 @@ describe("once voting is open", () => {
     ["an earlier end", { endsAt: START_TIME + MINUTE_MS }],
     ["another time zone", { timeZone: "Africa/Niamey" }],
   ])("%s is refused", async (_change, changes) => {
-    const storedData = await shop.readStoredData();
+    const storedData = await harness.readStoredData();
 
-    await expect(shop.editCompetition(changes)).rejects.toMatchObject({
+    await expect(harness.editCompetition(changes)).rejects.toMatchObject({
       code: "COMPETITION_LOCKED",
     });
-    expect(await shop.readStoredData()).toEqual(storedData);
+    expect(await harness.readStoredData()).toEqual(storedData);
   });
 
   test("a new name keeps the votes", async () => {
-    await shop.editCompetition({ name: "Voix d’Argent" });
+    await harness.editCompetition({ name: "Voix d’Argent" });
 
-    expect(await shop.readCompetition()).toMatchObject({ name: "Voix d’Argent", voteCount: 10 });
-    expect((await shop.readRanking())[0]).toMatchObject({ id: "aicha", votes: 10 });
+    expect(await harness.readCompetition()).toMatchObject({ name: "Voix d’Argent", voteCount: 10 });
+    expect((await harness.readRanking())[0]).toMatchObject({ id: "aicha", votes: 10 });
   });
 });
 
@@ -184,10 +184,10 @@ test.each([
   ["COMPETITION_ALREADY_ENDED", { endsAt: START_TIME }],
   ["COMPETITION_CANCELLED", { status: "cancelled" }],
 ])("an edit that would reopen voting is refused with %s", async (code, overrides) => {
-  const shop = await createEditableVoteShop(overrides);
+  const harness = await createCompetitionEditingHarness(overrides);
 
-  await expect(shop.editCompetition({ endsAt: START_TIME + DAY_MS })).rejects.toMatchObject({
+  await expect(harness.editCompetition({ endsAt: START_TIME + DAY_MS })).rejects.toMatchObject({
     code,
   });
-  expect(await shop.readCompetition()).toEqual(shop.competition);
+  expect(await harness.readCompetition()).toEqual(harness.competition);
 });

@@ -1,25 +1,30 @@
 import { DAY_MS, getDayKey } from "@tamani/domain";
 import { START_TIME } from "@test/builders";
 import { buildCompetitionForm } from "@test/competitionForm";
-import { createEditableVoteShop } from "@test/functions/competitionEditing";
+import { createCompetitionEditingHarness } from "@test/functions/competitionEditing";
 import { insertCompetition } from "@test/functions/insertCompetition";
 import { saveCompetitionDraft } from "./drafts";
 import { getCompetitionStatistics, listOrganizerCompetitions } from "./statistics";
 
-let shop;
+let harness;
 
-const listPage = (cursor) => listOrganizerCompetitions(shop.context, shop.organizer, { cursor });
+const listPage = (cursor) =>
+  listOrganizerCompetitions(harness.context, harness.organizer, { cursor });
 
 beforeEach(async () => {
-  shop = await createEditableVoteShop();
+  harness = await createCompetitionEditingHarness();
 });
 
 test("the statistics split paid votes by contestant, day and operator", async () => {
-  await shop.buyVotes();
-  await shop.buyVotes({ contestantId: "moussa", votePackId: "one" });
-  await shop.startVote();
+  await harness.buyVotes();
+  await harness.buyVotes({ contestantId: "moussa", votePackId: "one" });
+  await harness.startVote();
 
-  const { totals } = await getCompetitionStatistics(shop.context, shop.organizer, shop.request);
+  const { totals } = await getCompetitionStatistics(
+    harness.context,
+    harness.organizer,
+    harness.request,
+  );
 
   const total = { soldCount: 11, grossXof: 1200 };
   expect(totals).toMatchObject({
@@ -31,13 +36,13 @@ test("the statistics split paid votes by contestant, day and operator", async ()
 });
 
 test("a listed competition has its votes and revenue", async () => {
-  await shop.buyVotes();
+  await harness.buyVotes();
 
   expect((await listPage(null)).entries).toMatchObject([{ soldCount: 10, netXof: 1000 }]);
 });
 
 test("the list pages through current competitions, drafts, then past ones", async () => {
-  const { context, organizer, competition } = shop;
+  const { context, organizer, competition } = harness;
   const pastIds = Array.from({ length: 11 }, (_, index) => `past-${index}`);
   await Promise.all(
     pastIds.map((id, index) =>

@@ -1,6 +1,6 @@
 import { createTestCaller, createTestContext } from "@test/functions/context";
 import { insertCompetition } from "@test/functions/insertCompetition";
-import { createVoteShop } from "@test/functions/voteShop";
+import { createVoteHarness } from "@test/functions/voteHarness";
 import { exportVotes } from "./exportVotes";
 
 async function exportRows(context, competitionId) {
@@ -11,21 +11,23 @@ async function exportRows(context, competitionId) {
 }
 
 test("a guest can recompute a tied ranking from the file", async () => {
-  const shop = await createVoteShop();
-  await shop.buyVotes({ contestantId: "aicha", votePackId: "ten" });
-  await shop.buyVotes({ contestantId: "moussa", votePackId: "one" });
-  await shop.buyVotes({ contestantId: "moussa", votePackId: "ten" });
-  await shop.buyVotes({ contestantId: "aicha", votePackId: "one" });
+  const harness = await createVoteHarness();
+  await harness.buyVotes({ contestantId: "aicha", votePackId: "ten" });
+  await harness.buyVotes({ contestantId: "moussa", votePackId: "one" });
+  await harness.buyVotes({ contestantId: "moussa", votePackId: "ten" });
+  await harness.buyVotes({ contestantId: "aicha", votePackId: "one" });
 
   const scores = {};
-  for (const [, , id, count, , time] of await exportRows(shop.context, shop.competition.id))
+  for (const [, , id, count, , time] of await exportRows(harness.context, harness.competition.id))
     scores[id] = { id, votes: (scores[id]?.votes ?? 0) + Number(count), time: Number(time) };
   const recomputed = Object.values(scores).sort(
     (left, right) => right.votes - left.votes || left.time - right.time,
   );
 
   expect(recomputed.map(({ id }) => id)).toEqual(["moussa", "aicha"]);
-  expect(await shop.readRanking()).toMatchObject(recomputed.map(({ id }) => ({ id, votes: 11 })));
+  expect(await harness.readRanking()).toMatchObject(
+    recomputed.map(({ id }) => ({ id, votes: 11 })),
+  );
 });
 
 test("a contestant's name that looks like a formula stays text", async () => {

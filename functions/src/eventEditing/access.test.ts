@@ -1,7 +1,7 @@
 import { getStaffGrantId } from "@tamani/domain";
 import { buildEventForm } from "@test/eventForm";
 import { createTestCaller, insertUser } from "@test/functions/context";
-import { createEditableShop, readCollection } from "@test/functions/editing";
+import { createEventEditingHarness, readCollection } from "@test/functions/editing";
 import { getStaffGrants } from "../workspace/access";
 import { cancelEvent, previewEventCancellation } from "./cancelEvent";
 import { deleteEventDraft, saveEventDraft } from "./drafts";
@@ -12,32 +12,32 @@ import { uploadImage } from "./uploadImage";
 
 const DRAFT_ID = "draft";
 const form = buildEventForm({ title: "Changed" });
-let shop;
+let harness;
 let callers;
 
 function readStoredData() {
   const paths = [
     "events",
-    `events/${shop.eventId}/ticketTypes`,
+    `events/${harness.eventId}/ticketTypes`,
     "eventDrafts",
     "eventJobs",
     "eventSecrets",
     "images",
   ];
-  return Promise.all(paths.map((path) => readCollection(shop.context, path)));
+  return Promise.all(paths.map((path) => readCollection(harness.context, path)));
 }
 
 async function expectRefusal(role, handler, request) {
   const storedData = await readStoredData();
-  await expect(handler(shop.context, callers[role], request)).rejects.toMatchObject({
+  await expect(handler(harness.context, callers[role], request)).rejects.toMatchObject({
     code: role === "a guest" ? "SIGN_IN_REQUIRED" : "FORBIDDEN",
   });
   expect(await readStoredData()).toEqual(storedData);
 }
 
 beforeAll(async () => {
-  shop = await createEditableShop();
-  const { context, eventId, organizer } = shop;
+  harness = await createEventEditingHarness();
+  const { context, eventId, organizer } = harness;
   await saveEventDraft(context, organizer, { eventId: DRAFT_ID, form: buildEventForm() });
   const staff = await insertUser(context);
   await getStaffGrants(context.firestore)
@@ -63,7 +63,7 @@ describe.each(["a guest", "a member", "door staff", "another organizer"])("%s", 
       getEventJobProgress,
     }),
   )("is refused by %s on someone's event", (_name, handler) =>
-    expectRefusal(role, handler, { eventId: shop.eventId, form }),
+    expectRefusal(role, handler, { eventId: harness.eventId, form }),
   );
 
   test.each(Object.entries({ getEventForm, saveEventDraft, deleteEventDraft, publishEvent }))(

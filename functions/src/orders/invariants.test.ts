@@ -1,6 +1,6 @@
 // ORDER_SCENARIO_COUNT sets the number of random scenarios, each of about 40 orders.
 import { createRoundPlayer, scenarioArbitrary } from "@test/functions/purchaseScenario";
-import { createVoteShop } from "@test/functions/voteShop";
+import { createVoteHarness } from "@test/functions/voteHarness";
 import { HOUR_MS, MINUTE_MS, orderStatusSchema } from "@tamani/domain";
 import fc from "fast-check";
 import { listManualRefunds, recordRefund } from "../admin/payments";
@@ -21,19 +21,19 @@ function expectTotalsOfPaidOrders(totals, orders) {
   expect(totals.grossXof - totals.refundedXof).toBe(sumField(orders, "amountXof", ["paid"]));
 }
 
-async function expectConsistentStock(shop, orders, capacity) {
-  const allocatedCount = await shop.readAllocatedCount();
+async function expectConsistentStock(harness, orders, capacity) {
+  const allocatedCount = await harness.readAllocatedCount();
   expect(allocatedCount).toBeLessThanOrEqual(capacity);
   expect(allocatedCount).toBe(sumField(orders, "quantity", ["pending", "paid"]));
-  expectTotalsOfPaidOrders(await shop.readTotals(), orders);
+  expectTotalsOfPaidOrders(await harness.readTotals(), orders);
 }
 
 /** The row of an order that was paid stays in the ledger after a cancellation. */
-async function expectConsistentVotes(shop, orders) {
+async function expectConsistentVotes(harness, orders) {
   const [rows, ranking, competition] = await Promise.all([
-    shop.readVoteRows(),
-    shop.readRanking(),
-    shop.readCompetition(),
+    harness.readVoteRows(),
+    harness.readRanking(),
+    harness.readCompetition(),
   ]);
   const sumRows = (selectedRows) => selectedRows.reduce((sum, { count }) => sum + count, 0);
   const paidOrders = orders.filter(({ paidAt }) => paidAt !== null);
@@ -47,33 +47,33 @@ async function expectConsistentVotes(shop, orders) {
     expect(votes).toBe(sumRows(ownRows));
     expect(voteCountReachedAt).toBe(ownRows.at(-1)?.createdAt ?? null);
   }
-  expectTotalsOfPaidOrders(await shop.readTotals(competition.id), orders);
+  expectTotalsOfPaidOrders(await harness.readTotals(competition.id), orders);
 }
 
-async function expectConsistentCounts(shop, capacity) {
-  const orders = await shop.readOrders();
+async function expectConsistentCounts(harness, capacity) {
+  const orders = await harness.readOrders();
   const selectKind = (expectedKind) => orders.filter(({ kind }) => kind === expectedKind);
-  await expectConsistentStock(shop, selectKind("ticket"), capacity);
-  await expectConsistentVotes(shop, selectKind("vote"));
+  await expectConsistentStock(harness, selectKind("ticket"), capacity);
+  await expectConsistentVotes(harness, selectKind("vote"));
   return orders;
 }
 
 /** Ends any outage, lets the jobs catch up and has the administrator send the manual refunds. */
-async function finishPayments(shop) {
-  shop.script.isAvailable = true;
-  shop.clock.now += HOUR_MS;
-  await expireOrders(shop.context);
-  await reconcilePayments(shop.context);
-  const manualRefunds = await listManualRefunds(shop.context);
+async function finishPayments(harness) {
+  harness.script.isAvailable = true;
+  harness.clock.now += HOUR_MS;
+  await expireOrders(harness.context);
+  await reconcilePayments(harness.context);
+  const manualRefunds = await listManualRefunds(harness.context);
   await Promise.all(
-    manualRefunds.map(({ orderId }) => recordRefund(shop.context, { orderId, note: "Sent" })),
+    manualRefunds.map(({ orderId }) => recordRefund(harness.context, { orderId, note: "Sent" })),
   );
   return manualRefunds.map(({ orderId }) => orderId);
 }
 
-async function expectDeliveryOrRefundPerDebit(shop, orders, manualRefundIds) {
-  const { statuses, debitRequests, refundRequests } = shop.script;
-  const tickets = await shop.readTickets();
+async function expectDeliveryOrRefundPerDebit(harness, orders, manualRefundIds) {
+  const { statuses, debitRequests, refundRequests } = harness.script;
+  const tickets = await harness.readTickets();
   for (const { id, kind, status, quantity, paidAt } of orders) {
     const selectOwn = (items) => items.filter(({ orderId }) => orderId === id);
     const isDebited = statuses.get(id)?.state === "succeeded";
@@ -95,18 +95,18 @@ test(
     let orderCount = 0;
     await fc.assert(
       fc.asyncProperty(scenarioArbitrary, async ({ capacity, rounds, cancellationIndex }) => {
-        const shop = await createVoteShop({}, { capacity });
-        const playRound = createRoundPlayer(shop);
+        const harness = await createVoteHarness({}, { capacity });
+        const playRound = createRoundPlayer(harness);
         for (const [index, round] of rounds.entries()) {
           const cancellations =
-            index === cancellationIndex ? [shop.closeSales(), shop.markCancelled()] : [];
+            index === cancellationIndex ? [harness.closeSales(), harness.markCancelled()] : [];
           await Promise.all([playRound(round), ...cancellations]);
-          const orders = await expectConsistentCounts(shop, capacity);
+          const orders = await expectConsistentCounts(harness, capacity);
           orders.forEach(({ kind, status }) => seenStates.add(`${kind} ${status}`));
         }
-        const manualRefundIds = await finishPayments(shop);
-        const orders = await expectConsistentCounts(shop, capacity);
-        await expectDeliveryOrRefundPerDebit(shop, orders, manualRefundIds);
+        const manualRefundIds = await finishPayments(harness);
+        const orders = await expectConsistentCounts(harness, capacity);
+        await expectDeliveryOrRefundPerDebit(harness, orders, manualRefundIds);
         orders.forEach(({ kind, status }) => seenStates.add(`${kind} ${status}`));
         orderCount += orders.length;
       }),

@@ -1,6 +1,6 @@
 // Purchases through the production adapters, the operator simulator and the callback endpoint.
 import { startCallbackServer } from "@test/functions/callbackServer";
-import { createShop } from "@test/functions/shop";
+import { createPurchaseHarness } from "@test/functions/purchaseHarness";
 import { MINUTE_MS, ORDER_TIMEOUT_MS } from "@tamani/domain";
 import pRetry from "p-retry";
 import { CREDENTIALS } from "../../../dev/simulator/credentials";
@@ -26,29 +26,29 @@ afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
 
 /** Starts a payment of 3 × 2,500 XOF. By default the payer waits for `answerPrompt`. */
 async function startPurchase(payerName, scenario = "success", approvalDelayMs = ORDER_TIMEOUT_MS) {
-  const shop = await createShop({ priceXof: 2500 });
+  const harness = await createPurchaseHarness({ priceXof: 2500 });
   const simulator = await startSimulator({ port: 0, approvalDelayMs });
-  const callbackServer = await startCallbackServer(() => shop.context);
+  const callbackServer = await startCallbackServer(() => harness.context);
   servers.push(simulator, callbackServer);
-  shop.context.operators = createSimulatorOperators({
+  harness.context.operators = createSimulatorOperators({
     simulatorUrl: simulator.url,
     functionsUrl: callbackServer.url,
-    logger: shop.context.logger,
+    logger: harness.context.logger,
     getCurrentTime: Date.now,
   });
   const { ledger } = simulator;
   const payer = PAYERS[payerName];
   ledger.setNextScenario(payer.operator, scenario);
-  const { order, orderId, paymentUrl } = await shop.startOrder({ ...payer, quantity: 3 });
+  const { order, orderId, paymentUrl } = await harness.startOrder({ ...payer, quantity: 3 });
   return {
-    shop,
+    harness,
     ledger,
     order,
     paymentUrl,
     callbackStatusCodes: callbackServer.statusCodes,
     answerPrompt: (state = "succeeded") =>
       ledger.resolvePayment(ledger.findPayment(orderId).id, state),
-    readStatus: async () => (await shop.readOrder(orderId)).status,
+    readStatus: async () => (await harness.readOrder(orderId)).status,
   };
 }
 
@@ -56,51 +56,54 @@ describe.each(CALLBACK_PAYERS)("%s callback", (payerName) => {
   test.each(["success", "duplicate_callback", "reordered_callback"])(
     "delivers once in the %s scenario",
     async (scenario) => {
-      const { shop, callbackStatusCodes, ...purchase } = await startPurchase(payerName, scenario);
+      const { harness, callbackStatusCodes, ...purchase } = await startPurchase(
+        payerName,
+        scenario,
+      );
       await purchase.answerPrompt();
       expect(await purchase.readStatus()).toBe("paid");
-      expect(await shop.readTickets()).toHaveLength(3);
+      expect(await harness.readTickets()).toHaveLength(3);
       expect(new Set(callbackStatusCodes)).toEqual(new Set([200]));
     },
   );
 
   test("fails the order when the payer declines", async () => {
-    const { shop, answerPrompt, readStatus } = await startPurchase(payerName);
+    const { harness, answerPrompt, readStatus } = await startPurchase(payerName);
     await answerPrompt("declined");
     expect(await readStatus()).toBe("failed");
-    expect(await shop.readAllocatedCount()).toBe(0);
+    expect(await harness.readAllocatedCount()).toBe(0);
   });
 
   test("delivers nothing when it is forged", async () => {
     const purchase = await startPurchase(payerName, "forged_callback", 200);
     await pRetry(() => expect(purchase.callbackStatusCodes).toHaveLength(1), { minTimeout: 50 });
     expect(await purchase.readStatus()).toBe("pending");
-    expect(await purchase.shop.readTickets()).toEqual([]);
+    expect(await purchase.harness.readTickets()).toEqual([]);
   });
 
   test("loses no payment when it precedes the create response", async () => {
-    const { shop } = await startPurchase(payerName, "early_callback");
-    await reconcilePayments(shop.context);
-    expect(await shop.readTickets()).toHaveLength(3);
+    const { harness } = await startPurchase(payerName, "early_callback");
+    await reconcilePayments(harness.context);
+    expect(await harness.readTickets()).toHaveLength(3);
   });
 });
 
 test.each(ALL_PAYERS)("%s: reconciliation delivers without a callback", async (payerName) => {
-  const { shop, answerPrompt, readStatus } = await startPurchase(payerName, "no_callback");
+  const { harness, answerPrompt, readStatus } = await startPurchase(payerName, "no_callback");
   await answerPrompt();
   expect(await readStatus()).toBe("pending");
-  await reconcilePayments(shop.context);
-  expect(await shop.readTickets()).toHaveLength(3);
+  await reconcilePayments(harness.context);
+  expect(await harness.readTickets()).toHaveLength(3);
 });
 
 test.each(["Wave", "MTN", "Moov JSON", "Moov SOAP"])(
   "%s: a lost create response leads to one debit and its tickets",
   async (payerName) => {
-    const { shop, ledger, answerPrompt } = await startPurchase(payerName, "lost_response");
+    const { harness, ledger, answerPrompt } = await startPurchase(payerName, "lost_response");
     await answerPrompt();
-    await reconcilePayments(shop.context);
+    await reconcilePayments(harness.context);
     expect(ledger.debits).toHaveLength(1);
-    expect(await shop.readTickets()).toHaveLength(3);
+    expect(await harness.readTickets()).toHaveLength(3);
   },
 );
 
@@ -112,40 +115,43 @@ test("Wave: the payment page is recovered after a lost create response", async (
 test.each(["MTN", "Orange", "Moov JSON", "Moov SOAP"])(
   "%s: a payment after expiry gets its tickets",
   async (payerName) => {
-    const { shop, answerPrompt, readStatus } = await startPurchase(payerName);
-    shop.clock.now += ORDER_TIMEOUT_MS;
-    await expireOrders(shop.context);
+    const { harness, answerPrompt, readStatus } = await startPurchase(payerName);
+    harness.clock.now += ORDER_TIMEOUT_MS;
+    await expireOrders(harness.context);
     expect(await readStatus()).toBe("expired");
     await answerPrompt();
-    await reconcilePayments(shop.context);
-    expect(await shop.readTickets()).toHaveLength(3);
+    await reconcilePayments(harness.context);
+    expect(await harness.readTickets()).toHaveLength(3);
   },
 );
 
 test("Wave: expiry withdraws the session, so that it cannot be paid", async () => {
-  const { shop, answerPrompt, readStatus } = await startPurchase("Wave");
-  shop.clock.now += ORDER_TIMEOUT_MS;
-  await expireOrders(shop.context);
+  const { harness, answerPrompt, readStatus } = await startPurchase("Wave");
+  harness.clock.now += ORDER_TIMEOUT_MS;
+  await expireOrders(harness.context);
   expect(await readStatus()).toBe("expired");
   expect(await answerPrompt()).toBe(false);
 });
 
 test.each(["Wave", "MTN"])("%s: a debit of 75 instead of 7500 is flagged", async (payerName) => {
-  const { shop, ledger, order, answerPrompt } = await startPurchase(payerName, "amount_mismatch");
+  const { harness, ledger, order, answerPrompt } = await startPurchase(
+    payerName,
+    "amount_mismatch",
+  );
   await answerPrompt();
   expect(ledger.findPayment(order.id).amount).toBe(7500);
-  expect(await shop.readTickets()).toEqual([]);
-  expect(await shop.readOrder(order.id)).toMatchObject({ isUnderReview: true });
-  expect(await shop.readPayment(order.id)).toMatchObject({
+  expect(await harness.readTickets()).toEqual([]);
+  expect(await harness.readOrder(order.id)).toMatchObject({ isUnderReview: true });
+  expect(await harness.readPayment(order.id)).toMatchObject({
     state: "mismatch",
     mismatch: { field: "amount", reportedValue: "75" },
   });
 });
 
 test.each(CALLBACK_PAYERS)("%s: an outage fails the order", async (payerName) => {
-  const { shop, order } = await startPurchase(payerName, "outage");
+  const { harness, order } = await startPurchase(payerName, "outage");
   expect(order).toMatchObject({ status: "failed", failureCode: "OPERATOR_UNAVAILABLE" });
-  expect(await shop.readAllocatedCount()).toBe(0);
+  expect(await harness.readAllocatedCount()).toBe(0);
 });
 
 test.each([
@@ -156,28 +162,31 @@ test.each([
   ["Orange", "success", "refund_manual", 0],
   ["Moov JSON", "success", "refund_manual", 0],
 ])("%s: a refund in the %s scenario ends as %s", async (payerName, scenario, state, count) => {
-  const { shop, ledger, order, answerPrompt } = await startPurchase(payerName, scenario);
+  const { harness, ledger, order, answerPrompt } = await startPurchase(payerName, scenario);
   await answerPrompt();
-  await reconcilePayments(shop.context);
-  await cancelOrder(shop.context, order);
-  shop.clock.now += MINUTE_MS;
-  await Promise.all([reconcilePayments(shop.context), reconcilePayments(shop.createInstance())]);
-  expect(await shop.readPayment(order.id)).toMatchObject({ state });
+  await reconcilePayments(harness.context);
+  await cancelOrder(harness.context, order);
+  harness.clock.now += MINUTE_MS;
+  await Promise.all([
+    reconcilePayments(harness.context),
+    reconcilePayments(harness.createInstance()),
+  ]);
+  expect(await harness.readPayment(order.id)).toMatchObject({ state });
   expect(ledger.refunds).toMatchObject(Array(count).fill({ amount: 7500 }));
 });
 
 test.each(ALL_PAYERS)("%s: logs name the order and no phone or secret", async (payerName) => {
-  const { shop, order, answerPrompt } = await startPurchase(payerName, "expired_token");
+  const { harness, order, answerPrompt } = await startPurchase(payerName, "expired_token");
   await answerPrompt();
-  await reconcilePayments(shop.context);
-  const { session } = await shop.readPayment(order.id);
+  await reconcilePayments(harness.context);
+  const { session } = await harness.readPayment(order.id);
   const privateValues = [
     PAYERS[payerName].payerPhone.slice(-8),
     CREDENTIALS.password,
     ...Object.values(session?.tokens ?? {}),
-    ...(await shop.readTickets()).flatMap(({ qrSecret, entryCode }) => [qrSecret, entryCode]),
+    ...(await harness.readTickets()).flatMap(({ qrSecret, entryCode }) => [qrSecret, entryCode]),
   ];
-  const logText = JSON.stringify(shop.logEntries);
+  const logText = JSON.stringify(harness.logEntries);
   expect(privateValues.filter((value) => logText.includes(value))).toEqual([]);
-  expect(new Set(shop.logEntries.map(({ orderId }) => orderId))).toEqual(new Set([order.id]));
+  expect(new Set(harness.logEntries.map(({ orderId }) => orderId))).toEqual(new Set([order.id]));
 });

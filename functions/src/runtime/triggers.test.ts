@@ -11,18 +11,18 @@ const CONTRACT = {
 
 function createEcho(handler = jest.fn(async (_context, _caller, request) => request)) {
   const callable = createTriggers(() => ({})).createCallable(CONTRACT, handler);
-  const call = (envelope = {}, auth = undefined) =>
+  const callEcho = (envelope = {}, auth = undefined) =>
     callable.run({
       data: { deviceId: DEVICE_ID, userId: null, request: { text: "hi" }, ...envelope },
       auth,
       rawRequest: { get: () => "203.0.113.9, 198.51.100.7" },
     });
-  return { call, handler };
+  return { callEcho, handler };
 }
 
 test("refuses a request that breaks the contract, and names the field", async () => {
-  const { call, handler } = createEcho();
-  await expect(call({ request: { text: "too long" } })).rejects.toMatchObject({
+  const { callEcho, handler } = createEcho();
+  await expect(callEcho({ request: { text: "too long" } })).rejects.toMatchObject({
     details: { code: "INVALID_REQUEST", details: { fields: "text" } },
   });
   expect(handler).not.toHaveBeenCalled();
@@ -31,43 +31,43 @@ test("refuses a request that breaks the contract, and names the field", async ()
 test.each([undefined, { uid: "moussa" }])(
   "refuses a member's request whose token is %j",
   async (auth) => {
-    await expect(createEcho().call({ userId: "awa" }, auth)).rejects.toMatchObject({
+    await expect(createEcho().callEcho({ userId: "awa" }, auth)).rejects.toMatchObject({
       details: { code: "SIGN_IN_REQUIRED" },
     });
   },
 );
 
 test("identifies a guest by a hash of the device id", async () => {
-  const { call, handler } = createEcho();
-  await call();
+  const { callEcho, handler } = createEcho();
+  await callEcho();
   const { ownerKey } = handler.mock.calls[0][1];
   expect(ownerKey).toMatch(/^device:[0-9a-f]{64}$/);
   expect(ownerKey).not.toContain(DEVICE_ID);
 });
 
 test("ignores a forwarded address that the client supplied", async () => {
-  const { call, handler } = createEcho();
-  await call();
+  const { callEcho, handler } = createEcho();
+  await callEcho();
   expect(handler.mock.calls[0][1].ipAddress).toBe("198.51.100.7");
 });
 
 test("strips response fields that the contract does not list", async () => {
-  expect(await createEcho(async () => ({ text: "hi", qrSecret: "secret" })).call()).toEqual({
+  expect(await createEcho(async () => ({ text: "hi", qrSecret: "secret" })).callEcho()).toEqual({
     text: "hi",
   });
 });
 
 test("sends a refusal's code and details to the app", async () => {
-  const { call } = createEcho(() =>
+  const { callEcho } = createEcho(() =>
     Promise.reject(new DomainError("SOLD_OUT", { remainingCount: 1 })),
   );
-  await expect(call()).rejects.toMatchObject({
+  await expect(callEcho()).rejects.toMatchObject({
     details: { code: "SOLD_OUT", details: { remainingCount: 1 } },
   });
 });
 
 test("refuses a caller's 601st request in a minute", async () => {
-  const { call } = createEcho();
-  await Promise.all(Array.from({ length: 600 }, () => call()));
-  await expect(call()).rejects.toMatchObject({ details: { code: "RATE_LIMITED" } });
+  const { callEcho } = createEcho();
+  await Promise.all(Array.from({ length: 600 }, () => callEcho()));
+  await expect(callEcho()).rejects.toMatchObject({ details: { code: "RATE_LIMITED" } });
 });

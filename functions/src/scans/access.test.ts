@@ -9,7 +9,7 @@ import {
   uploadScansContract,
 } from "@tamani/domain";
 import { insertEvent, insertUser } from "@test/functions/context";
-import { createVenue } from "@test/functions/venue";
+import { createDoorHarness } from "@test/functions/doorHarness";
 import { getQrCode } from "@test/ticketDocuments";
 
 const DOOR_CONTRACTS = [
@@ -33,41 +33,43 @@ describe.each([...DOOR_CONTRACTS, listScanConflictsContract])("$name", (contract
     ["another organizer", "rival", "FORBIDDEN"],
     ["revoked staff", "staff", "FORBIDDEN"],
   ])("refuses %s", async (_name, userId, code) => {
-    const venue = await createVenue();
-    await insertUser(venue.context, { id: "rival", isOrganizer: true });
-    await insertEvent(venue.context, { organizerId: "rival" });
-    await venue.revokeStaff();
+    const harness = await createDoorHarness();
+    await insertUser(harness.context, { id: "rival", isOrganizer: true });
+    await insertEvent(harness.context, { organizerId: "rival" });
+    await harness.revokeStaff();
 
-    await expect(venue.connectAs(userId)(contract, buildRequest(venue))).rejects.toMatchObject({
+    await expect(harness.connectAs(userId)(contract, buildRequest(harness))).rejects.toMatchObject({
       code,
     });
-    expect(await venue.readTicket(venue.ticket.id)).toEqual(venue.ticket);
+    expect(await harness.readTicket(harness.ticket.id)).toEqual(harness.ticket);
   });
 });
 
 describe.each(DOOR_CONTRACTS)("$name", (contract) => {
   test.each(["staff", "organizer"])("answers the %s without a secret or money", async (userId) => {
-    const venue = await createVenue();
-    const { qrSecret, entryCode, holderPhone } = venue.ticket;
+    const harness = await createDoorHarness();
+    const { qrSecret, entryCode, holderPhone } = harness.ticket;
 
-    const response = JSON.stringify(await venue.connectAs(userId)(contract, buildRequest(venue)));
+    const response = JSON.stringify(
+      await harness.connectAs(userId)(contract, buildRequest(harness)),
+    );
 
-    for (const text of [qrSecret, entryCode, getQrCode(venue.ticket).value, holderPhone, "Xof"])
+    for (const text of [qrSecret, entryCode, getQrCode(harness.ticket).value, holderPhone, "Xof"])
       expect(response).not.toContain(text);
   });
 });
 
 test("door staff cannot list conflicts", async () => {
-  const venue = await createVenue();
+  const harness = await createDoorHarness();
 
   await expect(
-    venue.callAsStaff(listScanConflictsContract, buildRequest(venue)),
+    harness.callAsStaff(listScanConflictsContract, buildRequest(harness)),
   ).rejects.toMatchObject({ code: "FORBIDDEN" });
 });
 
 describe("listDoorEvents", () => {
   test("lists the events of the caller's grants", async () => {
-    const { eventId, callAsStaff } = await createVenue();
+    const { eventId, callAsStaff } = await createDoorHarness();
 
     expect(await callAsStaff(listDoorEventsContract, {})).toMatchObject({
       events: [{ id: eventId }],
@@ -75,20 +77,20 @@ describe("listDoorEvents", () => {
   });
 
   test("omits an event that is over", async () => {
-    const { event, clock, callAsStaff } = await createVenue();
+    const { event, clock, callAsStaff } = await createDoorHarness();
     clock.now = event.endsAt + DAY_MS;
 
     expect(await callAsStaff(listDoorEventsContract, {})).toEqual({ events: [] });
   });
 
   test.each(["member", "organizer"])("is empty for the %s, who has no grant", async (userId) => {
-    const { connectAs } = await createVenue();
+    const { connectAs } = await createDoorHarness();
 
     expect(await connectAs(userId)(listDoorEventsContract, {})).toEqual({ events: [] });
   });
 
   test("refuses a guest", async () => {
-    const { connectAs } = await createVenue();
+    const { connectAs } = await createDoorHarness();
 
     await expect(connectAs(null)(listDoorEventsContract, {})).rejects.toMatchObject({
       code: "SIGN_IN_REQUIRED",

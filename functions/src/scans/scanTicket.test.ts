@@ -1,7 +1,7 @@
 import { createQrPayload, formatCode, MINUTE_MS } from "@tamani/domain";
 import { createTestCaller } from "@test/functions/context";
 import { connectToHandlers } from "@test/functions/doorHandlers";
-import { createVenue } from "@test/functions/venue";
+import { createDoorHarness } from "@test/functions/doorHarness";
 import { getQrCode } from "@test/ticketDocuments";
 import { createContext } from "../context";
 
@@ -16,7 +16,7 @@ test.each([
   ],
   ["id", ({ id }) => ({ kind: "ticketId", value: id })],
 ])("admits a valid ticket by its %s", async (_name, getCode) => {
-  const { ticket, clock, scanCode, readTicket, readAdmittedCount } = await createVenue();
+  const { ticket, clock, scanCode, readTicket, readAdmittedCount } = await createDoorHarness();
   clock.now += MINUTE_MS;
 
   expect(await scanCode(getCode(ticket))).toMatchObject({ outcome: "admitted" });
@@ -31,7 +31,7 @@ test.each([
 });
 
 test("a second scan reports the time and gate of the first", async () => {
-  const { ticket, clock, scanCode } = await createVenue();
+  const { ticket, clock, scanCode } = await createDoorHarness();
   const usedAt = clock.now;
   await scanCode(getQrCode(ticket), { gateName: "Porte B" });
   clock.now += MINUTE_MS;
@@ -43,7 +43,7 @@ test("a second scan reports the time and gate of the first", async () => {
 });
 
 test("a retry with the same scan id is admitted again and counted once", async () => {
-  const { ticket, scanCode, readAdmittedCount } = await createVenue();
+  const { ticket, scanCode, readAdmittedCount } = await createDoorHarness();
   const verdict = await scanCode(getQrCode(ticket), { scanId: "scan" });
 
   expect(await scanCode(getQrCode(ticket), { scanId: "scan" })).toEqual(verdict);
@@ -51,7 +51,7 @@ test("a retry with the same scan id is admitted again and counted once", async (
 });
 
 test("20 concurrent scans on 20 instances admit once", async () => {
-  const { context, ticket, scanCode, readAdmittedCount } = await createVenue();
+  const { context, ticket, scanCode, readAdmittedCount } = await createDoorHarness();
   const createBatch = jest.spyOn(context.firestore, "batch");
 
   const verdicts = await Promise.all(
@@ -72,7 +72,7 @@ test("20 concurrent scans on 20 instances admit once", async () => {
 });
 
 test("the admissions of several devices add up", async () => {
-  const { addTicket, scanCode, connectAs, readAdmittedCount } = await createVenue();
+  const { addTicket, scanCode, connectAs, readAdmittedCount } = await createDoorHarness();
   for (let gateIndex = 0; gateIndex < 3; gateIndex++)
     await scanCode(getQrCode(await addTicket()), {}, connectAs("staff"));
 
@@ -85,7 +85,7 @@ test.each([
   ["a ticket that does not exist", () => ({ kind: "qr", value: createQrPayload("none", "s") })],
   ["a wrong entry code", () => ({ kind: "entryCode", value: "000000000000" })],
 ])("%s is unknown", async (_name, getCode) => {
-  const { ticket, scanCode, readTicket } = await createVenue();
+  const { ticket, scanCode, readTicket } = await createDoorHarness();
 
   expect(await scanCode(getCode(ticket))).toEqual({
     outcome: "invalid",
@@ -96,7 +96,7 @@ test.each([
 });
 
 test("a ticket of another event is refused without naming its holder", async () => {
-  const { addTicket, scanCode, readTicket } = await createVenue();
+  const { addTicket, scanCode, readTicket } = await createDoorHarness();
   const ticket = await addTicket({ eventId: "other" });
 
   expect(await scanCode(getQrCode(ticket))).toEqual({
@@ -108,7 +108,7 @@ test("a ticket of another event is refused without naming its holder", async () 
 });
 
 test.each(["transferred", "cancelled"])("a %s ticket is refused", async (status) => {
-  const { addTicket, scanCode, readTicket } = await createVenue();
+  const { addTicket, scanCode, readTicket } = await createDoorHarness();
   const ticket = await addTicket({ status });
 
   expect(await scanCode(getQrCode(ticket))).toMatchObject({ outcome: "invalid", reason: status });
@@ -116,7 +116,7 @@ test.each(["transferred", "cancelled"])("a %s ticket is refused", async (status)
 });
 
 test("a cancelled event refuses a ticket that is still marked valid", async () => {
-  const { ticket, cancelEvent, scanCode, readTicket } = await createVenue();
+  const { ticket, cancelEvent, scanCode, readTicket } = await createDoorHarness();
   await cancelEvent();
 
   expect(await scanCode(getQrCode(ticket))).toMatchObject({ reason: "cancelled" });

@@ -1,6 +1,6 @@
 import { createQrPayload, HOUR_MS, MINUTE_MS } from "@tamani/domain";
 import { START_TIME } from "@test/builders";
-import { createVenue } from "@test/functions/venue";
+import { createDoorHarness } from "@test/functions/doorHarness";
 import { getQrCode } from "@test/ticketDocuments";
 
 function buildScan(ticket, gateName, minutesAgo) {
@@ -9,7 +9,8 @@ function buildScan(ticket, gateName, minutesAgo) {
 }
 
 test("an offline scan uses the ticket at the time of the scan", async () => {
-  const { ticket, uploadScans, readTicket, readConflicts, readAdmittedCount } = await createVenue();
+  const { ticket, uploadScans, readTicket, readConflicts, readAdmittedCount } =
+    await createDoorHarness();
   const scan = buildScan(ticket, "A", 5);
 
   await uploadScans(scan);
@@ -22,7 +23,7 @@ test("an offline scan uses the ticket at the time of the scan", async () => {
 test.each(["ABC", "ACB", "BAC", "BCA", "CAB", "CBA"])(
   "the earliest scan wins when the gates upload twice in the order %s",
   async (order) => {
-    const { ticket, uploadScans, readConflicts, readAdmittedCount } = await createVenue();
+    const { ticket, uploadScans, readConflicts, readAdmittedCount } = await createDoorHarness();
     const minutesAgo = { A: 30, B: 20, C: 10 };
 
     for (const gate of order + order) await uploadScans(buildScan(ticket, gate, minutesAgo[gate]));
@@ -36,7 +37,7 @@ test.each(["ABC", "ACB", "BAC", "BCA", "CAB", "CBA"])(
 );
 
 test.each(["AB", "BA"])("simultaneous scans uploaded as %s have one winner", async (order) => {
-  const { ticket, uploadScans, readTicket } = await createVenue();
+  const { ticket, uploadScans, readTicket } = await createDoorHarness();
 
   for (const gate of order) await uploadScans(buildScan(ticket, gate, 5));
 
@@ -44,7 +45,7 @@ test.each(["AB", "BA"])("simultaneous scans uploaded as %s have one winner", asy
 });
 
 test("an earlier offline scan supersedes an online one", async () => {
-  const { ticket, scanCode, uploadScans, readConflicts } = await createVenue();
+  const { ticket, scanCode, uploadScans, readConflicts } = await createDoorHarness();
   await scanCode(getQrCode(ticket), { gateName: "B" });
 
   await uploadScans(buildScan(ticket, "A", 5));
@@ -53,7 +54,8 @@ test("an earlier offline scan supersedes an online one", async () => {
 });
 
 test("a scan that also reached the server online is no conflict", async () => {
-  const { ticket, scanCode, uploadScans, readConflicts, readAdmittedCount } = await createVenue();
+  const { ticket, scanCode, uploadScans, readConflicts, readAdmittedCount } =
+    await createDoorHarness();
   const scan = buildScan(ticket, "A", 1);
   await scanCode(scan.code, { scanId: scan.scanId });
 
@@ -64,7 +66,7 @@ test("a scan that also reached the server online is no conflict", async () => {
 });
 
 test("a scan is never dated in the future", async () => {
-  const { ticket, clock, uploadScans, readTicket } = await createVenue();
+  const { ticket, clock, uploadScans, readTicket } = await createDoorHarness();
 
   await uploadScans({ ...buildScan(ticket, "A", 0), scannedAt: clock.now + HOUR_MS });
 
@@ -72,7 +74,7 @@ test("a scan is never dated in the future", async () => {
 });
 
 test("a scan for a cancelled event is a conflict and leaves the ticket alone", async () => {
-  const { ticket, cancelEvent, uploadScans, readTicket, readConflicts } = await createVenue();
+  const { ticket, cancelEvent, uploadScans, readTicket, readConflicts } = await createDoorHarness();
   await cancelEvent();
 
   await uploadScans(buildScan(ticket, "A", 5));
@@ -82,7 +84,8 @@ test("a scan for a cancelled event is a conflict and leaves the ticket alone", a
 });
 
 test("scans of a wrong code or another event change nothing and block no other scan", async () => {
-  const { ticket, addTicket, uploadScans, readTicket, readAdmittedCount } = await createVenue();
+  const { ticket, addTicket, uploadScans, readTicket, readAdmittedCount } =
+    await createDoorHarness();
   const foreignTicket = await addTicket({ eventId: "other" });
   const wrongCode = { kind: "qr", value: createQrPayload(ticket.id, "other") };
 

@@ -1,7 +1,7 @@
 import { CLAIM_CODE_LIFETIMES_MS, claimCodeSchema } from "@tamani/domain";
 import { createTestCaller } from "../../../test/functions/context";
 import { insertTickets } from "../../../test/functions/insertTickets";
-import { createShop } from "../../../test/functions/shop";
+import { createPurchaseHarness } from "@test/functions/purchaseHarness";
 import { getReceipt, listOrders } from "../orders/readOrders";
 import { getClaimCodeReference } from "./claimCodeDocument";
 import { claimTickets } from "./claimTickets";
@@ -12,35 +12,35 @@ const PHONE = "+2250501234567";
 
 /** A guest has bought two tickets with `PHONE`, which has received a recovery code. */
 async function createScenario() {
-  const shop = await createShop();
-  const { context } = shop;
-  const { caller: buyer, orderId } = await shop.buyTickets({ quantity: 2, payerPhone: PHONE });
+  const harness = await createPurchaseHarness();
+  const { context } = harness;
+  const { caller: buyer, orderId } = await harness.buyTickets({ quantity: 2, payerPhone: PHONE });
   const claimant = createTestCaller();
 
   async function sendCode(purpose, phone = PHONE) {
     await sendClaimCode(context, { phone, purpose, locale: "fr" });
-    return claimCodeSchema.parse(shop.sentSms.at(-1).text);
+    return claimCodeSchema.parse(harness.sentSms.at(-1).text);
   }
   const code = await sendCode("recovery");
-  const claim = (typedCode, caller = claimant) =>
+  const submitCode = (typedCode, caller = claimant) =>
     claimTickets(context, caller, { phone: PHONE, code: typedCode });
-  const claimWithWrongCode = () => claim(code === "00000000" ? "00000001" : "00000000");
+  const claimWithWrongCode = () => submitCode(code === "00000000" ? "00000001" : "00000000");
 
   async function expectRefusal(attempt) {
-    const ticketsBefore = await shop.readTickets();
+    const ticketsBefore = await harness.readTickets();
     await expect(attempt()).rejects.toMatchObject({ code: "INVALID_CLAIM_CODE" });
-    expect(await shop.readTickets()).toEqual(ticketsBefore);
+    expect(await harness.readTickets()).toEqual(ticketsBefore);
   }
   const readTicket = async (id) => (await getTickets(context.firestore).doc(id).get()).data();
 
   return {
-    ...shop,
+    ...harness,
     buyer,
     orderId,
     claimant,
     code,
     sendCode,
-    claim,
+    submitCode,
     claimWithWrongCode,
     expectRefusal,
     readTicket,
@@ -49,10 +49,10 @@ async function createScenario() {
 
 describe("recovery", () => {
   test("changes only the owner and the update time of the tickets", async () => {
-    const { claim, code, claimant, clock, readTickets } = await createScenario();
+    const { submitCode, code, claimant, clock, readTickets } = await createScenario();
     const ticketsBefore = await readTickets();
     clock.now += 1000;
-    expect(await claim(code)).toEqual({ ticketCount: 2 });
+    expect(await submitCode(code)).toEqual({ ticketCount: 2 });
     expect(await readTickets()).toEqual(
       ticketsBefore.map((ticket) => ({
         ...ticket,
@@ -63,8 +63,8 @@ describe("recovery", () => {
   });
 
   test("brings the order's history row and receipt to the new phone", async () => {
-    const { context, claim, code, claimant, orderId } = await createScenario();
-    await claim(code);
+    const { context, submitCode, code, claimant, orderId } = await createScenario();
+    await submitCode(code);
     expect((await listOrders(context, claimant, { cursor: null })).orders).toMatchObject([
       { id: orderId },
     ]);
@@ -74,8 +74,8 @@ describe("recovery", () => {
   });
 
   test("gives the tickets and the order to a member who claims them", async () => {
-    const { claim, code, orderId, readOrder, readTickets } = await createScenario();
-    await claim(code, createTestCaller("awa"));
+    const { submitCode, code, orderId, readOrder, readTickets } = await createScenario();
+    await submitCode(code, createTestCaller("awa"));
     const memberTicket = { ownerKey: "user:awa", holderUserId: "awa" };
     expect(await readTickets()).toMatchObject([memberTicket, memberTicket]);
     expect(await readOrder(orderId)).toMatchObject({ ownerKey: "user:awa", userId: "awa" });
@@ -85,81 +85,81 @@ describe("recovery", () => {
     ["a member's ticket", { ownerKey: "user:awa", holderUserId: "awa" }],
     ["an unclaimed transfer", { ownerKey: null }],
   ])("leaves %s with the same phone number", async (_condition, overrides) => {
-    const { context, claim, code, readTicket } = await createScenario();
+    const { context, submitCode, code, readTicket } = await createScenario();
     const [ticket] = await insertTickets(context, { holderPhone: PHONE, ...overrides });
-    expect(await claim(code)).toEqual({ ticketCount: 2 });
+    expect(await submitCode(code)).toEqual({ ticketCount: 2 });
     expect(await readTicket(ticket.id)).toEqual(ticket);
   });
 
   test("leaves the sender's order when a received ticket is recovered", async () => {
-    const { context, claim, code, buyer, buyTickets, readOrder } = await createScenario();
+    const { context, submitCode, code, buyer, buyTickets, readOrder } = await createScenario();
     const { orderId } = await buyTickets({ caller: createTestCaller("sender") });
     await insertTickets(context, { orderId, holderPhone: PHONE, ownerKey: buyer.ownerKey });
-    expect(await claim(code)).toEqual({ ticketCount: 3 });
+    expect(await submitCode(code)).toEqual({ ticketCount: 3 });
     expect(await readOrder(orderId)).toMatchObject({ ownerKey: "user:sender" });
   });
 });
 
 describe("transfer", () => {
   test("moves only the tickets that await a claim", async () => {
-    const { context, claim, sendCode, claimant, readTicket } = await createScenario();
+    const { context, submitCode, sendCode, claimant, readTicket } = await createScenario();
     const [ticket] = await insertTickets(context, { holderPhone: PHONE });
-    expect(await claim(await sendCode("transfer"))).toEqual({ ticketCount: 1 });
+    expect(await submitCode(await sendCode("transfer"))).toEqual({ ticketCount: 1 });
     expect(await readTicket(ticket.id)).toEqual({ ...ticket, ownerKey: claimant.ownerKey });
   });
 
   test("moves nothing once the transfer is withdrawn", async () => {
-    const { claim, sendCode } = await createScenario();
-    expect(await claim(await sendCode("transfer"))).toEqual({ ticketCount: 0 });
+    const { submitCode, sendCode } = await createScenario();
+    expect(await submitCode(await sendCode("transfer"))).toEqual({ ticketCount: 0 });
   });
 });
 
 describe("the code", () => {
   test("is refused once it has expired", async () => {
-    const { claim, code, clock, expectRefusal } = await createScenario();
+    const { submitCode, code, clock, expectRefusal } = await createScenario();
     clock.now += CLAIM_CODE_LIFETIMES_MS.recovery;
-    await expectRefusal(() => claim(code));
+    await expectRefusal(() => submitCode(code));
   });
 
   test("is refused when it was sent to another phone", async () => {
-    const { claim, sendCode, expectRefusal } = await createScenario();
+    const { submitCode, sendCode, expectRefusal } = await createScenario();
     const otherCode = await sendCode("recovery", "+2250700000001");
-    await expectRefusal(() => claim(otherCode));
+    await expectRefusal(() => submitCode(otherCode));
   });
 
   test("is refused once a newer one was sent", async () => {
-    const { claim, code, sendCode, expectRefusal } = await createScenario();
+    const { submitCode, code, sendCode, expectRefusal } = await createScenario();
     await sendCode("recovery");
-    await expectRefusal(() => claim(code));
+    await expectRefusal(() => submitCode(code));
   });
 
   test("is refused to a second caller", async () => {
-    const { claim, code, expectRefusal } = await createScenario();
-    await claim(code);
-    await expectRefusal(() => claim(code, createTestCaller()));
+    const { submitCode, code, expectRefusal } = await createScenario();
+    await submitCode(code);
+    await expectRefusal(() => submitCode(code, createTestCaller()));
   });
 
   test("repeats its answer to the same caller and moves nothing more", async () => {
-    const { context, claim, code, buyer, readTicket } = await createScenario();
-    await claim(code);
+    const { context, submitCode, code, buyer, readTicket } = await createScenario();
+    await submitCode(code);
     const [laterTicket] = await insertTickets(context, {
       holderPhone: PHONE,
       ownerKey: buyer.ownerKey,
     });
-    expect(await claim(code)).toEqual({ ticketCount: 2 });
+    expect(await submitCode(code)).toEqual({ ticketCount: 2 });
     expect(await readTicket(laterTicket.id)).toEqual(laterTicket);
   });
 
   test("works at the fifth attempt", async () => {
-    const { claim, code, claimWithWrongCode, expectRefusal } = await createScenario();
+    const { submitCode, code, claimWithWrongCode, expectRefusal } = await createScenario();
     for (let index = 0; index < 4; index++) await expectRefusal(claimWithWrongCode);
-    expect(await claim(code)).toEqual({ ticketCount: 2 });
+    expect(await submitCode(code)).toEqual({ ticketCount: 2 });
   });
 
   test("is refused after five wrong attempts", async () => {
-    const { claim, code, claimWithWrongCode, expectRefusal } = await createScenario();
+    const { submitCode, code, claimWithWrongCode, expectRefusal } = await createScenario();
     for (let index = 0; index < 5; index++) await expectRefusal(claimWithWrongCode);
-    await expectRefusal(() => claim(code));
+    await expectRefusal(() => submitCode(code));
   });
 });
 
@@ -188,10 +188,10 @@ describe("concurrent attempts", () => {
   });
 
   test("with the right code have one winner", async () => {
-    const { context, claim, code, readTickets } = await createScenario();
+    const { context, submitCode, code, readTickets } = await createScenario();
     const callers = [createTestCaller(), createTestCaller()];
     const counter = countTransactionRuns(context);
-    const results = await Promise.allSettled(callers.map((caller) => claim(code, caller)));
+    const results = await Promise.allSettled(callers.map((caller) => submitCode(code, caller)));
     const winners = callers.filter((_caller, index) => results[index].status === "fulfilled");
     expect(counter.runCount).toBeGreaterThan(2);
     expect(winners).toHaveLength(1);

@@ -27,7 +27,7 @@ async function readState({ context, readTickets, sentSms }) {
   };
 }
 
-async function expectRefusal(scenario, code, attempt = () => scenario.transfer(FRIEND_EMAIL)) {
+async function expectRefusal(scenario, code, attempt = () => scenario.sendTransfer(FRIEND_EMAIL)) {
   const stateBefore = await readState(scenario);
   await expect(attempt()).rejects.toMatchObject({ code });
   expect(await readState(scenario)).toEqual(stateBefore);
@@ -37,18 +37,18 @@ async function exhaustTransferLimit({ context, sender }) {
   while (await consumeRateLimit(context, TRANSFER_LIMIT, sender.caller.ownerKey));
 }
 
-function makeGuestTicket({ context, ticket }, ownerKey) {
+function assignTicketToGuest({ context, ticket }, ownerKey) {
   return getTickets(context.firestore).doc(ticket.id).update({ ownerKey, holderUserId: null });
 }
 
 describe("to an e-mail", () => {
   test("moves the seat from the sender's wallet to the recipient's, with a new secret", async () => {
-    const { context, transfer, ticket, sender, friend } = await createTransferScenario();
-    await transfer(FRIEND_EMAIL);
-    const list = async ({ caller }) =>
+    const { context, sendTransfer, ticket, sender, friend } = await createTransferScenario();
+    await sendTransfer(FRIEND_EMAIL);
+    const listOwnTickets = async ({ caller }) =>
       (await listTickets(context, caller, { cursor: null })).tickets;
-    expect(await list(sender)).toEqual([]);
-    const [newTicket] = await list(friend);
+    expect(await listOwnTickets(sender)).toEqual([]);
+    const [newTicket] = await listOwnTickets(friend);
     expect(newTicket).toMatchObject({
       status: "valid",
       holderName: "Moussa Diop",
@@ -59,21 +59,21 @@ describe("to an e-mail", () => {
 
   test("a sold-out event keeps one sale and one attendee, and the old code is invalid", async () => {
     const scenario = await createTransferScenario();
-    await scenario.transfer(FRIEND_EMAIL);
+    await scenario.sendTransfer(FRIEND_EMAIL);
     const validTickets = await scenario.readValidTickets();
     expect(validTickets).toHaveLength(1);
     expect((await scenario.readTotals()).soldCount).toBe(1);
     expect(await scenario.readAllocatedCount()).toBe(1);
-    expect(await scenario.scan(scenario.ticket)).toMatchObject({
+    expect(await scenario.scanEntryCode(scenario.ticket)).toMatchObject({
       outcome: "invalid",
       reason: "transferred",
     });
-    expect(await scenario.scan(validTickets[0])).toMatchObject({ outcome: "admitted" });
+    expect(await scenario.scanEntryCode(validTickets[0])).toMatchObject({ outcome: "admitted" });
   });
 
   test("notifies the recipient", async () => {
-    const { context, transfer, friend, readValidTickets } = await createTransferScenario();
-    await transfer(FRIEND_EMAIL);
+    const { context, sendTransfer, friend, readValidTickets } = await createTransferScenario();
+    await sendTransfer(FRIEND_EMAIL);
     const [{ id: ticketId }] = await readValidTickets();
     expect(await readNotifications(context)).toContainEqual(
       expect.objectContaining({ kind: "ticket_received", userId: friend.user.id, ticketId }),
@@ -81,17 +81,17 @@ describe("to an e-mail", () => {
   });
 
   test("leaves the ticket unnamed when the recipient has no name", async () => {
-    const { context, transfer, friend, readValidTickets } = await createTransferScenario();
+    const { context, sendTransfer, friend, readValidTickets } = await createTransferScenario();
     await getUsers(context.firestore).doc(friend.user.id).update({ displayName: "" });
-    await transfer(FRIEND_EMAIL);
+    await sendTransfer(FRIEND_EMAIL);
     expect(await readValidTickets()).toMatchObject([{ holderName: "", searchTokens: [] }]);
   });
 });
 
 describe("to a phone", () => {
   test("issues an unnamed ticket that nobody holds, and sends one SMS", async () => {
-    const { transfer, readValidTickets, sentSms } = await createTransferScenario();
-    await transfer(FRIEND_PHONE);
+    const { sendTransfer, readValidTickets, sentSms } = await createTransferScenario();
+    await sendTransfer(FRIEND_PHONE);
     expect(await readValidTickets()).toMatchObject([
       { ownerKey: null, holderUserId: null, holderName: "", holderPhone: FRIEND_PHONE.identifier },
     ]);
@@ -99,29 +99,31 @@ describe("to a phone", () => {
   });
 
   test("six transfers send one code, which claims them all", async () => {
-    const { transfer, claim, sender, readTickets, sentSms } = await createTransferScenario(6);
-    for (const { id } of await readTickets()) await transfer(FRIEND_PHONE, sender.caller, id);
+    const { sendTransfer, claimTransfer, sender, readTickets, sentSms } =
+      await createTransferScenario(6);
+    for (const { id } of await readTickets()) await sendTransfer(FRIEND_PHONE, sender.caller, id);
     expect(sentSms).toHaveLength(1);
-    expect(await claim()).toEqual({ ticketCount: 6 });
+    expect(await claimTransfer()).toEqual({ ticketCount: 6 });
   });
 
   test.each([
-    ["used", ({ claim }) => claim()],
+    ["used", ({ claimTransfer }) => claimTransfer()],
     ["expired", ({ clock }) => (clock.now += DAY_MS)],
   ])("sends a new code when the previous one is %s", async (_condition, invalidateCode) => {
     const scenario = await createTransferScenario(2);
-    const { transfer, sender, sentSms } = scenario;
+    const { sendTransfer, sender, sentSms } = scenario;
     const [first, second] = await scenario.readTickets();
-    await transfer(FRIEND_PHONE, sender.caller, first.id);
+    await sendTransfer(FRIEND_PHONE, sender.caller, first.id);
     await invalidateCode(scenario);
-    await transfer(FRIEND_PHONE, sender.caller, second.id);
+    await sendTransfer(FRIEND_PHONE, sender.caller, second.id);
     expect(sentSms).toHaveLength(2);
   });
 
   test("the ticket takes the name of the member who claims it", async () => {
-    const { transfer, claim, friend, readValidTickets } = await createTransferScenario();
-    await transfer(FRIEND_PHONE);
-    await claim(friend.caller);
+    const { sendTransfer, claimTransfer, friend, readValidTickets } =
+      await createTransferScenario();
+    await sendTransfer(FRIEND_PHONE);
+    await claimTransfer(friend.caller);
     expect(await readValidTickets()).toMatchObject([
       {
         holderUserId: friend.user.id,
@@ -135,19 +137,19 @@ describe("to a phone", () => {
 describe.each([FRIEND_EMAIL, FRIEND_PHONE])("to a recipient of kind $kind", (recipient) => {
   test("a retry succeeds and changes nothing, even past the limit and the start", async () => {
     const scenario = await createTransferScenario();
-    await scenario.transfer(recipient);
+    await scenario.sendTransfer(recipient);
     const stateBefore = await readState(scenario);
     scenario.clock.now = scenario.event.startsAt;
     await exhaustTransferLimit(scenario);
-    await scenario.transfer(recipient);
+    await scenario.sendTransfer(recipient);
     expect(await readState(scenario)).toEqual(stateBefore);
   });
 
   test("the guest who bought the ticket cannot recover it by SMS afterwards", async () => {
     const scenario = await createTransferScenario();
     const { context, sender, sentSms } = scenario;
-    await makeGuestTicket(scenario, sender.caller.deviceOwnerKey);
-    await scenario.transfer(recipient);
+    await assignTicketToGuest(scenario, sender.caller.deviceOwnerKey);
+    await scenario.sendTransfer(recipient);
     const request = { phone: BUYER_PHONE, purpose: "recovery", locale: "fr" };
     await requestClaimCode(context, createTestCaller(), request);
     expect(sentSms.filter(({ phone }) => phone === BUYER_PHONE)).toEqual([]);
@@ -160,24 +162,30 @@ describe("refuses, and changes nothing, for", () => {
     ["the sender's own e-mail", "awa@example.com", "RECIPIENT_IS_SENDER"],
   ])("%s", async (_condition, identifier, code) => {
     const scenario = await createTransferScenario();
-    await expectRefusal(scenario, code, () => scenario.transfer({ kind: "email", identifier }));
+    await expectRefusal(scenario, code, () => scenario.sendTransfer({ kind: "email", identifier }));
   });
 
   test("a guest", async () => {
     const scenario = await createTransferScenario();
     const guest = createTestCaller();
-    await makeGuestTicket(scenario, guest.ownerKey);
-    await expectRefusal(scenario, "SIGN_IN_REQUIRED", () => scenario.transfer(FRIEND_EMAIL, guest));
+    await assignTicketToGuest(scenario, guest.ownerKey);
+    await expectRefusal(scenario, "SIGN_IN_REQUIRED", () =>
+      scenario.sendTransfer(FRIEND_EMAIL, guest),
+    );
   });
 
   test.each([
     [
       "another device's ticket",
       "TICKET_NOT_HELD",
-      (scenario) => makeGuestTicket(scenario, "device:other"),
+      (scenario) => assignTicketToGuest(scenario, "device:other"),
     ],
-    ["a ticket sent to someone else", "TICKET_NOT_HELD", ({ transfer }) => transfer(FRIEND_PHONE)],
-    ["a used ticket", "TICKET_ALREADY_USED", ({ scan, ticket }) => scan(ticket)],
+    [
+      "a ticket sent to someone else",
+      "TICKET_NOT_HELD",
+      ({ sendTransfer }) => sendTransfer(FRIEND_PHONE),
+    ],
+    ["a used ticket", "TICKET_ALREADY_USED", ({ scanEntryCode, ticket }) => scanEntryCode(ticket)],
     [
       "an event that has started",
       "TRANSFER_PERIOD_ENDED",
@@ -205,21 +213,23 @@ describe("refuses, and changes nothing, for", () => {
     const scenario = await createTransferScenario();
     for (let index = 0; index < 5; index++)
       await consumeClaimCodeLimits(scenario.context, createTestCaller(), FRIEND_PHONE.identifier);
-    await expectRefusal(scenario, "TOO_MANY_TRANSFER_SMS", () => scenario.transfer(FRIEND_PHONE));
+    await expectRefusal(scenario, "TOO_MANY_TRANSFER_SMS", () =>
+      scenario.sendTransfer(FRIEND_PHONE),
+    );
   });
 });
 
 describe("between a transfer's reads and its commit", () => {
-  async function raceTransfer({ context, transfer }, rival) {
+  async function raceTransfer({ context, sendTransfer }, rival) {
     const rivalResult = raceNextCommit(context.firestore, "tickets", rival);
-    const [transferResult] = await Promise.allSettled([transfer(FRIEND_PHONE)]);
+    const [transferResult] = await Promise.allSettled([sendTransfer(FRIEND_PHONE)]);
     return { isTransferred: transferResult.status === "fulfilled", rival: await rivalResult };
   }
 
   test("a scan leaves one winner", async () => {
     const scenario = await createTransferScenario();
     const { isTransferred, rival } = await raceTransfer(scenario, () =>
-      scenario.scan(scenario.ticket),
+      scenario.scanEntryCode(scenario.ticket),
     );
     expect(rival.value.outcome).toBe(isTransferred ? "invalid" : "admitted");
     expect(await scenario.readValidTickets()).toHaveLength(isTransferred ? 1 : 0);
@@ -228,7 +238,7 @@ describe("between a transfer's reads and its commit", () => {
   test("another transfer leaves one winner", async () => {
     const scenario = await createTransferScenario();
     const { isTransferred, rival } = await raceTransfer(scenario, () =>
-      scenario.transfer(FRIEND_EMAIL),
+      scenario.sendTransfer(FRIEND_EMAIL),
     );
     expect(rival.status).toBe(isTransferred ? "rejected" : "fulfilled");
     expect(await scenario.readValidTickets()).toHaveLength(1);
@@ -236,7 +246,7 @@ describe("between a transfer's reads and its commit", () => {
 
   test("its own retry succeeds too, with one ticket and one SMS", async () => {
     const scenario = await createTransferScenario();
-    const result = await raceTransfer(scenario, () => scenario.transfer(FRIEND_PHONE));
+    const result = await raceTransfer(scenario, () => scenario.sendTransfer(FRIEND_PHONE));
     expect(result).toMatchObject({ isTransferred: true, rival: { status: "fulfilled" } });
     expect(await readState(scenario)).toMatchObject({ transferCount: 1, smsCount: 1 });
   });

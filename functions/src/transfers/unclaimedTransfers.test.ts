@@ -10,7 +10,7 @@ import { cancelTransfer, listUnclaimedTransfers } from "./unclaimedTransfers";
 async function createScenario(recipient = FRIEND_PHONE) {
   const scenario = await createTransferScenario();
   const { context, sender, ticket } = scenario;
-  await scenario.transfer(recipient);
+  await scenario.sendTransfer(recipient);
   return {
     ...scenario,
     cancel: (caller = sender.caller) => cancelTransfer(context, caller, { transferId: ticket.id }),
@@ -29,7 +29,7 @@ describe("the list", () => {
   });
 
   test.each([
-    ["it is claimed", ({ claim }) => claim()],
+    ["it is claimed", ({ claimTransfer }) => claimTransfer()],
     ["it is cancelled", ({ cancel }) => cancel()],
     ["the event has ended", ({ clock, event }) => (clock.now = event.endsAt)],
   ])("omits a transfer once %s", async (_condition, arrange) => {
@@ -49,29 +49,32 @@ describe("cancelling", () => {
   });
 
   test("leaves the old code invalid", async () => {
-    const { cancel, scan, ticket } = await createScenario();
+    const { cancel, scanEntryCode, ticket } = await createScenario();
     await cancel();
-    expect(await scan(ticket)).toMatchObject({ outcome: "invalid", reason: "transferred" });
+    expect(await scanEntryCode(ticket)).toMatchObject({
+      outcome: "invalid",
+      reason: "transferred",
+    });
   });
 
   test("leaves the recipient nothing to claim", async () => {
-    const { cancel, claim } = await createScenario();
+    const { cancel, claimTransfer } = await createScenario();
     await cancel();
-    expect(await claim()).toEqual({ ticketCount: 0 });
+    expect(await claimTransfer()).toEqual({ ticketCount: 0 });
   });
 
   test("again does not take back the ticket's next transfer", async () => {
-    const { cancel, transfer, sender, readValidTickets, readTickets } = await createScenario();
+    const { cancel, sendTransfer, sender, readValidTickets, readTickets } = await createScenario();
     await cancel();
-    await transfer(FRIEND_PHONE, sender.caller, (await readValidTickets())[0].id);
+    await sendTransfer(FRIEND_PHONE, sender.caller, (await readValidTickets())[0].id);
     const ticketsBefore = await readTickets();
     await cancel();
     expect(await readTickets()).toEqual(ticketsBefore);
   });
 
   test("is refused after the claim", async () => {
-    const { cancel, claim, friend, readValidTickets } = await createScenario();
-    await claim(friend.caller);
+    const { cancel, claimTransfer, friend, readValidTickets } = await createScenario();
+    await claimTransfer(friend.caller);
     await expect(cancel()).rejects.toMatchObject({ code: "TRANSFER_ALREADY_CLAIMED" });
     expect(await readValidTickets()).toMatchObject([{ holderUserId: friend.user.id }]);
   });
@@ -89,9 +92,10 @@ describe("cancelling", () => {
   });
 
   test("between a claim's reads and its commit leaves one winner", async () => {
-    const { context, cancel, claim, sender, friend, readValidTickets } = await createScenario();
+    const { context, cancel, claimTransfer, sender, friend, readValidTickets } =
+      await createScenario();
     const cancellation = raceNextCommit(context.firestore, "tickets", cancel);
-    const { ticketCount } = await claim(friend.caller);
+    const { ticketCount } = await claimTransfer(friend.caller);
     const isCancelled = (await cancellation).status === "fulfilled";
     expect(ticketCount).toBe(isCancelled ? 0 : 1);
     const winner = isCancelled ? sender : friend;

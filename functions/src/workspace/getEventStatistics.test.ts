@@ -2,7 +2,7 @@ import { DAY_MS, getDayKey, MINUTE_MS } from "@tamani/domain";
 import { createId, START_TIME } from "@test/builders";
 import { buildCompetition } from "@test/competitionBuilders";
 import { createTestCaller } from "@test/functions/context";
-import { createShop } from "@test/functions/shop";
+import { createPurchaseHarness } from "@test/functions/purchaseHarness";
 import { createTransferScenario, FRIEND_EMAIL, FRIEND_PHONE } from "@test/functions/transfers";
 import { createWorkspace } from "@test/functions/workspace";
 import { getCompetitions } from "../competitions/collections";
@@ -26,14 +26,14 @@ test("an event without sales has zero totals and no votes", async () => {
 });
 
 test("the figures equal the paid orders after a refund, and ignore a pending order", async () => {
-  const shop = await createShop();
-  await shop.buyTickets({ quantity: 2, operator: "mtn" });
-  await shop.buyTickets({ quantity: 3, operator: "orange" });
-  await shop.startOrder({ quantity: 4 });
-  const { orderId } = await shop.buyTickets({ quantity: 1, operator: "mtn" });
-  await cancelOrder(shop.context, await shop.readOrder(orderId));
+  const harness = await createPurchaseHarness();
+  await harness.buyTickets({ quantity: 2, operator: "mtn" });
+  await harness.buyTickets({ quantity: 3, operator: "orange" });
+  await harness.startOrder({ quantity: 4 });
+  const { orderId } = await harness.buyTickets({ quantity: 1, operator: "mtn" });
+  await cancelOrder(harness.context, await harness.readOrder(orderId));
 
-  const { totals } = await readStatistics(shop);
+  const { totals } = await readStatistics(harness);
 
   const expectedTotal = { soldCount: 5, grossXof: 30_000, refundedXof: 5000 };
   expect(totals).toMatchObject({
@@ -50,7 +50,7 @@ test.each([FRIEND_EMAIL, FRIEND_PHONE])(
   "a transfer by $kind changes no figure",
   async (recipient) => {
     const scenario = await createTransferScenario();
-    await scenario.transfer(recipient);
+    await scenario.sendTransfer(recipient);
 
     const { totals } = await readStatistics(scenario);
 
@@ -60,31 +60,37 @@ test.each([FRIEND_EMAIL, FRIEND_PHONE])(
 );
 
 test("a sale at 23:30 UTC counts on the next day in Cotonou", async () => {
-  const shop = await createShop();
-  const events = getEvents(shop.context.firestore);
-  await events.doc(shop.event.id).update({ timeZone: "Africa/Porto-Novo" });
+  const harness = await createPurchaseHarness();
+  const events = getEvents(harness.context.firestore);
+  await events.doc(harness.event.id).update({ timeZone: "Africa/Porto-Novo" });
   const nextMidnight = Date.parse(getDayKey(START_TIME + 2 * DAY_MS, "UTC"));
-  shop.clock.now = nextMidnight - 30 * MINUTE_MS;
-  await shop.buyTickets();
+  harness.clock.now = nextMidnight - 30 * MINUTE_MS;
+  await harness.buyTickets();
 
-  const { totals } = await readStatistics(shop);
+  const { totals } = await readStatistics(harness);
 
   expect(Object.keys(totals.byDay)).toEqual([getDayKey(nextMidnight, "UTC")]);
 });
 
 test("a ticket that is scanned twice is one check-in", async () => {
-  const shop = await createShop();
-  await shop.buyTickets({ quantity: 2 });
-  const [ticket] = await shop.readTickets();
-  const scan = {
-    eventId: shop.event.id,
+  const harness = await createPurchaseHarness();
+  await harness.buyTickets({ quantity: 2 });
+  const [ticket] = await harness.readTickets();
+  const scanEntryCode = {
+    eventId: harness.event.id,
     code: { kind: "ticketId", value: ticket.id },
     gateName: null,
   };
   for (const scanId of [createId(), createId()])
-    await scanTicket(shop.context, createTestCaller(shop.event.organizerId), { ...scan, scanId });
+    await scanTicket(harness.context, createTestCaller(harness.event.organizerId), {
+      ...scanEntryCode,
+      scanId,
+    });
 
-  expect(await readStatistics(shop)).toMatchObject({ admittedCount: 1, totals: { soldCount: 2 } });
+  expect(await readStatistics(harness)).toMatchObject({
+    admittedCount: 1,
+    totals: { soldCount: 2 },
+  });
 });
 
 test("votes are those of the organizer's competitions that name the event", async () => {

@@ -27,7 +27,7 @@ function createPage(tickets, nextCursor = null) {
   return { tickets, nextCursor };
 }
 
-function answerWith(handler) {
+function mockTicketList(handler) {
   callFunction.mockImplementation(async (_runtime, _contract, request, options) =>
     handler({ ...request, ...options }),
   );
@@ -67,37 +67,37 @@ describe("useWalletSync", () => {
   }
 
   test("stores the tickets of every page", async () => {
-    answerWith(({ cursor }) => createPage([buildTicket()], cursor ? null : "second"));
+    mockTicketList(({ cursor }) => createPage([buildTicket()], cursor ? null : "second"));
     expect((await syncWallet()).result.current.tickets).toHaveLength(2);
   });
 
   test("removes a ticket that the server no longer lists", async () => {
-    answerWith(() => createPage([]));
+    mockTicketList(() => createPage([]));
     expect((await syncWallet({ guestTickets: [TICKET] })).result.current.tickets).toEqual([]);
   });
 
   test("removes nothing and keeps the first page when the second fails", async () => {
-    answerWith(({ cursor }) =>
+    mockTicketList(({ cursor }) =>
       cursor ? failWithNetworkError() : createPage([buildTicket()], "second"),
     );
     expect((await syncWallet({ guestTickets: [TICKET] })).result.current.tickets).toHaveLength(2);
   });
 
   test("keeps a ticket that moved to the member until the member's list arrives", async () => {
-    answerWith(({ userId }) => (userId ? failWithNetworkError() : createPage([])));
+    mockTicketList(({ userId }) => (userId ? failWithNetworkError() : createPage([])));
     const { result } = await syncWallet({ member: MEMBER, guestTickets: [TICKET] });
     expect(result.current.tickets).toEqual([TICKET]);
   });
 
   test("shows the device's guest tickets beside the member's", async () => {
-    answerWith(({ userId }) => createPage([buildTicket({ id: userId ? "member" : "guest" })]));
+    mockTicketList(({ userId }) => createPage([buildTicket({ id: userId ? "member" : "guest" })]));
     const { result } = await syncWallet({ member: MEMBER });
     expect(result.current.tickets.map(({ id }) => id)).toEqual(["guest", "member"]);
   });
 
   test("keeps a ticket that was stored while a slow sync was running", async () => {
     let respond;
-    answerWith(() => new Promise((resolve) => (respond = resolve)));
+    mockTicketList(() => new Promise((resolve) => (respond = resolve)));
     const { result, runtime } = await renderWalletHook(useWallet);
     await waitFor(() => expect(callFunction).toHaveBeenCalled());
     await act(() => storeTickets([TICKET])(runtime));
@@ -107,10 +107,10 @@ describe("useWalletSync", () => {
   });
 
   test("starts again when it is invalidated during the first sync", async () => {
-    answerWith(() => new Promise(() => {}));
+    mockTicketList(() => new Promise(() => {}));
     const wallet = await renderWalletHook(useWallet);
     await waitFor(() => expect(callFunction).toHaveBeenCalled());
-    answerWith(() => createPage([TICKET]));
+    mockTicketList(() => createPage([TICKET]));
     await act(async () => invalidateTickets(wallet));
     await waitFor(() => expect(wallet.result.current.tickets).toEqual([TICKET]));
   });
@@ -124,9 +124,9 @@ describe("useWalletSync", () => {
     ],
     ["sign-in", ({ runtime }) => runtime.deviceStore.set(STORED_MEMBER, MEMBER)],
   ])("syncs again on %s", async (_trigger, raiseTrigger) => {
-    answerWith(() => createPage([]));
+    mockTicketList(() => createPage([]));
     const wallet = await syncWallet();
-    answerWith(() => createPage([TICKET]));
+    mockTicketList(() => createPage([TICKET]));
     await act(async () => raiseTrigger(wallet));
     await waitFor(() => expect(wallet.result.current.tickets).toEqual([TICKET]));
   });
@@ -136,20 +136,20 @@ describe("useOrderTickets", () => {
   const useTickets = () => useOrderTickets(TICKET.orderId);
 
   test("retries after a network failure", async () => {
-    answerWith(() => createPage([TICKET]));
+    mockTicketList(() => createPage([TICKET]));
     callFunction.mockRejectedValueOnce(new DomainError("NETWORK"));
     const { result } = await renderWalletHook(useTickets);
     await waitFor(() => expect(result.current.data).toEqual([TICKET]));
   });
 
   test("finds the tickets of a guest who signed in during the payment", async () => {
-    answerWith(({ userId }) => createPage(userId ? [] : [TICKET]));
+    mockTicketList(({ userId }) => createPage(userId ? [] : [TICKET]));
     const { result } = await renderWalletHook(useTickets, { member: MEMBER });
     await waitFor(() => expect(result.current.data).toEqual([TICKET]));
   });
 
   test("has no data when the tickets cannot be stored", async () => {
-    answerWith(() => {
+    mockTicketList(() => {
       AsyncStorage.setItem.mockRejectedValueOnce(new Error("database or disk is full"));
       return createPage([TICKET]);
     });

@@ -6,53 +6,30 @@ import {
   saveEventDraftContract,
   uploadImageContract,
 } from "@tamani/domain";
+import {
+  chooseCity,
+  fillField,
+  getLastForm,
+  ORGANIZER,
+  pressButton,
+  renderNewEditor,
+  renderStoredEditor,
+} from "@test/app/eventEditor";
 import { mockFunction } from "@test/app/backend";
 import { pickDateTime } from "@test/app/dateTimePickerDouble";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildUser } from "@test/builders";
 import { buildEventForm, buildTicketTypeForm } from "@test/eventForm";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { pickPhoto } from "@/services/photoLibrary";
 
 jest.mock("@/services/photoLibrary");
 
-const ORGANIZER = buildUser({ isOrganizer: true });
 const SOLD_STOCKS = [{ id: "standard", name: "Standard", allocatedCount: 65 }];
 const IMAGE_ID = "a".repeat(32);
 
 let publishEvent;
 let saveDraft;
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function fillField(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-async function chooseCity(name) {
-  await pressButton(/^City,/);
-  await act(async () => fireEvent.press(screen.getByRole("radio", { name })));
-}
-
-function getLastForm(handler) {
-  return handler.mock.lastCall[0].form;
-}
-
-function renderNewEditor() {
-  return renderScreen("EventEditor", { member: ORGANIZER });
-}
-
-/** Opens the editor above another screen, so that it can go back. */
-async function renderStoredEditor({ status = "draft", stocks = [], ...changes } = {}) {
-  mockFunction(getEventFormContract, () => ({ status, stocks, form: buildEventForm(changes) }));
-  const { navigation } = await renderScreen("Dashboard", { member: ORGANIZER });
-  await act(async () => navigation.navigate("EventEditor", { eventId: "event" }));
-  await screen.findByLabelText("Title");
-  return navigation;
-}
 
 beforeEach(() => {
   publishEvent = mockFunction(publishEventContract, () => ({}));
@@ -254,53 +231,6 @@ describe("after sales", () => {
         "standard",
       ]),
     );
-  });
-});
-
-describe("going back", () => {
-  test("with changes asks first, and can stay", async () => {
-    const navigation = await renderStoredEditor();
-    await fillField("Title", "Zouglou Live");
-
-    await act(async () => navigation.goBack());
-    await pressButton("Keep editing");
-
-    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Zouglou Live");
-  });
-
-  test("with changes leaves once they are discarded", async () => {
-    const navigation = await renderStoredEditor();
-    await fillField("Title", "Zouglou Live");
-
-    await act(async () => navigation.goBack());
-    await pressButton("Leave without saving");
-
-    expect(navigation.getCurrentRoute().name).toBe("Dashboard");
-  });
-
-  test("after saving asks nothing", async () => {
-    const navigation = await renderStoredEditor();
-    await fillField("Title", "Zouglou Live");
-    await pressButton("Save draft");
-    await screen.findByText("Draft saved");
-
-    await act(async () => navigation.goBack());
-
-    expect(navigation.getCurrentRoute().name).toBe("Dashboard");
-  });
-
-  test("asks about text that was typed while the draft was being saved", async () => {
-    let finishSave;
-    saveDraft.mockReturnValueOnce(new Promise((resolve) => (finishSave = resolve)));
-    const navigation = await renderStoredEditor();
-    await pressButton("Save draft");
-    await fillField("Ticket name", "Fosse");
-    await act(async () => finishSave({}));
-    await screen.findByText("Draft saved");
-
-    await act(async () => navigation.goBack());
-
-    expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
   });
 });
 

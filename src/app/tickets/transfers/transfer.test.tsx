@@ -32,7 +32,7 @@ async function typeRecipient(text) {
   await fireEventAsync.changeText(screen.getByLabelText("Phone or e-mail"), text);
 }
 
-async function transferTo(text) {
+async function submitTransfer(text) {
   await typeRecipient(text);
   await pressControl("Continue");
   await pressControl("Transfer the ticket");
@@ -49,7 +49,7 @@ describe("the Ticket screen", () => {
   ])("removes %s from the store and shows the outcome", async (_condition, ownerId) => {
     mockFunction(transferTicketContract, () => ({}));
     const { runtime } = await renderTicket({ ownerId });
-    await transferTo("moussa@example.com");
+    await submitTransfer("moussa@example.com");
     expect(await screen.findByText("Ticket transferred")).toBeOnTheScreen();
     expect(listWalletTickets(readWallet(runtime.deviceStore, ownerId))).toEqual([]);
   });
@@ -57,7 +57,7 @@ describe("the Ticket screen", () => {
   test("reads a national number in the event's country", async () => {
     const transferTicket = mockFunction(transferTicketContract, () => ({}));
     await renderTicket({ ticket: buildTicket({ event: { ...TICKET.event, cityId: "dakar" } }) });
-    await transferTo("77 123 45 67");
+    await submitTransfer("77 123 45 67");
     await screen.findByText("Ticket transferred");
     expect(transferTicket.mock.calls[0][0].recipient.identifier).toBe("+221771234567");
   });
@@ -74,7 +74,7 @@ describe("the Ticket screen", () => {
   test("shows an unknown e-mail beside the field, and keeps the text and the ticket", async () => {
     mockRefusal(transferTicketContract, "RECIPIENT_NOT_FOUND");
     const { runtime } = await renderTicket();
-    await transferTo("nobody@example.com");
+    await submitTransfer("nobody@example.com");
     expect(await screen.findByText(/No Tamani account/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("nobody@example.com")).toBeOnTheScreen();
     expect(listWalletTickets(readWallet(runtime.deviceStore, MEMBER.id))).toEqual([TICKET]);
@@ -84,7 +84,7 @@ describe("the Ticket screen", () => {
     const transferTicket = mockFunction(transferTicketContract, () => ({}));
     transferTicket.mockRejectedValueOnce(new DomainError("NETWORK"));
     await renderTicket();
-    await transferTo("moussa@example.com");
+    await submitTransfer("moussa@example.com");
     await screen.findByText(/may have been sent/);
     await pressControl("Transfer the ticket");
     await screen.findByText("Ticket transferred");

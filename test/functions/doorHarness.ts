@@ -14,7 +14,7 @@ import { createTestCaller, createTestContext, insertEvent } from "./context";
 import { connectToHandlers } from "./doorHandlers";
 
 /** Creates an event with one ticket and one member of door staff, and the helpers of door tests. */
-export async function createVenue() {
+export async function createDoorHarness() {
   const { context, clock } = createTestContext();
   const { firestore } = context;
   const { event } = await insertEvent(context);

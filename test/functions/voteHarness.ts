@@ -6,16 +6,16 @@ import {
 } from "../../functions/src/competitions/collections";
 import type { Context } from "../../functions/src/context";
 import { insertCompetition } from "./insertCompetition";
-import { createShop, type Selection } from "./shop";
+import { createPurchaseHarness, type Selection } from "./purchaseHarness";
 
-/** Adds an open competition, and the helpers of voting tests, to a shop. */
-export async function createVoteShop(
+/** Adds an open competition, and the helpers of voting tests, to a purchase harness. */
+export async function createVoteHarness(
   competitionOverrides: Partial<Competition> = {},
   ticketTypeOverrides: Partial<TicketType> = {},
 ) {
-  const shop = await createShop(ticketTypeOverrides);
-  const { firestore } = shop.context;
-  const { competition, votePacks } = await insertCompetition(shop.context, competitionOverrides);
+  const harness = await createPurchaseHarness(ticketTypeOverrides);
+  const { firestore } = harness.context;
+  const { competition, votePacks } = await insertCompetition(harness.context, competitionOverrides);
   const competitionId = competition.id;
   const reference = getCompetitions(firestore).doc(competitionId);
 
@@ -39,19 +39,19 @@ export async function createVoteShop(
       };
       return batch;
     };
-    return { instance: shop.createInstance({ firestore: delayedFirestore }), attempts };
+    return { instance: harness.createInstance({ firestore: delayedFirestore }), attempts };
   }
 
   return {
-    ...shop,
+    ...harness,
     competition,
     selectVotes,
     createInterruptedInstance,
-    startVote: (choice = {}) => shop.startOrder({ selection: selectVotes(choice) }),
-    buyVotes: (choice = {}) => shop.buyTickets({ selection: selectVotes(choice) }),
-    async confirmPayment(orderId: string, instance = shop.context) {
-      shop.approvePayment(orderId);
-      await shop.sendCallback(orderId, instance);
+    startVote: (choice = {}) => harness.startOrder({ selection: selectVotes(choice) }),
+    buyVotes: (choice = {}) => harness.buyTickets({ selection: selectVotes(choice) }),
+    async confirmPayment(orderId: string, instance = harness.context) {
+      harness.approvePayment(orderId);
+      await harness.sendCallback(orderId, instance);
     },
     /** Writes what the first commit of a cancellation writes. */
     markCancelled: () => reference.update({ status: "cancelled" }),
@@ -67,4 +67,4 @@ export async function createVoteShop(
   };
 }
 
-export type VoteShop = Awaited<ReturnType<typeof createVoteShop>>;
+export type VoteHarness = Awaited<ReturnType<typeof createVoteHarness>>;

@@ -22,7 +22,7 @@ export interface Selection {
 
 interface OrderOptions {
   quantity?: number;
-  /** Replaces the shop's tickets. */
+  /** Replaces the default selection of tickets. */
   selection?: Selection;
   operator?: Operator;
   payerPhone?: string;
@@ -33,7 +33,7 @@ interface OrderOptions {
  * Creates an event on sale and the helpers of purchase tests. By default MTN and Orange are one
  * scripted operator, and only MTN has a refund API.
  */
-export async function createShop(
+export async function createPurchaseHarness(
   ticketTypeOverrides: Partial<TicketType> = {},
   dependencyOverrides: Partial<Dependencies> = {},
 ) {
