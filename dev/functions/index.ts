@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from "@tamani/domain";
 import express from "express";
 import { onRequest, type HttpsFunction, type Request } from "firebase-functions/https";
 import type { ScheduleFunction } from "firebase-functions/scheduler";
@@ -29,6 +30,6 @@ router.all("/runScheduledJobs", async (_request, response) => {
  * The emulator starts a process per function, at 2 s and 150 MB each. Behind one function, they
  * all share a few warm processes.
  */
-const api = onRequest({ region: "europe-west1", timeoutSeconds: 540 }, router);
+const api = onRequest({ region: FUNCTIONS_REGION, timeoutSeconds: 540 }, router);
 
 export = { ...functions, api };

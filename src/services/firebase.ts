@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { FUNCTIONS_REGION } from "@tamani/domain";
 import { initializeApp, type FirebaseOptions } from "firebase/app";
 import {
   getReactNativePersistence,
@@ -14,8 +15,6 @@ declare module "firebase/auth" {
   export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
-const REGION = "europe-west1";
-
 export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
@@ -23,7 +22,7 @@ export interface FirebaseClients {
 }
 
 export function getProductionFunctionsUrl(projectId: string): string {
-  return `https://${REGION}-${projectId}.cloudfunctions.net`;
+  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
 }
 
 export function createFirebaseClients(

@@ -79,7 +79,7 @@ function createCrashingInstance(harness: VoteHarness, isCommitApplied: boolean):
 }
 
 /** Returns a function that plays one round. The operator answers only prompts that it received. */
-export function createRoundPlayer(harness: VoteHarness) {
+export function createRoundRunner(harness: VoteHarness) {
   const { script } = harness;
   const instances = [
     harness.context,
@@ -119,7 +119,7 @@ export function createRoundPlayer(harness: VoteHarness) {
     );
   }
 
-  return async function playRound(round: ValueOf<typeof roundArbitrary>): Promise<void> {
+  return async function runRound(round: ValueOf<typeof roundArbitrary>): Promise<void> {
     harness.clock.now += round.elapsedMinutes * MINUTE_MS;
     const results = await Promise.allSettled(round.actions.map(performAction));
     for (const result of results) {

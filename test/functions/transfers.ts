@@ -56,12 +56,12 @@ export async function createTransferScenario(quantity = 1) {
 
 /**
  * Holds the next transaction that writes to `collectionId` between its reads and its commit, and
- * runs `rival` meanwhile. The returned promise settles like `rival`, and only if both overlapped.
+ * runs `competitor` meanwhile. The returned promise settles like it, and only if both overlapped.
  */
 export function raceNextCommit<T>(
   firestore: Firestore,
   collectionId: string,
-  rival: () => Promise<T>,
+  competitor: () => Promise<T>,
 ): Promise<PromiseSettledResult<T>> {
   const HOLD_MS = 500;
   const runTransaction = firestore.runTransaction.bind(firestore);
@@ -74,9 +74,11 @@ export function raceNextCommit<T>(
         const isTarget = update.mock.calls.some(([{ parent }]) => parent.id === collectionId);
         if (isTarget && !hasStarted) {
           hasStarted = true;
-          const rivalResult = Promise.allSettled([rival()]).then(([outcome]) => resolve(outcome));
-          // The rival usually waits for this transaction's locks.
-          await Promise.race([rivalResult, setTimeout(HOLD_MS)]);
+          const competitorResult = Promise.allSettled([competitor()]).then(([outcome]) =>
+            resolve(outcome),
+          );
+          // `competitor` usually waits for this transaction's locks.
+          await Promise.race([competitorResult, setTimeout(HOLD_MS)]);
         }
         return result;
       }, options),

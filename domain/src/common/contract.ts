@@ -1,5 +1,8 @@
 import { z } from "zod";
 
+/** Where the functions are deployed and the app calls them. */
+export const FUNCTIONS_REGION = "europe-west1";
+
 /** The single declaration of a callable function, shared by the app and the server. */
 export interface Contract<
   Request extends z.ZodType = z.ZodType,

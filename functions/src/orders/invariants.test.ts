@@ -1,5 +1,5 @@
 // ORDER_SCENARIO_COUNT sets the number of random scenarios, each of about 40 orders.
-import { createRoundPlayer, scenarioArbitrary } from "@test/functions/purchaseScenario";
+import { createRoundRunner, scenarioArbitrary } from "@test/functions/purchaseScenario";
 import { createVoteHarness } from "@test/functions/voteHarness";
 import { HOUR_MS, MINUTE_MS, orderStatusSchema } from "@tamani/domain";
 import fc from "fast-check";
@@ -96,11 +96,11 @@ test(
     await fc.assert(
       fc.asyncProperty(scenarioArbitrary, async ({ capacity, rounds, cancellationIndex }) => {
         const harness = await createVoteHarness({}, { capacity });
-        const playRound = createRoundPlayer(harness);
+        const runRound = createRoundRunner(harness);
         for (const [index, round] of rounds.entries()) {
           const cancellations =
             index === cancellationIndex ? [harness.closeSales(), harness.markCancelled()] : [];
-          await Promise.all([playRound(round), ...cancellations]);
+          await Promise.all([runRound(round), ...cancellations]);
           const orders = await expectConsistentCounts(harness, capacity);
           orders.forEach(({ kind, status }) => seenStates.add(`${kind} ${status}`));
         }

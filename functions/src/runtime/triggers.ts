@@ -1,6 +1,7 @@
 import {
   DomainError,
   envelopeSchema,
+  FUNCTIONS_REGION,
   type Contract,
   type RequestOf,
   type ResponseOf,
@@ -21,12 +22,11 @@ import type { Context } from "../context";
 import { createCaller, type Caller } from "./caller";
 import { createRequestLimiter } from "./requestLimiter";
 
-const REGION = "europe-west1";
 const JOB_TIMEOUT_SECONDS = 540;
 
 /** High concurrency on few instances, so that concurrent requests can share a commit. */
 const HTTP_OPTIONS = {
-  region: REGION,
+  region: FUNCTIONS_REGION,
   memory: "512MiB",
   cpu: 1,
   concurrency: 500,
@@ -98,7 +98,7 @@ export function createTriggers(getContext: () => Context) {
     createJob(schedule: string, handler: (context: Context) => Promise<void>) {
       const options = {
         schedule,
-        region: REGION,
+        region: FUNCTIONS_REGION,
         memory: "512MiB",
         timeoutSeconds: JOB_TIMEOUT_SECONDS,
       } as const;

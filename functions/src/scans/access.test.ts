@@ -30,12 +30,12 @@ describe.each([...DOOR_CONTRACTS, listScanConflictsContract])("$name", (contract
   test.each([
     ["a guest", null, "SIGN_IN_REQUIRED"],
     ["a member", "member", "FORBIDDEN"],
-    ["another organizer", "rival", "FORBIDDEN"],
+    ["another organizer", "otherOrganizer", "FORBIDDEN"],
     ["revoked staff", "staff", "FORBIDDEN"],
   ])("refuses %s", async (_name, userId, code) => {
     const harness = await createDoorHarness();
-    await insertUser(harness.context, { id: "rival", isOrganizer: true });
-    await insertEvent(harness.context, { organizerId: "rival" });
+    await insertUser(harness.context, { id: "otherOrganizer", isOrganizer: true });
+    await insertEvent(harness.context, { organizerId: "otherOrganizer" });
     await harness.revokeStaff();
 
     await expect(harness.connectAs(userId)(contract, buildRequest(harness))).rejects.toMatchObject({

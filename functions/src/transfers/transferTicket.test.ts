@@ -220,42 +220,45 @@ describe("refuses, and changes nothing, for", () => {
 });
 
 describe("between a transfer's reads and its commit", () => {
-  async function raceTransfer({ context, sendTransfer }, rival) {
-    const rivalResult = raceNextCommit(context.firestore, "tickets", rival);
+  async function raceTransfer({ context, sendTransfer }, competitor) {
+    const competitorResult = raceNextCommit(context.firestore, "tickets", competitor);
     const [transferResult] = await Promise.allSettled([sendTransfer(FRIEND_PHONE)]);
-    return { isTransferred: transferResult.status === "fulfilled", rival: await rivalResult };
+    return {
+      isTransferred: transferResult.status === "fulfilled",
+      competitor: await competitorResult,
+    };
   }
 
   test("a scan leaves one winner", async () => {
     const scenario = await createTransferScenario();
-    const { isTransferred, rival } = await raceTransfer(scenario, () =>
+    const { isTransferred, competitor } = await raceTransfer(scenario, () =>
       scenario.scanEntryCode(scenario.ticket),
     );
-    expect(rival.value.outcome).toBe(isTransferred ? "invalid" : "admitted");
+    expect(competitor.value.outcome).toBe(isTransferred ? "invalid" : "admitted");
     expect(await scenario.readValidTickets()).toHaveLength(isTransferred ? 1 : 0);
   });
 
   test("another transfer leaves one winner", async () => {
     const scenario = await createTransferScenario();
-    const { isTransferred, rival } = await raceTransfer(scenario, () =>
+    const { isTransferred, competitor } = await raceTransfer(scenario, () =>
       scenario.sendTransfer(FRIEND_EMAIL),
     );
-    expect(rival.status).toBe(isTransferred ? "rejected" : "fulfilled");
+    expect(competitor.status).toBe(isTransferred ? "rejected" : "fulfilled");
     expect(await scenario.readValidTickets()).toHaveLength(1);
   });
 
   test("its own retry succeeds too, with one ticket and one SMS", async () => {
     const scenario = await createTransferScenario();
     const result = await raceTransfer(scenario, () => scenario.sendTransfer(FRIEND_PHONE));
-    expect(result).toMatchObject({ isTransferred: true, rival: { status: "fulfilled" } });
+    expect(result).toMatchObject({ isTransferred: true, competitor: { status: "fulfilled" } });
     expect(await readState(scenario)).toMatchObject({ transferCount: 1, smsCount: 1 });
   });
 
   test("an event cancellation finds every ticket that will ever exist", async () => {
     const scenario = await createTransferScenario();
-    const { rival } = await raceTransfer(scenario, () =>
+    const { competitor } = await raceTransfer(scenario, () =>
       scenario.closeSales().then(scenario.readTickets),
     );
-    expect(await scenario.readTickets()).toEqual(rival.value);
+    expect(await scenario.readTickets()).toEqual(competitor.value);
   });
 });

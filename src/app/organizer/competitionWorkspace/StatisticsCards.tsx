@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { CancellationProgressCard } from "@/components/CancellationProgressCard";
 import { Card } from "@/components/Card";
 import { DailySalesChart } from "@/components/DailySalesChart";
+import { NetRevenue } from "@/components/NetRevenue";
 import { OperatorBreakdown, SalesBreakdown } from "@/components/SalesBreakdown";
 import { SalesStatement } from "@/components/SalesStatement";
 import { StateCard } from "@/components/StateCard";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/layout";
-import { useFormat } from "@/lib/format";
 
 interface StatisticsCardsProps {
   competition: Competition;
@@ -18,17 +18,11 @@ interface StatisticsCardsProps {
 
 function SalesCards({ competition, statistics: { totals, contestants } }: StatisticsCardsProps) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
   const formatVotes = (count = 0) => t("voting.voteCount", { count });
   return (
     <>
       <Card accessible style={{ gap: SPACING.xs }}>
-        <Text variant="metadata" color="secondaryText">
-          {t("workspace.statistics.revenue")}
-        </Text>
-        <Text variant="title" color="price" numberOfLines={1} adjustsFontSizeToFit>
-          {formatAmount(totals.grossXof - totals.refundedXof)}
-        </Text>
+        <NetRevenue totals={totals} />
         <Text variant="label">{formatVotes(totals.soldCount)}</Text>
       </Card>
       <DailySalesChart

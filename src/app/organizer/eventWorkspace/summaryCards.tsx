@@ -2,6 +2,7 @@ import type { EventStatistics } from "@tamani/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
+import { NetRevenue } from "@/components/NetRevenue";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -15,16 +16,10 @@ function getPercentage(count: number, totalCount: number): number {
 
 export function RevenueCard({ statistics: { totals, capacity } }: { statistics: EventStatistics }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
   const soldText = t("workspace.soldOfCapacity", { count: totals.soldCount, capacity });
   return (
     <Card style={styles.revenue}>
-      <Text variant="metadata" color="secondaryText">
-        {t("workspace.statistics.revenue")}
-      </Text>
-      <Text variant="title" color="price" numberOfLines={1} adjustsFontSizeToFit>
-        {formatAmount(totals.grossXof - totals.refundedXof)}
-      </Text>
+      <NetRevenue totals={totals} />
       <ProgressBar label={soldText} value={totals.soldCount} maxValue={capacity} />
       <Row justify="space-between">
         <Text variant="metadata" color="secondaryText">

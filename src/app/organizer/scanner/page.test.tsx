@@ -64,7 +64,7 @@ const queryCamera = () => screen.queryByTestId("camera", { includeHiddenElements
 const showCode = (data) => act(async () => queryCamera().props.onBarcodeScanned({ data }));
 const pressButton = async (name) =>
   fireEventAsync.press(await screen.findByRole("button", { name }));
-const goOffline = () => act(async () => onlineManager.setOnline(false));
+const disconnectNetwork = () => act(async () => onlineManager.setOnline(false));
 
 async function enterCode(code) {
   await pressButton("Enter code");
@@ -120,7 +120,7 @@ test("an invalid ticket shows the reason", async () => {
 
 test("offline, a code typed in lower case is admitted from the list and queued", async () => {
   await openScanner();
-  await goOffline();
+  await disconnectNetwork();
 
   await enterCode(formatCode(entryCode).toLowerCase());
 
@@ -131,7 +131,7 @@ test("offline, a code typed in lower case is admitted from the list and queued",
 
 test("offline, a code that is not listed says when the list was downloaded", async () => {
   await openScanner();
-  await goOffline();
+  await disconnectNetwork();
 
   await enterCode("000000000000");
 

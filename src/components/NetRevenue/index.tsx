@@ -1,0 +1,20 @@
+import type { SalesTotals } from "@tamani/domain";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "@/lib/format";
+import { Text } from "../Text";
+
+/** The heading of a statistics card: gross sales minus refunds. */
+export function NetRevenue({ totals }: { totals: Pick<SalesTotals, "grossXof" | "refundedXof"> }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  return (
+    <>
+      <Text variant="metadata" color="secondaryText">
+        {t("workspace.statistics.revenue")}
+      </Text>
+      <Text variant="title" color="price" numberOfLines={1} adjustsFontSizeToFit>
+        {formatAmount(totals.grossXof - totals.refundedXof)}
+      </Text>
+    </>
+  );
+}
