@@ -1,13 +1,14 @@
 import { buildTicket } from "@test/builders";
-import { createTestCaller, createTestContext } from "@test/functions/context";
+import { createTestCaller, createTestContext, insertEvent } from "@test/functions/context";
 import { getTickets } from "../tickets/ticketDocument";
 import { getEventSecrets } from "./collections";
 import { getOnlineUrl } from "./getOnlineUrl";
 
 const ONLINE_URL = "https://live.example.com/kora";
 
-async function requestOnlineUrl(caller, ticket) {
+async function requestOnlineUrl(caller, ticket, event = {}) {
   const { context } = createTestContext();
+  await insertEvent(context, { id: "event", ...event });
   await getEventSecrets(context.firestore)
     .doc("event")
     .set({ organizerId: "organizer", onlineUrl: ONLINE_URL });
@@ -37,4 +38,12 @@ test.each([
   const caller = createTestCaller();
 
   expect(await requestOnlineUrl(caller, { ownerKey: caller.ownerKey, ...ticket })).toBeNull();
+});
+
+test("withholds the link as soon as the event is cancelled", async () => {
+  const caller = createTestCaller();
+
+  expect(
+    await requestOnlineUrl(caller, { ownerKey: caller.ownerKey }, { status: "cancelled" }),
+  ).toBeNull();
 });

@@ -3,10 +3,13 @@ import type { Context } from "../context";
 import type { Caller } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
 import { getTickets } from "../tickets/ticketDocument";
-import { getEventSecrets } from "./collections";
+import { getEvents, getEventSecrets } from "./collections";
 
 /** Tickets that this device bought as a guest count too, whoever is signed in. */
 async function hasTicket({ firestore }: Context, caller: Caller, eventId: string) {
+  // A cancellation reaches the tickets later than the event.
+  const event = await getEvents(firestore).doc(eventId).get();
+  if (event.get("status") === "cancelled") return false;
   const tickets = await getTickets(firestore)
     .where("eventId", "==", eventId)
     .where("ownerKey", "in", [caller.ownerKey, caller.deviceOwnerKey])
