@@ -164,7 +164,9 @@ describe("the vote sheet", () => {
     const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
     await renderCompetition({ contestantId: "aicha" });
     await pressButton("Share the link of Aïcha Traoré");
-    expect(share.mock.calls[0][0].message).toContain(`tamani://${PATH}?contestantId=aicha`);
+    expect(share.mock.calls[0][0].message).toContain(
+      `https://functions.test/openLink/${PATH}?contestantId=aicha`,
+    );
   });
 });
 

@@ -22,7 +22,7 @@ export function HistoryRow({ order }: { order: Order }) {
   const routeName = order.status === "pending" ? "Payment" : "Receipt";
   return (
     <Touchable
-      label={`${order.title}, ${dateAndOperator}, ${amount}, ${status}`}
+      label={`${order.title}, ${formatOrderItem(t, order)}, ${dateAndOperator}, ${amount}, ${status}`}
       onPress={() => navigation.navigate(routeName, { orderId: order.id })}
     >
       <SummaryCard

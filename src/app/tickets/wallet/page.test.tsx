@@ -51,7 +51,7 @@ test("shows an order's date, event, amount, operator and status in History", asy
   await renderHistory([buildOrder({ status: "paid", createdAt: Date.UTC(2027, 2, 6, 12) })]);
   expect(
     await screen.findByRole("button", {
-      name: /^Nuit du Zouglou, 6 Mar 2027 · MTN MoMo, 10,000\sF\sCFA, Paid$/,
+      name: /^Nuit du Zouglou, 2 × Standard, 6 Mar 2027 · MTN MoMo, 10,000\sF\sCFA, Paid$/,
     }),
   ).toBeOnTheScreen();
 });
