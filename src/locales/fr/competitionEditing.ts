@@ -21,7 +21,7 @@ export const competitionEditing = {
     endsAt: "Clôture",
   },
   placeholders: {
-    name: "Voix d’Or, Miss, meilleur artiste…",
+    name: "Voix d’Or, meilleur artiste…",
     description: "Le thème, le prix à gagner, le règlement…",
   },
   linkedEvent: {
@@ -61,7 +61,7 @@ export const competitionEditing = {
     untitled: "Concours sans nom",
     emptyTitle: "Votre premier concours",
     emptyMessage: "Présentez vos candidats et laissez le public les départager par mobile money.",
-    opensOn: "Ouverture {{time}}",
+    opensOn: "Dès {{time}}",
     closesOn: "Clôture {{time}}",
   },
   workspace: {
@@ -79,7 +79,7 @@ export const competitionEditing = {
     open: "Annuler le concours",
     title: "Annuler le concours\u00a0?",
     message:
-      "Les votes s’arrêtent tout de suite, il n’y aura pas de vainqueur et tous les paiements sont remboursés. C’est définitif.",
+      "Les votes s’arrêtent tout de suite. Il n’y aura pas de vainqueur et tous les paiements seront remboursés. C’est définitif.",
     orders: "Commandes payées",
     pending_one:
       "{{count, integer}} autre paiement est en cours. S’il aboutit, il sera aussi remboursé.",

@@ -22,7 +22,7 @@ export const door = {
   noList: {
     title: "Liste non téléchargée",
     message:
-      "Ouvrez ce scanner une fois avec du réseau. La liste des billets se télécharge, puis il fonctionne hors connexion.",
+      "Ouvrez ce scanner une fois avec du réseau. Il télécharge la liste des billets, puis fonctionne hors connexion.",
   },
   camera: {
     allow: "Autoriser l’appareil photo",
@@ -32,7 +32,7 @@ export const door = {
       message: "L’appareil photo sert uniquement à lire les codes QR. Aucune image n’est gardée.",
     },
     denied: {
-      title: "Appareil photo refusé",
+      title: "Appareil photo non autorisé",
       message:
         "Autorisez-le ici ou dans les réglages pour lire les codes QR. Sinon, saisissez le code écrit sous le QR.",
     },
@@ -97,7 +97,7 @@ export const door = {
     example: "Porte A",
   },
   search: {
-    open: "Rechercher",
+    open: "Chercher",
     title: "Trouver un participant",
     label: "Nom ou téléphone",
     hint: "Pour une personne qui ne peut pas montrer son billet. Vérifiez son identité avant de l’admettre.",
@@ -121,7 +121,7 @@ export const door = {
 };
 
 export const doorErrors: Record<ScanErrorCode, string> = {
-  MALFORMED_ENTRY_CODE: "Un code de billet a 12 lettres et chiffres, sans la lettre U.",
+  MALFORMED_ENTRY_CODE: "Un code de billet comporte 12 lettres et chiffres, sans la lettre U.",
   DOOR_LIST_INCOMPLETE:
     "La liste de ce téléphone est incomplète. Retrouvez du réseau pour vérifier ce billet.",
   DOOR_LIST_TOO_LARGE:

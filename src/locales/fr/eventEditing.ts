@@ -78,7 +78,7 @@ export const eventEditing = {
   },
   closed: {
     title: "Modification impossible",
-    action: "Voir son espace de gestion",
+    action: "Ouvrir son espace",
   },
   notOrganizer: {
     title: "Réservé aux organisateurs",
@@ -139,7 +139,7 @@ export const eventEditing = {
     stay: "Continuer à modifier",
   },
   footer: {
-    saveDraft: "Enregistrer le brouillon",
+    saveDraft: "Enregistrer",
     publish: "Publier",
     saveChanges: "Enregistrer les modifications",
     invalidFields_one: "{{count}} champ à revoir",
