@@ -28,8 +28,12 @@ export default defineConfig({
       ],
     },
   },
-  // The same tests reach every state; only the screenshots project saves pictures of them.
-  projects: [{ name: "e2e" }, { name: "screenshots", timeout: 600_000 }],
+  projects: [
+    // The same tests reach every state; only the screenshots project saves pictures of them.
+    { name: "e2e" },
+    { name: "screenshots", timeout: 600_000 },
+    { name: "features", testDir: "bench", testMatch: "app.bench.ts" },
+  ],
   globalSetup: "./e2e/support/globalSetup.ts",
   globalTeardown: "./e2e/support/globalTeardown.ts",
   webServer: {
