@@ -10,7 +10,7 @@ export function createPayerPhone(scenario: Scenario = "success"): string {
 
 export async function listDebits(orderId: string): Promise<{ operator: string; amount: number }[]> {
   const debits = await (await fetch(`${getSimulatorUrl()}/control/debits`)).json();
-  return debits.filter((debit) => debit.orderId === orderId);
+  return debits.filter((debit: { orderId: string }) => debit.orderId === orderId);
 }
 
 /** Orange is not sent the payer's number, so no suffix can select its scenario. */
