@@ -4,7 +4,7 @@ export const account = {
   tagline: "Vos sorties, vos billets, vos votes.",
   continueAsGuest: "Continuer en invité",
   continueWith: { google: "Continuer avec Google", apple: "Continuer avec Apple" },
-  guestHint: "Sans compte, vous pouvez déjà acheter et voter.",
+  guestHint: "Achetez et votez même sans compte.",
   signIn: {
     action: "Se connecter",
     title: "Connectez-vous",
@@ -25,7 +25,7 @@ export const account = {
   guestData: {
     title: "Garder vos données d’invité\u00a0?",
     message:
-      "Elles ont été enregistrées sur ce téléphone, sans compte. Ajoutez-les au vôtre seulement si elles sont à vous.",
+      "Elles ont été enregistrées sur ce téléphone en mode invité. Ne les ajoutez à votre compte que si elles sont à vous.",
     tickets_one: "{{count, integer}} billet",
     tickets_other: "{{count, integer}} billets",
     orders_one: "{{count, integer}} achat",

@@ -30,7 +30,7 @@ export const accountDeletion = {
     "La suppression n’a pas pu être confirmée. Vérifiez votre connexion, puis réessayez.",
   blockedTitle: "Vos ventes sont encore ouvertes",
   blockedMessage:
-    "Votre public compte sur vous. Annulez ce qui suit, ou attendez la fin, pour pouvoir supprimer votre compte.",
+    "Votre public compte sur vous. Pour supprimer votre compte, annulez les événements et concours ci-dessous ou attendez leur fin.",
   saleEnds: {
     event: "Événement · fin le {{time}}",
     competition: "Concours · fin le {{time}}",

@@ -12,7 +12,7 @@ export const checkout = {
   quantity: "Quantité",
   addTicket: "Ajouter un billet",
   removeTicket: "Retirer un billet",
-  orderLimit: "{{maxCount}} billets au plus par commande.",
+  orderLimit: "{{maxCount}} billets maximum par commande.",
   stockProblems: {
     sold_out: "Ce billet est épuisé. Des places peuvent se libérer si un paiement n’aboutit pas.",
     ended: "Ce billet n’est plus en vente. Choisissez-en un autre.",

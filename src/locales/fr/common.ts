@@ -17,7 +17,7 @@ export const common = {
   unnamed: "Nom non renseigné",
   country: "Pays",
   errorTitle: "Chargement impossible",
-  offlineBanner: "Hors connexion · vos billets restent disponibles",
+  offlineBanner: "Hors connexion · billets accessibles",
   offlineTitle: "Pas de connexion",
   offlineMessage: "Cette page s’affichera dès le retour du réseau.",
   crashTitle: "Cet écran a rencontré un problème",

@@ -22,7 +22,7 @@ export const discovery = {
     search: "Ville ou pays",
     noMatch: "Tamani n’est pas encore dans cette ville. Choisissez la plus proche.",
     change: "Changer de ville",
-    all: "Toutes les villes",
+    all: "Partout",
     withNeighbors: "{{cityName}} et environs",
   },
   location: {
@@ -89,7 +89,7 @@ export const discovery = {
     unavailable: {
       cancelled: {
         title: "Événement annulé",
-        message: "Les billets payés sont remboursés sur le numéro qui a réglé.",
+        message: "Les billets payés sont remboursés sur le numéro qui a payé.",
       },
       ended: {
         title: "Événement terminé",

@@ -12,7 +12,7 @@ export const map = {
   showRegion: "Voir toute la région",
   venueCount: "{{eventCount}} événements à cet endroit",
   offline: "La carte reviendra avec le réseau. Voici les événements déjà chargés.",
-  loadFailedTitle: "La carte ne se charge pas",
+  loadFailedTitle: "Carte indisponible",
   loadFailed: "Voici les événements en liste.",
   emptyListTitle: "Aucun événement à afficher",
   emptyListMessage: "Aucune sortie sur place n’est annoncée par ici pour le moment.",
