@@ -19,7 +19,7 @@ export function ScreenHeader({ title, accessory }: HeaderProps) {
         role="heading"
         variant="cardTitle"
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}
