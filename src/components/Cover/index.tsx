@@ -8,12 +8,14 @@ import { createThemedStyles } from "@/contexts/theme";
 import { Icon } from "../Icon";
 
 const FADE_MS = 150;
+const PLACEHOLDER_ICON_SIZES = { small: 28, large: 56 };
 
 interface CoverProps extends ViewProps {
   imageId: string | null;
   /** Lists use "thumbnail"; only a detail screen loads the "cover". */
   variant?: ImageVariant;
   placeholderIcon?: LucideIcon;
+  placeholderSize?: keyof typeof PLACEHOLDER_ICON_SIZES;
 }
 
 /** A stored picture, sized by `style`, over a placeholder that shows while it is absent. */
@@ -21,6 +23,7 @@ export function Cover({
   imageId,
   variant = "thumbnail",
   placeholderIcon = Drum,
+  placeholderSize = "small",
   style,
   children,
   ...props
@@ -30,7 +33,7 @@ export function Cover({
   return (
     <View style={[styles.frame, style]} {...props}>
       <View style={styles.placeholder}>
-        <Icon icon={placeholderIcon} size={28} color="brand" />
+        <Icon icon={placeholderIcon} size={PLACEHOLDER_ICON_SIZES[placeholderSize]} color="brand" />
       </View>
       {imageId !== null && (
         <Image

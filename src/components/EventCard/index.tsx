@@ -21,6 +21,7 @@ export function EventCard({ event }: EventProps) {
           <Cover
             imageId={event.coverImageId}
             placeholderIcon={CATEGORY_ICONS[event.category]}
+            placeholderSize="large"
             style={styles.cover}
           >
             <Row gap="xs" style={styles.pills}>

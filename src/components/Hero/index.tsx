@@ -18,7 +18,7 @@ interface HeroProps {
 export function Hero({ imageId, variant = "cover", overlay, children }: HeroProps) {
   return (
     <View>
-      <Cover imageId={imageId} variant={variant} style={styles.cover}>
+      <Cover imageId={imageId} variant={variant} placeholderSize="large" style={styles.cover}>
         <Row justify="space-between" style={styles.overlay}>
           {overlay}
         </Row>
