@@ -44,9 +44,9 @@ test("a member buys two tickets with MTN @check-02", async ({ page }) => {
 test("a guest buys two tickets from Home, and Back skips checkout", async ({ page }) => {
   const startsAt = Date.now() + HOUR_MS;
   const title = `Nuit de l’Aïr ${createId()}`;
-  await publishEvent({ title, cityId: "agadez", startsAt, endsAt: startsAt + MINUTE_MS });
+  await publishEvent({ title, cityId: "zinder", startsAt, endsAt: startsAt + MINUTE_MS });
   await page.addInitScript(() => {
-    const selection = { cityId: "agadez", source: "picker" };
+    const selection = { cityId: "zinder", source: "picker" };
     localStorage.setItem("tamani.store.city.v1", JSON.stringify(selection));
   });
   await openApp(page);

@@ -162,7 +162,10 @@ test.describe("the venue pin", () => {
 
     await pressButton(page, /, Pin placed$/);
     const pin = page.getByRole("img", { name: "Pin", exact: true });
-    await pin.dragTo(page.getByRole("img", { name: "Venue map" }), {
+    const map = page.getByRole("img", { name: "Venue map" });
+    // A forced drag does not wait for the picker to finish sliding in.
+    await map.hover();
+    await pin.dragTo(map, {
       targetPosition: { x: 120, y: 150 },
       force: true,
     });

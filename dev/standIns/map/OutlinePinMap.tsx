@@ -1,5 +1,5 @@
 import type { Coordinates } from "@tamani/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import type { PinMapProps } from "@/services/map";
 import { PIN_SIZE, PinShape } from "@/services/map/PinShape";
@@ -17,12 +17,19 @@ interface DraggablePinProps {
 
 function DraggablePin({ pin, viewport, onDragEnd }: DraggablePinProps) {
   const [offset, setOffset] = useState(NO_OFFSET);
+  // A quick drag ends before its last move has rendered.
+  const latestOffset = useRef(NO_OFFSET);
   const start = projectToScreen(pin, viewport);
   const tip = { x: start.x + offset.x, y: start.y + offset.y };
   const dragHandlers = useDragHandlers({
-    onMove: ({ x, y }) => setOffset((current) => ({ x: current.x + x, y: current.y + y })),
+    onMove({ x, y }) {
+      latestOffset.current = { x: latestOffset.current.x + x, y: latestOffset.current.y + y };
+      setOffset(latestOffset.current);
+    },
     onEnd() {
-      onDragEnd(getPositionAt(tip, viewport));
+      const { x, y } = latestOffset.current;
+      onDragEnd(getPositionAt({ x: start.x + x, y: start.y + y }, viewport));
+      latestOffset.current = NO_OFFSET;
       setOffset(NO_OFFSET);
     },
   });
