@@ -76,7 +76,7 @@ export function CompetitionStatus({ competition, phase }: CompetitionStatusProps
   if (phase === "cancelled") return null;
   if (phase === "upcoming") return <Countdown time={startsAt} label="opensIn" />;
   return (
-    <Row justify="space-between" gap="xs" isWrapping>
+    <Row justify="space-between" gap="sm" isWrapping>
       {phase === "open" ? (
         <Countdown time={endsAt} label="closesIn" />
       ) : (

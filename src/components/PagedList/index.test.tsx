@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { Providers } from "@/app/shell/Providers";
 import { createTestRuntime } from "@test/app/renderScreen";
@@ -13,12 +14,14 @@ async function renderList() {
   const data = Array.from({ length: ITEM_COUNT }, (_, index) => `Row ${index}`);
   await renderAsync(
     <Providers runtime={await createTestRuntime()}>
-      <PagedList
-        query={{ data, error: null, refetch: jest.fn() }}
-        keyExtractor={(item) => item}
-        renderItem={({ item }) => <Text>{item}</Text>}
-        emptyState={null}
-      />
+      <NavigationContainer>
+        <PagedList
+          query={{ data, error: null, refetch: jest.fn() }}
+          keyExtractor={(item) => item}
+          renderItem={({ item }) => <Text>{item}</Text>}
+          emptyState={null}
+        />
+      </NavigationContainer>
     </Providers>,
   );
   return screen.findByText("Row 0");
