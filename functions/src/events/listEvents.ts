@@ -1,5 +1,6 @@
 import {
   EVENT_PAGE_SIZE,
+  getCity,
   getDayRangeTimes,
   idSchema,
   MAX_READS_PER_CALL,
@@ -25,10 +26,15 @@ function createCursor({ startsAt, endsAt, id }: EventDocument): string {
   return joinCursor([startsAt, endsAt, id]);
 }
 
-/** Keeps what falls within `dayRange` in any time zone; `isWithinDayRange` then applies the exact one. */
-function filterByTime(query: Query<EventDocument>, dayRange: DayRange | null, now: number) {
+/** Keeps what falls within `dayRange` in any time zone of `cityIds`; `isWithinDayRange` applies the exact one. */
+function filterByTime(
+  query: Query<EventDocument>,
+  { dayRange, cityIds }: EventFilters,
+  now: number,
+) {
   if (!dayRange) return query.where("endsAt", ">", now);
-  const ranges = Object.values(TIME_ZONES).map((timeZone) => getDayRangeTimes(dayRange, timeZone));
+  const timeZones = cityIds?.map((cityId) => getCity(cityId).timeZone) ?? Object.values(TIME_ZONES);
+  const ranges = timeZones.map((timeZone) => getDayRangeTimes(dayRange, timeZone));
   const earliestStart = Math.min(...ranges.map((range) => range.startsAt));
   const latestEnd = Math.max(...ranges.map((range) => range.endsAt));
   return query.where("endsAt", ">", Math.max(now, earliestStart)).where("startsAt", "<", latestEnd);
@@ -41,14 +47,14 @@ function isWithinDayRange(event: EventDocument, dayRange: DayRange | null): bool
 }
 
 function createQuery(context: Context, filters: EventFilters, searchToken: string | undefined) {
-  const { cityIds, category, mode, dayRange } = filters;
+  const { cityIds, category, mode } = filters;
   let query = getEvents(context.firestore).where("status", "==", "published");
   if (searchToken) query = query.where("searchTokens", "array-contains", searchToken);
   if (cityIds) query = query.where("cityId", "in", cityIds);
   if (category) query = query.where("category", "==", category);
   if (mode) query = query.where("mode", "==", mode);
   // Firestore requires every field with a range filter to be ordered before the document id.
-  return filterByTime(query, dayRange, context.getCurrentTime())
+  return filterByTime(query, filters, context.getCurrentTime())
     .orderBy("startsAt")
     .orderBy("endsAt")
     .orderBy(FieldPath.documentId());
