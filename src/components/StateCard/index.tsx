@@ -38,7 +38,7 @@ export function StateCard({
         <Text role="heading" variant="section" align="center" style={styles.title}>
           {title}
         </Text>
-        <Text color="secondaryText" align="center">
+        <Text color="secondaryText" align="center" style={styles.message}>
           {message}
         </Text>
       </Stack>
@@ -51,5 +51,6 @@ export function StateCard({
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.xl, paddingTop: SPACING.xxl },
+  message: { alignSelf: "stretch" },
   title: { marginTop: SPACING.sm },
 });
