@@ -1,6 +1,6 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { onlineManager } from "@tanstack/react-query";
-import { renderAsync } from "@testing-library/react-native";
+import { act, renderAsync } from "@testing-library/react-native";
 import { loadRuntime } from "@/app/App";
 import { Navigation } from "@/app/shell/Navigation";
 import { Providers } from "@/app/shell/Providers";
@@ -24,6 +24,9 @@ const TAB_NAMES = ["Home", "Explore", "Competitions", "Wallet", "Profile"];
 
 export async function createTestRuntime({ member, settings, services }: RenderOptions = {}) {
   const runtime = await loadRuntime({ ...createTestServices(), ...services });
+  // Subscribers are notified after the disk write, outside the `act` scope of whatever caused it.
+  const { subscribe } = runtime.deviceStore;
+  runtime.deviceStore.subscribe = (listener) => subscribe(() => act(listener));
   await runtime.deviceStore.set(STORED_SETTINGS, {
     ...STORED_SETTINGS.defaultValue,
     locale: "en",

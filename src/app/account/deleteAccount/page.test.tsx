@@ -1,7 +1,7 @@
 import { deleteAccountContract, DomainError, previewAccountDeletionContract } from "@tamani/domain";
-import { pressControl } from "@test/app/account";
 import { mockFunction, setDocument } from "@test/app/backend";
 import { setAuthUser } from "@test/app/firebaseDoubles";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { storeTickets } from "@test/app/wallet";
 import { buildEvent, buildTicket, buildUser } from "@test/builders";
@@ -29,15 +29,15 @@ async function renderPage({ preview = {}, services } = {}) {
 }
 
 async function confirmDeletion() {
-  await pressControl("Delete my account");
-  await pressControl("Delete permanently");
+  await pressButton("Delete my account");
+  await pressButton("Delete permanently");
 }
 
 test("counts the upcoming tickets, and deletes nothing before the confirmation", async () => {
   const { deleteAccount } = await renderPage();
   expect(await screen.findByText("You will lose 2 upcoming tickets")).toBeOnTheScreen();
-  await pressControl("Delete my account");
-  await pressControl("Keep my account");
+  await pressButton("Delete my account");
+  await pressButton("Keep my account");
   expect(deleteAccount).not.toHaveBeenCalled();
 });
 
@@ -64,7 +64,7 @@ test("leads an organizer to an open sale, and offers no deletion", async () => {
   });
   await screen.findByText("Your sales are still open");
   expect(screen.queryByRole("button", { name: "Delete my account" })).toBeNull();
-  await pressControl(/Nuit du Zouglou/);
+  await pressButton(/Nuit du Zouglou/);
   expect(navigation.getCurrentRoute().name).toBe("EventWorkspace");
 });
 
@@ -88,7 +88,7 @@ describe("an account linked to Apple", () => {
     deleteAccount.mockRejectedValueOnce(new DomainError("NETWORK"));
     await confirmDeletion();
     await screen.findByText(/could not be confirmed/);
-    await pressControl("Delete permanently");
+    await pressButton("Delete permanently");
     await screen.findByText("Account deleted");
     expect(apple.revokeAuthorization.mock.calls).toEqual([
       [{ apiKey: "key", idToken: "id-token", authorizationCode: "code" }],

@@ -2,8 +2,9 @@ import { DomainError, HOUR_MS, listNotificationsContract } from "@tamani/domain"
 import { mockFunction } from "@test/app/backend";
 import { buildNotification, insertNotification, MEMBER } from "@test/app/notifications";
 import { createPushDouble } from "@test/app/pushDouble";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { focusManager } from "@tanstack/react-query";
 import { Linking } from "react-native";
 import { defineLatestEntries } from "@/lib/notifications/inbox";
@@ -14,10 +15,6 @@ function mockInbox(notifications) {
 
 function renderInbox(options = {}) {
   return renderScreen("Inbox", { member: MEMBER, ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test.each([

@@ -1,6 +1,7 @@
 import { DomainError } from "@tamani/domain";
-import { mockSignIn, NO_PURCHASES, pressControl } from "@test/app/account";
+import { mockSignIn, NO_PURCHASES } from "@test/app/account";
 import { authDouble } from "@test/app/firebaseDoubles";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { STORED_MEMBER } from "@/contexts/session";
@@ -19,7 +20,7 @@ function holdNextCall(mock) {
 
 test("continuing as a guest opens Home with no member", async () => {
   const getMember = await renderOnboarding();
-  await pressControl("Continue as guest");
+  await pressButton("Continue as guest");
   expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   expect(getMember()).toBeNull();
 });
@@ -41,7 +42,7 @@ test("Apple is offered only where it is available", async () => {
 test("signing in stores the member and opens Home", async () => {
   const { user, services } = mockSignIn();
   const getMember = await renderOnboarding(services);
-  await pressControl("Continue with Google");
+  await pressButton("Continue with Google");
   await screen.findByRole("tab", { name: "Home" });
   expect(getMember()).toMatchObject({ id: user.id, email: user.email });
   expect(authDouble.signOut).not.toHaveBeenCalled();
@@ -50,7 +51,7 @@ test("signing in stores the member and opens Home", async () => {
 test("the name that Apple gives only once is saved in Auth", async () => {
   const { services } = mockSignIn();
   await renderOnboarding(services);
-  await pressControl("Continue with Apple");
+  await pressButton("Continue with Apple");
   await screen.findByRole("tab", { name: "Home" });
   expect(authDouble.updateProfile.mock.calls[0][1]).toEqual({ displayName: "Awa Koné" });
 });
@@ -59,7 +60,7 @@ test("dismissing the provider's prompt shows no error", async () => {
   const { provider, services } = mockSignIn();
   const resolvePrompt = holdNextCall(provider.requestCredential);
   await renderOnboarding(services);
-  await pressControl("Continue with Google");
+  await pressButton("Continue with Google");
   await screen.findByText("Signing in…");
   await resolvePrompt(null);
   await screen.findByText("Continue with Google");
@@ -73,7 +74,7 @@ test.each([
 ])("%s is explained, and the guest option stays", async (code, message) => {
   authDouble.signInWithCredential.mockRejectedValueOnce({ code });
   await renderOnboarding(mockSignIn().services);
-  await pressControl("Continue with Google");
+  await pressButton("Continue with Google");
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Continue as guest" })).toBeEnabled();
 });
@@ -82,7 +83,7 @@ test("a failed registration leaves no session in Auth", async () => {
   const { registerMember, services } = mockSignIn();
   registerMember.mockRejectedValue(new DomainError("NETWORK"));
   const getMember = await renderOnboarding(services);
-  await pressControl("Continue with Google");
+  await pressButton("Continue with Google");
   await screen.findByText(/connection/);
   expect(authDouble.signOut).toHaveBeenCalled();
   expect(getMember()).toBeNull();
@@ -92,9 +93,9 @@ test("a registration that completes after cancel is undone", async () => {
   const { user, registerMember, services } = mockSignIn();
   const resolveRegistration = holdNextCall(registerMember);
   const getMember = await renderOnboarding(services);
-  await pressControl("Continue with Google");
+  await pressButton("Continue with Google");
   await waitFor(() => expect(registerMember).toHaveBeenCalled());
-  await pressControl("Cancel");
+  await pressButton("Cancel");
   await resolveRegistration({ user, guestPurchases: NO_PURCHASES });
   await waitFor(() => expect(authDouble.signOut).toHaveBeenCalled());
   expect(getMember()).toBeNull();
@@ -104,9 +105,9 @@ test("undoing a cancelled sign-in does not sign out the next one", async () => {
   const { user, services } = mockSignIn();
   const resolveExchange = holdNextCall(authDouble.signInWithCredential);
   const getMember = await renderOnboarding(services);
-  await pressControl("Continue with Google");
-  await pressControl("Cancel");
-  await pressControl("Continue with Apple");
+  await pressButton("Continue with Google");
+  await pressButton("Cancel");
+  await pressButton("Continue with Apple");
   await resolveExchange({ user: { uid: "cancelled" } });
   await screen.findByRole("tab", { name: "Home" });
   const [, secondExchangeOrder] = authDouble.signInWithCredential.mock.invocationCallOrder;

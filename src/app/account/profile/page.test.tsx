@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { countGuestPurchasesContract, DomainError } from "@tamani/domain";
-import { pressControl } from "@test/app/account";
 import { backend, mockFunction, setDocument } from "@test/app/backend";
 import { authDouble, firestoreDouble, setAuthUser } from "@test/app/firebaseDoubles";
 import { createPushDouble } from "@test/app/pushDouble";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildTicket, buildUser } from "@test/builders";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
@@ -30,14 +30,14 @@ async function readStorage() {
 }
 
 async function renameMember(name) {
-  await pressControl("Edit my name");
+  await pressButton("Edit my name");
   await fireEventAsync.changeText(screen.getByLabelText("Name"), name);
-  await pressControl("Save");
+  await pressButton("Save");
 }
 
 async function signOut() {
-  await pressControl("Sign out");
-  await pressControl("Yes, sign out");
+  await pressButton("Sign out");
+  await pressButton("Yes, sign out");
   await waitFor(() => expect(authDouble.signOut).toHaveBeenCalled());
 }
 
@@ -66,7 +66,7 @@ describe("a guest", () => {
   test("contacts support with a prepared message", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await renderScreen("Profile");
-    await pressControl("Contact support");
+    await pressButton("Contact support");
     expect(openUrl.mock.calls[0][0]).toMatch(/^mailto:support@example.com\?body=Hello%2C%20I/);
   });
 
@@ -130,8 +130,8 @@ describe("a member's profile", () => {
 describe("signing out", () => {
   test("does nothing until it is confirmed", async () => {
     const { ticket } = await renderMemberProfile();
-    await pressControl("Sign out");
-    await pressControl("Cancel");
+    await pressButton("Sign out");
+    await pressButton("Cancel");
     expect(authDouble.signOut).not.toHaveBeenCalled();
     expect(await readStorage()).toContain(ticket.qrSecret);
   });

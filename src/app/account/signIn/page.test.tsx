@@ -4,9 +4,10 @@ import {
   moveGuestPurchasesContract,
   orderSchema,
 } from "@tamani/domain";
-import { mockSignIn, pressControl } from "@test/app/account";
+import { mockSignIn } from "@test/app/account";
 import { mockFunction } from "@test/app/backend";
 import { buildAttempt } from "@test/app/orders";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildOrder, buildUser } from "@test/builders";
 import { act, screen, waitFor } from "@testing-library/react-native";
@@ -21,7 +22,7 @@ const GUEST_PURCHASES = { ticketCount: 2, orderCount: 1 };
 async function signIn(options) {
   const { runtime, navigation } = await renderScreen("Profile", options);
   await act(async () => navigation.navigate("SignIn"));
-  await pressControl("Continue with Google");
+  await pressButton("Continue with Google");
   const waitForProfile = () =>
     waitFor(() => expect(navigation.getCurrentRoute().name).toBe("Profile"));
   return { runtime, waitForProfile };
@@ -44,7 +45,7 @@ test("accepting the offer moves the purchases and downloads the wallet again", a
   const movePurchases = mockFunction(moveGuestPurchasesContract, () => ({}));
   const listTickets = mockFunction(listTicketsContract, () => ({ tickets: [], nextCursor: null }));
   const { waitForProfile } = await signIn({ services: mockSignIn(GUEST_PURCHASES).services });
-  await pressControl("Add to my account");
+  await pressButton("Add to my account");
   await waitForProfile();
   expect(listTickets.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
     movePurchases.mock.invocationCallOrder[0],
@@ -57,7 +58,7 @@ test("accepting the offer moves the favorites", async () => {
   const prepare = ({ deviceStore }) =>
     deviceStore.update(getStoredFavorites(null), (state) => ({ ...state, saved: { concert: 1 } }));
   const { runtime, waitForProfile } = await signIn({ services, prepare });
-  await pressControl("Add to my account");
+  await pressButton("Add to my account");
   await waitForProfile();
   const readIds = (userId) => getFavoriteIds(runtime.deviceStore.get(getStoredFavorites(userId)));
   expect([readIds(null), readIds(user.id)]).toEqual([[], ["concert"]]);
@@ -70,7 +71,7 @@ test("accepting the offer removes the guest's offline history", async () => {
     services: mockSignIn(GUEST_PURCHASES).services,
     prepare: ({ deviceStore }) => deviceStore.set(history, [buildOrder()]),
   });
-  await pressControl("Add to my account");
+  await pressButton("Add to my account");
   await waitForProfile();
   expect(runtime.deviceStore.get(history)).toEqual([]);
 });
@@ -81,7 +82,7 @@ test("accepting the offer moves the name and phones that prefill checkout", asyn
   const attempt = buildAttempt({ isOutcomeShown: true });
   const prepare = ({ deviceStore }) => deviceStore.set(getStoredAttempts(null), [attempt]);
   const { runtime, waitForProfile } = await signIn({ services, prepare });
-  await pressControl("Add to my account");
+  await pressButton("Add to my account");
   await waitForProfile();
   const readAttempts = (userId) => runtime.deviceStore.get(getStoredAttempts(userId));
   expect([readAttempts(null), readAttempts(user.id)]).toEqual([[], [attempt]]);
@@ -90,7 +91,7 @@ test("accepting the offer moves the name and phones that prefill checkout", asyn
 test("declining the offer moves nothing", async () => {
   const movePurchases = mockFunction(moveGuestPurchasesContract, () => ({}));
   const { waitForProfile } = await signIn({ services: mockSignIn(GUEST_PURCHASES).services });
-  await pressControl("Not now");
+  await pressButton("Not now");
   await waitForProfile();
   expect(movePurchases).not.toHaveBeenCalled();
 });
@@ -98,7 +99,7 @@ test("declining the offer moves nothing", async () => {
 test("a failed move is explained and can be tried again", async () => {
   mockFunction(moveGuestPurchasesContract, () => Promise.reject(new DomainError("NETWORK")));
   await signIn({ services: mockSignIn(GUEST_PURCHASES).services });
-  await pressControl("Add to my account");
+  await pressButton("Add to my account");
   expect(await screen.findByText(/connection/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Add to my account" })).toBeEnabled();
 });

@@ -1,9 +1,10 @@
 import { DomainError, listEventsContract, listMapEventsContract } from "@tamani/domain";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { STORED_CITY } from "@/lib/discovery/selectedCity";
 import { readLocation } from "@/services/location";
 import { mockFunction, setDocument } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent } from "@test/builders";
 
@@ -26,10 +27,6 @@ async function renderMap() {
   });
   fireEvent.press(await screen.findByRole("radio", { name: "Map" }));
   return result;
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 const getMap = () => screen.getByLabelText("Event map");
