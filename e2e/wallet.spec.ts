@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { DAY_MS, HOUR_MS } from "@tamani/domain";
-import { getEventSecrets } from "../functions/src/events/collections";
+import { getEvents, getEventSecrets } from "../functions/src/events/collections";
 import { getSimulatorUrl } from "../dev/addresses";
 import { signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
@@ -104,16 +104,18 @@ test("the shared PDF holds the QR code and shows users' text as text", async ({
 
 test("the holder of an online ticket opens the event's link", async ({ page }) => {
   const { id, organizerId } = await openNewTicket(page, { event: { mode: "online", venue: null } });
-  await captureState(page, "ticket-online");
-  await pressButton(page, "Join online");
-  await expect(getVisibleText(page, /has not published the link yet/)).toBeVisible();
-  await captureState(page, "ticket-online-error");
-
   const onlineUrl = `${getSimulatorUrl()}/?event=${id}`;
   await getEventSecrets(serverContext.firestore).doc(id).set({ organizerId, onlineUrl });
+  await captureState(page, "ticket-online");
   const openedPage = page.context().waitForEvent("page");
   await pressButton(page, "Join online");
   await expect(await openedPage).toHaveURL(onlineUrl);
+  await (await openedPage).close();
+
+  await getEvents(serverContext.firestore).doc(id).update({ status: "cancelled" });
+  await pressButton(page, "Join online");
+  await expect(getVisibleText(page, "This ticket was transferred or cancelled.")).toBeVisible();
+  await captureState(page, "ticket-online-error");
 });
 
 test("the wallet groups tickets by event and period, with their statuses", async ({ page }) => {

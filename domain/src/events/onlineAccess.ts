@@ -5,5 +5,5 @@ import { idSchema, type Contract } from "../common";
 export const getOnlineUrlContract = {
   name: "getOnlineUrl",
   request: z.object({ eventId: idSchema }),
-  response: z.object({ onlineUrl: z.string().nullable() }),
+  response: z.object({ onlineUrl: z.url({ protocol: /^https?$/ }).nullable() }),
 } satisfies Contract;

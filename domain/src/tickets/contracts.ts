@@ -21,13 +21,6 @@ export const listTicketsContract = {
   response: z.object({ tickets: z.array(ticketSchema), nextCursor: cursorSchema }),
 };
 
-/** The link of an online event, for the current holder of one of its tickets. */
-export const getOnlineLinkContract = {
-  name: "getOnlineLink",
-  request: z.object({ ticketId: idSchema }),
-  response: z.object({ onlineUrl: z.url({ protocol: /^https?$/ }) }),
-};
-
 /** Sends a code only when tickets qualify, and answers the same either way. */
 export const requestClaimCodeContract = {
   name: "requestClaimCode",

@@ -6,12 +6,12 @@ import { getOnlineUrl } from "./getOnlineUrl";
 
 const ONLINE_URL = "https://live.example.com/kora";
 
-async function requestOnlineUrl(caller, ticket, event = {}) {
+async function requestOnlineUrl(caller, ticket, event = {}, onlineUrl = ONLINE_URL) {
   const { context } = createTestContext();
   await insertEvent(context, { id: "event", ...event });
   await getEventSecrets(context.firestore)
     .doc("event")
-    .set({ organizerId: "organizer", onlineUrl: ONLINE_URL });
+    .set({ organizerId: "organizer", onlineUrl });
   await getTickets(context.firestore).add(buildTicket(ticket));
   return (await getOnlineUrl(context, caller, { eventId: "event" })).onlineUrl;
 }
@@ -23,6 +23,12 @@ test.each([
   const caller = createTestCaller(userId);
 
   expect(await requestOnlineUrl(caller, { ownerKey: caller.ownerKey })).toBe(ONLINE_URL);
+});
+
+test("reveals the link to a member whose device holds the ticket as a guest", async () => {
+  const caller = createTestCaller("awa");
+
+  expect(await requestOnlineUrl(caller, { ownerKey: caller.deviceOwnerKey })).toBe(ONLINE_URL);
 });
 
 test("reveals the link to the organizer", async () => {
@@ -46,4 +52,10 @@ test("withholds the link as soon as the event is cancelled", async () => {
   expect(
     await requestOnlineUrl(caller, { ownerKey: caller.ownerKey }, { status: "cancelled" }),
   ).toBeNull();
+});
+
+test("returns null for an event without a link", async () => {
+  const caller = createTestCaller();
+
+  expect(await requestOnlineUrl(caller, { ownerKey: caller.ownerKey }, {}, null)).toBeNull();
 });

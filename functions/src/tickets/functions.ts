@@ -1,19 +1,16 @@
 import {
   claimTicketsContract,
-  getOnlineLinkContract,
   listTicketsContract,
   requestClaimCodeContract,
 } from "@tamani/domain";
 import type { Triggers } from "../runtime/triggers";
 import { claimTickets } from "./claimTickets";
-import { getOnlineLink } from "./getOnlineLink";
 import { listTickets } from "./listTickets";
 import { requestClaimCode } from "./requestClaimCode";
 
 export function createTicketFunctions(triggers: Triggers) {
   return {
     listTickets: triggers.createCallable(listTicketsContract, listTickets),
-    getOnlineLink: triggers.createCallable(getOnlineLinkContract, getOnlineLink),
     requestClaimCode: triggers.createCallable(requestClaimCodeContract, requestClaimCode),
     claimTickets: triggers.createCallable(claimTicketsContract, claimTickets),
   };

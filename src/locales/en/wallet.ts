@@ -93,6 +93,5 @@ export const walletErrors: typeof french.walletErrors = {
   INVALID_CLAIM_CODE: "This code is wrong or has expired. After 5 tries, ask for a new one.",
   MALFORMED_CLAIM_CODE: "Enter the 8 digits of the code from the SMS.",
   TOO_MANY_CLAIM_CODES: "Too many codes requested. Use the latest one, or try again later.",
-  ONLINE_LINK_MISSING: "The organizer has not published the link yet. Try again before the start.",
   TICKET_NOT_HELD: "This ticket was transferred or cancelled.",
 };

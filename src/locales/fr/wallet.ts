@@ -94,6 +94,5 @@ export const walletErrors: Record<TicketErrorCode, string> = {
   INVALID_CLAIM_CODE: "Ce code est incorrect ou a expiré. Après 5 essais, demandez-en un nouveau.",
   MALFORMED_CLAIM_CODE: "Saisissez les 8 chiffres du code reçu par SMS.",
   TOO_MANY_CLAIM_CODES: "Trop de codes demandés. Utilisez le dernier reçu, ou réessayez plus tard.",
-  ONLINE_LINK_MISSING: "L’organisateur n’a pas encore publié le lien. Réessayez avant le début.",
   TICKET_NOT_HELD: "Ce billet a été transféré ou annulé.",
 };

@@ -2,11 +2,11 @@ import Video from "lucide-react-native/icons/video";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { ErrorNotice } from "@/components/ErrorNotice";
-import { useOpenOnlineLink } from "@/lib/wallet/onlineLink";
+import { useOpenOnlineUrl } from "@/lib/wallet/openOnlineUrl";
 
-export function OnlineLinkButton({ ticketId }: { ticketId: string }) {
+export function OnlineLinkButton({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useOpenOnlineLink();
+  const { mutate, isPending, error } = useOpenOnlineUrl(eventId);
   return (
     <>
       <ErrorNotice error={error} />
@@ -14,7 +14,7 @@ export function OnlineLinkButton({ ticketId }: { ticketId: string }) {
         icon={Video}
         label={t("wallet.ticket.joinOnline")}
         isLoading={isPending}
-        onPress={() => mutate({ ticketId })}
+        onPress={() => mutate()}
       />
     </>
   );

@@ -1,9 +1,8 @@
 import {
   createEntryCode,
   createQrPayload,
-  DomainError,
   formatCode,
-  getOnlineLinkContract,
+  getOnlineUrlContract,
   listTicketsContract,
 } from "@tamani/domain";
 import { focusManager } from "@tanstack/react-query";
@@ -111,14 +110,14 @@ describe("the display", () => {
 });
 
 test("opens the online link that the server returns", async () => {
-  mockFunction(getOnlineLinkContract, () => ({ onlineUrl: "https://live.example.com/a" }));
+  mockFunction(getOnlineUrlContract, () => ({ onlineUrl: "https://live.example.com/a" }));
   await renderTicket(ONLINE_TICKET);
   await pressButton("Join online");
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith("https://live.example.com/a"));
 });
 
 test("shows why the online link is refused", async () => {
-  mockFunction(getOnlineLinkContract, () => Promise.reject(new DomainError("TICKET_NOT_HELD")));
+  mockFunction(getOnlineUrlContract, () => ({ onlineUrl: null }));
   await renderTicket(ONLINE_TICKET);
   await pressButton("Join online");
   expect(await screen.findByText("This ticket was transferred or cancelled.")).toBeOnTheScreen();

@@ -58,7 +58,7 @@ export function TicketPage({ route }: StaticScreenProps<{ ticketId: string }>) {
             <PagerControls index={index} pageCount={tickets.length} onSelect={selectIndex} />
           )}
           {ticket.event.mode === "online" && ticket.status !== "cancelled" && (
-            <OnlineLinkButton key={ticket.id} ticketId={ticket.id} />
+            <OnlineLinkButton eventId={ticket.eventId} />
           )}
           {getTransferRefusal(ticket, now) === null && (
             <Button
