@@ -37,6 +37,10 @@ describe.each(Object.entries(THEMES))("the %s theme meets WCAG AA", (_scheme, { 
     expect(getContrastRatio(colors.onBrightFill, fill)).toBeGreaterThanOrEqual(4.5);
   });
 
+  test("for the icon of a cover's placeholder", () => {
+    expect(getContrastRatio(colors.price, colors.coverPlaceholder)).toBeGreaterThanOrEqual(3);
+  });
+
   test("for the input border on a card", () => {
     expect(getContrastRatio(colors.inputBorder, colors.card)).toBeGreaterThanOrEqual(3);
   });

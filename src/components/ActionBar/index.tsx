@@ -18,7 +18,7 @@ export function ActionBar({ caption, amount, action, note }: ActionBarProps) {
   return (
     <Card isRaised style={styles.card}>
       {note !== undefined && (
-        <Text variant="caption" weight="semibold" color="warning">
+        <Text variant="caption" weight="semibold" color="warning" style={styles.note}>
           {note}
         </Text>
       )}
@@ -39,6 +39,7 @@ export function ActionBar({ caption, amount, action, note }: ActionBarProps) {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm },
+  note: { paddingLeft: SPACING.xs },
   amount: { flexGrow: 1, paddingLeft: SPACING.xs },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

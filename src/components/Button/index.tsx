@@ -15,6 +15,12 @@ const VARIANTS = {
   destructiveLink: { text: "error", fill: null, border: null },
 } satisfies Record<string, { text: ColorName; fill: ColorName | null; border: ColorName | null }>;
 
+/** A disabled label often gives the reason or a countdown, so it keeps its contrast. */
+const DISABLED_VARIANTS = {
+  filled: { text: "secondaryText", fill: "track", border: "track" },
+  link: { text: "secondaryText", fill: null, border: null },
+} as const;
+
 export const BUTTON_FRAME = {
   minHeight: CONTROL_HEIGHT,
   flexDirection: "row",
@@ -22,7 +28,7 @@ export const BUTTON_FRAME = {
   justifyContent: "center",
   gap: SPACING.sm,
   paddingHorizontal: SPACING.lg,
-  paddingVertical: SPACING.xs,
+  paddingVertical: SPACING.sm,
   borderRadius: RADII.button,
 } as const;
 
@@ -49,7 +55,8 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { text, fill, border } = VARIANTS[variant];
+  const disabledVariant = DISABLED_VARIANTS[VARIANTS[variant].fill ? "filled" : "link"];
+  const { text, fill, border } = isDisabled && !isLoading ? disabledVariant : VARIANTS[variant];
   return (
     <Touchable
       label={label}
@@ -78,7 +85,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: BUTTON_FRAME,
+  button: { ...BUTTON_FRAME, opacity: 1 },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
   link: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: 0 },
 });

@@ -33,7 +33,7 @@ export function Cover({
   return (
     <View style={[styles.frame, style]} {...props}>
       <View style={styles.placeholder}>
-        <Icon icon={placeholderIcon} size={PLACEHOLDER_ICON_SIZES[placeholderSize]} color="brand" />
+        <Icon icon={placeholderIcon} size={PLACEHOLDER_ICON_SIZES[placeholderSize]} color="price" />
       </View>
       {imageId !== null && (
         <Image
@@ -50,6 +50,6 @@ export function Cover({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: "hidden", backgroundColor: colors.brandSoft },
+  frame: { overflow: "hidden", backgroundColor: colors.coverPlaceholder },
   placeholder: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
 }));

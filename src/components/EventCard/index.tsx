@@ -3,13 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { Card } from "../Card";
 import { Cover } from "../Cover";
+import { EventStatusPill } from "../EventStatusPill";
 import { FavoriteButton } from "../FavoriteButton";
 import { Pill } from "../Pill";
 import { Skeleton } from "../Skeleton";
 import { Row, Stack } from "../Stack";
 import { Text } from "../Text";
 import { CATEGORY_ICONS } from "./categoryIcons";
-import { EventDetails, EventLink, EventPrice, EventStatusPill, type EventProps } from "./parts";
+import { EventDetails, EventLink, EventPrice, type EventProps } from "./parts";
 
 /** A full-width card with a large cover. */
 export function EventCard({ event }: EventProps) {

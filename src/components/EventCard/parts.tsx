@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { getEventStatus, type ListedEvent } from "@tamani/domain";
+import type { ListedEvent } from "@tamani/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useCurrentTime } from "@/lib/clock";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 import { useFormat } from "@/lib/format";
 import { InfoRow } from "../InfoRow";
-import { Pill } from "../Pill";
 import { Row, Stack } from "../Stack";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -75,18 +73,6 @@ export function EventPrice({ event: { minPriceXof } }: EventProps) {
       </Text>
     </Row>
   );
-}
-
-const STATUS_TONES = { ongoing: "success", cancelled: "error", ended: "neutral" } as const;
-
-/** Renders nothing for an event that is still to come. */
-export function EventStatusPill({ event }: EventProps) {
-  const { t } = useTranslation();
-  const now = useCurrentTime();
-  const status = getEventStatus(event, now);
-  if (status === "published" && now < event.startsAt) return null;
-  const key = status === "published" ? "ongoing" : status;
-  return <Pill label={t(`discovery.status.${key}`)} tone={STATUS_TONES[key]} />;
 }
 
 const styles = StyleSheet.create({ shrinking: { flexShrink: 1 }, fixed: { flexShrink: 0 } });

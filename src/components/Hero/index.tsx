@@ -1,4 +1,5 @@
 import type { ImageVariant } from "@tamani/domain";
+import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
@@ -9,16 +10,29 @@ import { Row } from "../Stack";
 interface HeroProps {
   imageId: string | null;
   variant?: ImageVariant;
+  placeholderIcon?: LucideIcon;
   /** Pills and buttons, spread along the top of the picture. */
   overlay?: ReactNode;
   children: ReactNode;
 }
 
 /** An inset picture with a card that overlaps its lower edge. */
-export function Hero({ imageId, variant = "cover", overlay, children }: HeroProps) {
+export function Hero({
+  imageId,
+  variant = "cover",
+  placeholderIcon,
+  overlay,
+  children,
+}: HeroProps) {
   return (
     <View>
-      <Cover imageId={imageId} variant={variant} placeholderSize="large" style={styles.cover}>
+      <Cover
+        imageId={imageId}
+        variant={variant}
+        placeholderIcon={placeholderIcon}
+        placeholderSize="large"
+        style={styles.cover}
+      >
         <Row justify="space-between" style={styles.overlay}>
           {overlay}
         </Row>

@@ -15,7 +15,7 @@ interface ProviderButtonsProps {
   /** The ways to go on without signing in, above and below the providers. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  onSignedIn: (guestPurchases: GuestPurchases) => void;
+  onSignedIn?: (guestPurchases: GuestPurchases) => void;
 }
 
 /** Signs in with Google or Apple, and shows the progress or failure of the attempt. */

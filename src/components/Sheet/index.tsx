@@ -11,7 +11,7 @@ import { InputScrollView } from "../InputScrollView";
 import { Row } from "../Stack";
 import { Text } from "../Text";
 
-const RISE = {
+const SLIDE_ANIMATION = {
   animationName: { from: { transform: [{ translateY: 64 }] } },
   animationDuration: 200,
   animationTimingFunction: "ease-out" as const,
@@ -49,7 +49,11 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
         />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }, !isMotionReduced && RISE]}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom },
+            !isMotionReduced && SLIDE_ANIMATION,
+          ]}
         >
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" variant="price">

@@ -5,7 +5,7 @@ import { useTheme } from "@/contexts/theme";
 import { Card } from "../Card";
 import { Row, Stack } from "../Stack";
 
-const PULSE = {
+const OPACITY_ANIMATION = {
   animationName: { to: { opacity: 0.45 } },
   animationDuration: 800,
   animationDirection: "alternate",
@@ -26,7 +26,7 @@ export function Skeleton({ width = "100%", height = 14, radius = RADII.input }: 
     <Animated.View
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.track },
-        !isMotionReduced && PULSE,
+        !isMotionReduced && OPACITY_ANIMATION,
       ]}
     />
   );

@@ -20,7 +20,7 @@ export function Touchable({ label, isDisabled, style, ...props }: TouchableProps
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -85,7 +85,6 @@ export const discovery: typeof french.discovery = {
     organizer: "Organized by",
     startingAt: "From",
     buy: "Buy",
-    book: "Book",
     offlineNote: "Go back online to buy.",
     unavailable: {
       cancelled: {
@@ -107,6 +106,7 @@ export const discovery: typeof french.discovery = {
     },
     onlineTitle: "Online access",
     onlineLocked: "The link is for ticket holders only.",
+    onlineOffline: "Ticket holders see the link once they are back online.",
     join: "Join the event",
     openFailed: "This link won’t open. Copy it into your browser.",
     notFoundTitle: "Event not found",

@@ -84,7 +84,6 @@ export const discovery = {
     organizer: "Organisé par",
     startingAt: "À partir de",
     buy: "Acheter",
-    book: "Réserver",
     offlineNote: "Reconnectez-vous à Internet pour acheter.",
     unavailable: {
       cancelled: {
@@ -106,6 +105,7 @@ export const discovery = {
     },
     onlineTitle: "Accès en ligne",
     onlineLocked: "Le lien est réservé aux détenteurs d’un billet.",
+    onlineOffline: "Avec un billet, le lien s’affichera dès le retour du réseau.",
     join: "Rejoindre l’événement",
     openFailed: "Ce lien ne s’ouvre pas. Copiez-le dans votre navigateur.",
     notFoundTitle: "Événement introuvable",

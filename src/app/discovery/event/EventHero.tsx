@@ -1,4 +1,4 @@
-import { type Event } from "@tamani/domain";
+import type { Event } from "@tamani/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MicVocal from "lucide-react-native/icons/mic-vocal";
@@ -6,7 +6,8 @@ import Share2 from "lucide-react-native/icons/share-2";
 import Video from "lucide-react-native/icons/video";
 import { useTranslation } from "react-i18next";
 import { BackButton } from "@/components/BackButton";
-import { EventStatusPill } from "@/components/EventCard/parts";
+import { CATEGORY_ICONS } from "@/components/EventCard/categoryIcons";
+import { EventStatusPill } from "@/components/EventStatusPill";
 import { FavoriteButton } from "@/components/FavoriteButton";
 import { Hero } from "@/components/Hero";
 import { IconButton } from "@/components/IconButton";
@@ -36,6 +37,7 @@ export function EventHero({ event }: { event: Event }) {
   return (
     <Hero
       imageId={event.coverImageId}
+      placeholderIcon={CATEGORY_ICONS[event.category]}
       overlay={
         <>
           <BackButton />

@@ -13,7 +13,8 @@ export function getAvailability(
 ): Availability {
   const status = getEventStatus(event, now);
   if (status !== "published") return { reason: status };
-  if (!ticketTypes) return { reason: null, minPriceXof: event.minPriceXof, isFree: false };
+  if (!ticketTypes)
+    return { reason: null, minPriceXof: event.minPriceXof, isFree: event.minPriceXof === 0 };
 
   const prices = ticketTypes
     .filter((ticketType) => getSalesStatus(ticketType, now) === "on_sale")

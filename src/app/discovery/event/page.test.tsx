@@ -1,11 +1,12 @@
 import { getOnlineUrlContract } from "@tamani/domain";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking, Share } from "react-native";
 import { mockFunction, setDocument } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildTicketType } from "@test/builders";
 
-function renderEvent(event = {}, ticketTypes = [{}]) {
+function renderEvent(event = {}, ticketTypes = [{}], options = {}) {
   setDocument("events/zouglou", buildEvent({ id: "zouglou", ...event }));
   ticketTypes.forEach((ticketType, index) =>
     setDocument(
@@ -13,7 +14,7 @@ function renderEvent(event = {}, ticketTypes = [{}]) {
       buildTicketType({ id: `${index}`, ...ticketType }),
     ),
   );
-  return renderScreen("Event", { params: { eventId: "zouglou" } });
+  return renderScreen("Event", { params: { eventId: "zouglou" }, ...options });
 }
 
 test("shows the time in the event's time zone", async () => {
@@ -35,6 +36,18 @@ test("the buy bar shows the lowest price that is still on sale", async () => {
   expect(await screen.findByText("8,000 F CFA")).toBeOnTheScreen();
 });
 
+test("a free event offers a reservation", async () => {
+  await renderEvent({ minPriceXof: 0 }, [{ priceXof: 0 }]);
+
+  expect(await screen.findByRole("button", { name: "Reserve" })).toBeOnTheScreen();
+});
+
+test("an event with free and paid tickets starts at an amount of zero", async () => {
+  await renderEvent({ minPriceXof: 0 }, [{ priceXof: 0 }, { priceXof: 8000 }]);
+
+  expect(await screen.findByText("0 F CFA")).toBeOnTheScreen();
+});
+
 test.each([
   ["Event cancelled", { status: "cancelled" }, {}],
   ["This event has ended", { startsAt: 0, endsAt: 1 }, {}],
@@ -51,7 +64,7 @@ test("shares the event's deep link", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await renderEvent();
 
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Share" }));
+  await pressButton("Share");
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringContaining("https://functions.test/openLink/events/zouglou"),
@@ -63,9 +76,22 @@ test("a holder opens the link of an online event", async () => {
   mockFunction(getOnlineUrlContract, () => ({ onlineUrl: "https://live.example.com/kora" }));
   await renderEvent({ mode: "online" });
 
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Join the event" }));
+  await pressButton("Join the event");
 
   expect(openUrl).toHaveBeenCalledWith("https://live.example.com/kora");
+});
+
+test("an online event's link is not called restricted before the server answers", async () => {
+  await renderEvent({ mode: "online" });
+
+  await screen.findByText("Online access");
+  expect(screen.queryByText("The link is for ticket holders only.")).toBeNull();
+});
+
+test("an online event says that its link needs a connection", async () => {
+  await renderEvent({ mode: "online" }, [{}], { isOnline: false });
+
+  expect(await screen.findByText(/link once they are back online/)).toBeOnTheScreen();
 });
 
 test("a malformed id reads as not found", async () => {

@@ -33,20 +33,25 @@ const NOTICE_TONES = {
   salesEnded: "neutral",
 } as const satisfies Record<UnavailableReason, string>;
 
-function BuyBar(props: { eventId: string; minPriceXof: number; isFree: boolean }) {
-  const { eventId, minPriceXof, isFree } = props;
+interface BuyBarProps {
+  eventId: string;
+  minPriceXof: number;
+  isFree: boolean;
+}
+
+function BuyBar({ eventId, minPriceXof, isFree }: BuyBarProps) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
+  const { formatAmount } = useFormat();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   return (
     <ActionBar
       caption={t(isFree ? "discovery.event.tickets" : "discovery.event.startingAt")}
-      amount={formatPrice(minPriceXof)}
+      amount={isFree ? t("common.free") : formatAmount(minPriceXof)}
       note={isOnline ? undefined : t("discovery.event.offlineNote")}
       action={{
         icon: Ticket,
-        label: t(isFree ? "discovery.event.book" : "discovery.event.buy"),
+        label: t(isFree ? "checkout.reserve" : "discovery.event.buy"),
         isDisabled: !isOnline,
         onPress: () => navigation.navigate("Checkout", { eventId }),
       }}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { getCity, type ListedEvent } from "@tamani/domain";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useTranslation } from "react-i18next";
+import { CATEGORY_ICONS } from "@/components/EventCard/categoryIcons";
 import { Hero } from "@/components/Hero";
 import { Icon } from "@/components/Icon";
 import { Pill } from "@/components/Pill";
@@ -26,6 +27,7 @@ export function FeaturedBanner({ event }: { event: ListedEvent }) {
       <Hero
         imageId={event.coverImageId}
         variant="thumbnail"
+        placeholderIcon={CATEGORY_ICONS[event.category]}
         overlay={<Pill label={t("discovery.home.featured")} tone="overlay" />}
       >
         <Row>
