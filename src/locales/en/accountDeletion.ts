@@ -8,9 +8,9 @@ export const accountDeletion: typeof french.accountDeletion = {
     "Deleting your account refunds nothing. You can transfer your tickets to a friend first.",
   pendingOrder:
     "A ticket order is waiting for your payment. If it goes through after the deletion, it is refunded to the number that paid.",
-  lostTitle: "What is deleted",
-  lost: {
-    profile: "Your profile, name and e-mail",
+  deletedTitle: "What is deleted",
+  deleted: {
+    profile: "Your name, e-mail and profile",
     tickets: "Your tickets and history",
     favorites: "Your favorites and notifications",
     organizer: "Your drafts and scanner access",
@@ -29,7 +29,7 @@ export const accountDeletion: typeof french.accountDeletion = {
   unknownOutcome: "The deletion could not be confirmed. Check your connection, then try again.",
   blockedTitle: "Your sales are still open",
   blockedMessage:
-    "Your audience is counting on you. Cancel the following, or wait for the end, to delete your account.",
+    "Your audience is counting on you. To delete your account, cancel the events and competitions below, or wait until they end.",
   saleEnds: {
     event: "Event · ends {{time}}",
     competition: "Competition · ends {{time}}",

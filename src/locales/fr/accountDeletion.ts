@@ -8,8 +8,8 @@ export const accountDeletion = {
     "La suppression ne donne droit à aucun remboursement. Vous pouvez d’abord transférer vos billets à un proche.",
   pendingOrder:
     "Un achat de billets attend votre paiement. S’il aboutit après la suppression, il est remboursé sur le numéro qui a payé.",
-  lostTitle: "Ce qui est supprimé",
-  lost: {
+  deletedTitle: "Ce qui est supprimé",
+  deleted: {
     profile: "Votre profil, votre nom et votre e-mail",
     tickets: "Vos billets et votre historique",
     favorites: "Vos favoris et vos notifications",

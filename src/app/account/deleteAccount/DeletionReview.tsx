@@ -42,31 +42,27 @@ export function DeletionReview({ member, deletion }: DeletionReviewProps) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t("accountDeletion.title")} />}
-      footer={
-        isAllowed && (
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label={t("accountDeletion.title")}
-            isDisabled={!isOnline}
-            onPress={() => setIsConfirming(true)}
-          />
-        )
-      }
-    >
-      <ScrollContent onRefresh={refetch}>
-        <QueryView query={query} skeleton={<DeletionSkeleton />}>
-          {(data) =>
-            isAllowed ? (
-              <DeletionSummary preview={data} isOrganizer={member.isOrganizer} />
-            ) : (
-              <OpenSales sales={data.openSales} />
-            )
-          }
-        </QueryView>
-      </ScrollContent>
+    <Screen header={<ScreenHeader title={t("accountDeletion.title")} />}>
+      {preview && !isAllowed ? (
+        <OpenSales sales={preview.openSales} onRefresh={refetch} />
+      ) : (
+        <ScrollContent onRefresh={refetch}>
+          <QueryView query={query} skeleton={<DeletionSkeleton />}>
+            {(data) => (
+              <>
+                <DeletionSummary preview={data} isOrganizer={member.isOrganizer} />
+                <Button
+                  variant="destructive"
+                  icon={Trash}
+                  label={t("accountDeletion.title")}
+                  isDisabled={!isOnline}
+                  onPress={() => setIsConfirming(true)}
+                />
+              </>
+            )}
+          </QueryView>
+        </ScrollContent>
+      )}
       <ConfirmSheet
         title={t("accountDeletion.confirmTitle")}
         message={t("accountDeletion.confirmMessage")}

@@ -19,7 +19,7 @@ import { Text } from "@/components/Text";
 import { RADII } from "@/constants/layout";
 import { useOpenWallet } from "@/lib/wallet/walletNavigation";
 
-const LOST_ITEMS = [
+const DELETED_ITEMS = [
   { name: "profile", icon: UserRound },
   { name: "tickets", icon: TicketIcon },
   { name: "favorites", icon: Heart },
@@ -65,11 +65,11 @@ export function DeletionSummary({ preview, isOrganizer }: DeletionSummaryProps) 
       {preview.hasPendingTicketOrder && (
         <Notice tone="warning" message={t("accountDeletion.pendingOrder")} />
       )}
-      <Card title={t("accountDeletion.lostTitle")}>
-        {LOST_ITEMS.map(({ name, icon }) => (
+      <Card title={t("accountDeletion.deletedTitle")}>
+        {DELETED_ITEMS.map(({ name, icon }) => (
           <Row key={name} gap="md">
             <IconBadge icon={icon} size={36} />
-            <Text>{t(`accountDeletion.lost.${name}`)}</Text>
+            <Text>{t(`accountDeletion.deleted.${name}`)}</Text>
           </Row>
         ))}
       </Card>
@@ -89,7 +89,7 @@ export function DeletionSkeleton() {
     <Stack>
       <Card>
         <Skeleton width="50%" height={20} />
-        {LOST_ITEMS.map(({ name }) => (
+        {DELETED_ITEMS.map(({ name }) => (
           <Row key={name} gap="md">
             <Skeleton width={36} height={36} radius={RADII.pill} />
             <Skeleton width="65%" />

@@ -4,12 +4,18 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/Icon";
+import { PagedList } from "@/components/PagedList";
 import { StateCard } from "@/components/StateCard";
 import { SummaryCard } from "@/components/SummaryCard";
 import { useFormat } from "@/lib/format";
 
+interface OpenSalesProps {
+  sales: OpenSale[];
+  onRefresh: () => unknown;
+}
+
 /** Lists what the organizer must cancel or wait for. Each row opens its workspace. */
-export function OpenSales({ sales }: { sales: OpenSale[] }) {
+export function OpenSales({ sales, onRefresh }: OpenSalesProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const navigation = useNavigation();
@@ -20,16 +26,20 @@ export function OpenSales({ sales }: { sales: OpenSale[] }) {
   }
 
   return (
-    <>
-      <StateCard
-        icon={CalendarClock}
-        tone="warning"
-        title={t("accountDeletion.blockedTitle")}
-        message={t("accountDeletion.blockedMessage")}
-      />
-      {sales.map((sale) => (
+    <PagedList
+      query={{ data: sales, error: null, refetch: onRefresh }}
+      header={
+        <StateCard
+          icon={CalendarClock}
+          tone="warning"
+          title={t("accountDeletion.blockedTitle")}
+          message={t("accountDeletion.blockedMessage")}
+        />
+      }
+      emptyState={null}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: sale }) => (
         <SummaryCard
-          key={sale.id}
           imageId={sale.coverImageId}
           title={sale.title}
           subtitle={t(`accountDeletion.saleEnds.${sale.kind}`, {
@@ -38,7 +48,7 @@ export function OpenSales({ sales }: { sales: OpenSale[] }) {
           accessory={<Icon icon={ChevronRight} color="secondaryText" />}
           onPress={() => openWorkspace(sale)}
         />
-      ))}
-    </>
+      )}
+    />
   );
 }

@@ -68,6 +68,13 @@ test("leads an organizer to an open sale, and offers no deletion", async () => {
   expect(navigation.getCurrentRoute().name).toBe("EventWorkspace");
 });
 
+test("renders only the visible rows of 1,000 open sales", async () => {
+  const openSales = Array.from({ length: 1000 }, () => ({ ...buildEvent(), kind: "event" }));
+  await renderPage({ preview: { openSales } });
+  const rows = await screen.findAllByRole("button", { name: /Event · ends/ });
+  expect(rows.length).toBeLessThan(30);
+});
+
 describe("an account linked to Apple", () => {
   async function renderApplePage() {
     const apple = {
