@@ -24,6 +24,11 @@ export function useMember(): Member | null {
   return useStoredValue(STORED_MEMBER);
 }
 
+/** Returns null for a guest. */
+export function useMemberId(): string | null {
+  return useMember()?.id ?? null;
+}
+
 /** Starts the key of each stored value that belongs to someone. Signing out removes a member's. */
 export function getOwnerKeyPrefix(userId: string | null): string {
   return userId === null ? "guest/" : `member/${userId}/`;

@@ -8,7 +8,7 @@ import {
 import { useMemo } from "react";
 import type { z } from "zod";
 import { useRuntime } from "@/contexts/runtime";
-import { useMember } from "@/contexts/session";
+import { useMemberId } from "@/contexts/session";
 import { callFunction } from "./callFunction";
 
 type PagedContract = Contract<
@@ -27,7 +27,7 @@ interface QueryOptions {
 
 /** The key starts with the contract's name: invalidate with `{ queryKey: [contract.name] }`. */
 function useQueryKey(contract: Contract, request: unknown) {
-  return [contract.name, request, useMember()?.id ?? null];
+  return [contract.name, request, useMemberId()];
 }
 
 export function useCallableQuery<C extends Contract>(

@@ -1,4 +1,5 @@
 import { DomainError } from "@tamani/domain";
+import { act } from "@testing-library/react-native";
 import { backend, setDocument } from "./backend";
 
 const metadata = { fromCache: false, hasPendingWrites: false };
@@ -98,7 +99,7 @@ const authListeners = new Set<(user) => void>();
 
 /** Reports a change of the Auth user. Until it is called, Auth is still restoring its session. */
 export function setAuthUser(user: { uid: string } | null): void {
-  authListeners.forEach((listener) => listener(user));
+  act(() => authListeners.forEach((listener) => listener(user)));
 }
 
 export const authDouble = {

@@ -1,7 +1,7 @@
 import { onAuthStateChanged } from "firebase/auth";
 import { useEffect, useState } from "react";
 import { useRuntime } from "@/contexts/runtime";
-import { useMember } from "@/contexts/session";
+import { useMemberId } from "@/contexts/session";
 
 /** Sign-ins and sign-outs run one at a time, so that a late one cannot undo its successor. */
 export const SESSION_MUTATION_OPTIONS = { mutationKey: ["session"], scope: { id: "session" } };
@@ -16,7 +16,13 @@ export function useAuthUserId(): string | null | undefined {
 
 /** True when Auth no longer knows the stored member. Being offline does not lose a session. */
 export function useIsSessionLost(): boolean {
-  const member = useMember();
+  const memberId = useMemberId();
   const authUserId = useAuthUserId();
-  return member !== null && authUserId !== undefined && authUserId !== member.id;
+  return memberId !== null && authUserId !== undefined && authUserId !== memberId;
+}
+
+/** The member whose documents Firestore can access: null for a guest and after a lost session. */
+export function useSessionUserId(): string | null {
+  const memberId = useMemberId();
+  return useIsSessionLost() ? null : memberId;
 }

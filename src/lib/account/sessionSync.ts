@@ -4,7 +4,7 @@ import { doc, onSnapshot, updateDoc } from "firebase/firestore";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useRuntime, useStoredValue } from "@/contexts/runtime";
-import { memberSchema, STORED_MEMBER, useMember } from "@/contexts/session";
+import { memberSchema, STORED_MEMBER, useMemberId } from "@/contexts/session";
 import { STORED_SETTINGS } from "@/contexts/settings";
 import { useToast } from "@/contexts/toast";
 import type { DeviceStore } from "@/services/deviceStore";
@@ -101,10 +101,10 @@ function useLostSessionToast(isSessionLost: boolean): void {
 
 /** Keeps the stored member, the user document and Auth in agreement. Only a deletion signs out. */
 export function useSessionSync(): void {
-  const member = useMember();
+  const memberId = useMemberId();
   const isSessionLost = useIsSessionLost();
-  const userId = member && !isSessionLost ? member.id : null;
-  const lostUserId = member && isSessionLost ? member.id : null;
+  const userId = isSessionLost ? null : memberId;
+  const lostUserId = isSessionLost ? memberId : null;
   const isDeleted = useStoredValue(getDeletionRequestDefinition(lostUserId));
   useUserDocumentListener(userId);
   useProfileUpload(userId);

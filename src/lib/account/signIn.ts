@@ -71,11 +71,18 @@ async function createSession(
 async function signIn(runtime: Runtime, provider: Provider, signal: AbortSignal) {
   throwIfAborted(signal);
   const providerSignIn = await runtime.credentials[provider].requestCredential();
-  return providerSignIn && createSession(runtime, providerSignIn, signal);
+  if (!providerSignIn) return null;
+  const guestPurchases = await createSession(runtime, providerSignIn, signal);
+  // A link can lead to a sign-in before onboarding, which must not ask the member again.
+  await runtime.deviceStore.update(STORED_SETTINGS, (settings) => ({
+    ...settings,
+    isOnboarded: true,
+  }));
+  return guestPurchases;
 }
 
 /** Cancelling, or leaving the screen, undoes a sign-in that completes afterwards. */
-export function useSignIn(onSignedIn: (guestPurchases: GuestPurchases) => void) {
+export function useSignIn(onSignedIn?: (guestPurchases: GuestPurchases) => void) {
   const runtime = useRuntime();
   const controllerRef = useRef<AbortController>(null);
   const { mutate, reset, isPending, error } = useMutation({
@@ -91,7 +98,7 @@ export function useSignIn(onSignedIn: (guestPurchases: GuestPurchases) => void) 
     controllerRef.current = new AbortController();
     mutate(
       { provider, signal: controllerRef.current.signal },
-      { onSuccess: (guestPurchases) => guestPurchases && onSignedIn(guestPurchases) },
+      { onSuccess: (guestPurchases) => guestPurchases && onSignedIn?.(guestPurchases) },
     );
   }
 

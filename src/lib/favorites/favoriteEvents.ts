@@ -1,7 +1,7 @@
 import { listEventsByIdContract, MAX_READS_PER_CALL, type ListedEvent } from "@tamani/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useRuntime, useStoredValue, type Runtime } from "@/contexts/runtime";
-import { STORED_MEMBER, useMember } from "@/contexts/session";
+import { STORED_MEMBER, useMemberId } from "@/contexts/session";
 import { callFunction } from "../callFunction";
 import { getFavoriteIds, getStoredFavorites, mergeEvents } from "./favoriteState";
 
@@ -21,7 +21,7 @@ async function downloadEvents(runtime: Runtime, userId: string | null, eventIds:
 /** Downloads the favorites that this device has no copy of: those saved on another device. */
 export function useMissingEventDownload() {
   const runtime = useRuntime();
-  const userId = useMember()?.id ?? null;
+  const userId = useMemberId();
   const state = useStoredValue(getStoredFavorites(userId));
   const missingIds = getFavoriteIds(state).filter(
     (id) => !state.events.some((event) => event.id === id),
@@ -38,7 +38,7 @@ export function useMissingEventDownload() {
 /** Returns the device's copies of the favorite events at once, and refreshes them from the server. */
 export function useFavoriteEvents() {
   const runtime = useRuntime();
-  const userId = useMember()?.id ?? null;
+  const userId = useMemberId();
   const state = useStoredValue(getStoredFavorites(userId));
   const { isComplete, error, refetch: refetchMissing } = useMissingEventDownload();
   const { refetch } = useQuery({

@@ -3,7 +3,8 @@ import { useMutation } from "@tanstack/react-query";
 import { deleteDoc, doc, setDoc, type Firestore } from "firebase/firestore";
 import { useEffect } from "react";
 import { useRuntime, useStoredValue } from "@/contexts/runtime";
-import { STORED_MEMBER, useMember } from "@/contexts/session";
+import { STORED_MEMBER } from "@/contexts/session";
+import { useSessionUserId } from "../account/sessionState";
 import { useLiveCollection } from "../liveQuery";
 import { useIsOnline } from "../network";
 import { useMissingEventDownload } from "./favoriteEvents";
@@ -67,7 +68,7 @@ function useServerCopy(userId: string | null): void {
 
 /** Keeps a member's favorites on the device and on the server alike. Mount it once. */
 export function useFavoriteSync(): void {
-  const userId = useMember()?.id ?? null;
+  const userId = useSessionUserId();
   usePendingUpload(userId);
   useServerCopy(userId);
   useMissingEventDownload();

@@ -2,7 +2,7 @@ import { listedEventSchema, type ListedEvent } from "@tamani/domain";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useRuntime, useStoredValue, type Runtime } from "@/contexts/runtime";
-import { useMember } from "@/contexts/session";
+import { useMemberId } from "@/contexts/session";
 import { useToast } from "@/contexts/toast";
 import { useFormat } from "../format";
 import {
@@ -23,7 +23,7 @@ function useOwnerFavoriteIds(userId: string | null): string[] {
 
 /** Returns the event ids that the member, or else the guest, has saved. */
 export function useFavoriteIds(): string[] {
-  return useOwnerFavoriteIds(useMember()?.id ?? null);
+  return useOwnerFavoriteIds(useMemberId());
 }
 
 /** Returns the event ids saved on this device without an account, whoever is signed in. */
@@ -45,7 +45,7 @@ export function useFavorite(event: ListedEvent) {
   const { formatError } = useFormat();
   const { deviceStore } = useRuntime();
   const showToast = useToast();
-  const userId = useMember()?.id ?? null;
+  const userId = useMemberId();
   const favoriteIds = useFavoriteIds();
   const isFavorite = favoriteIds.includes(event.id);
 

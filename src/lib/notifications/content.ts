@@ -1,7 +1,7 @@
 import type { EventNotification, Notification, OrderNotification } from "@tamani/domain";
 import type { PushMessage, Subject } from "@/services/push";
 import { formatZonedTime } from "../wallet/zonedTime";
-import type { Wording } from "./wording";
+import type { Localization } from "./localization";
 
 export interface NotificationContent {
   headline: string;
@@ -12,7 +12,7 @@ export interface NotificationContent {
 }
 
 export function formatSchedule(
-  { t, locale }: Wording,
+  { t, locale }: Localization,
   {
     startsAt,
     timeZone,
@@ -24,25 +24,28 @@ export function formatSchedule(
   return `${time}\n${venue === null ? t("common.online") : `${venue}, ${address}`}`;
 }
 
-function formatPurchase({ t }: Wording, { orderKind, quantity, amountXof }: OrderNotification) {
+function formatPurchase(
+  { t }: Localization,
+  { orderKind, quantity, amountXof }: OrderNotification,
+) {
   const items = t(`notifications.items.${orderKind}`, { count: quantity });
   return amountXof === 0 ? items : t("notifications.details.order_paid", { items, amountXof });
 }
 
-function formatDetail(wording: Wording, notification: Notification): string {
+function formatDetail(localization: Localization, notification: Notification): string {
   switch (notification.kind) {
     case "reminder_24h":
     case "reminder_2h":
     case "event_changed":
-      return formatSchedule(wording, notification);
+      return formatSchedule(localization, notification);
     case "order_paid":
-      return formatPurchase(wording, notification);
+      return formatPurchase(localization, notification);
     case "refund_pending":
-      return wording.t("notifications.details.refund_pending", {
+      return localization.t("notifications.details.refund_pending", {
         amountXof: notification.amountXof,
       });
     default:
-      return wording.t(`notifications.details.${notification.kind}`);
+      return localization.t(`notifications.details.${notification.kind}`);
   }
 }
 
@@ -52,11 +55,14 @@ function getSubject(notification: Notification): Subject {
   return { type: "event", id: notification.eventId };
 }
 
-export function createContent(wording: Wording, notification: Notification): NotificationContent {
+export function createContent(
+  localization: Localization,
+  notification: Notification,
+): NotificationContent {
   return {
-    headline: wording.t(`notifications.headlines.${notification.kind}`),
+    headline: localization.t(`notifications.headlines.${notification.kind}`),
     title: notification.title,
-    detail: formatDetail(wording, notification),
+    detail: formatDetail(localization, notification),
     subject: getSubject(notification),
   };
 }

@@ -8,7 +8,7 @@ import {
 import { useEffect, useState } from "react";
 import { z } from "zod";
 import { useRuntime, useStoredValue } from "@/contexts/runtime";
-import { getOwnerKeyPrefix, useMember } from "@/contexts/session";
+import { getOwnerKeyPrefix, useMemberId } from "@/contexts/session";
 import type { StoredValue } from "@/services/deviceStore";
 import { useCallablePages } from "../callableHooks";
 
@@ -33,7 +33,7 @@ function defineReadUntil(userId: string | null): StoredValue<number> {
 }
 
 export function useHasUnreadEntries(): boolean {
-  const userId = useMember()?.id ?? null;
+  const userId = useMemberId();
   const latestEntries = useStoredValue(defineLatestEntries(userId));
   const readUntil = useStoredValue(defineReadUntil(userId));
   return latestEntries?.some(({ createdAt }) => createdAt > readUntil) ?? false;

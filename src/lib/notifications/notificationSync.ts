@@ -9,15 +9,15 @@ import { useMutation, useQuery, useQueryClient, type QueryClient } from "@tansta
 import { doc, setDoc } from "firebase/firestore";
 import { useEffect, useRef } from "react";
 import { useRuntime } from "@/contexts/runtime";
-import { useMember } from "@/contexts/session";
+import { useMemberId } from "@/contexts/session";
 import { useSettings } from "@/contexts/settings";
-import { useIsSessionLost } from "../account/sessionState";
+import { useSessionUserId } from "../account/sessionState";
 import { createContent, createPushMessage } from "./content";
 import { useInboxListener } from "./inboxListener";
 import { useOpenSubject } from "./openSubject";
 import { usePushPermission } from "./permission";
 import { useReminderSync } from "./reminderSync";
-import { useWording } from "./wording";
+import { useLocalization } from "./localization";
 
 /** After a long absence, the rest wait in the inbox. */
 const MAX_DISPLAYED_COUNT = 3;
@@ -47,12 +47,12 @@ function useTokenRegistration(userId: string | null, isAllowed: boolean): void {
 /** The device schedules its own reminders, so those of the outbox only fill the inbox. */
 function useEntryDisplay() {
   const { push } = useRuntime();
-  const wording = useWording();
+  const localization = useLocalization();
   return useMutation({
     async mutationFn(entries: Notification[]) {
       const announcements = entries.filter(({ kind }) => !(kind in REMINDER_LEAD_TIMES_MS));
       for (const entry of announcements.slice(0, MAX_DISPLAYED_COUNT).reverse())
-        await push.display(createPushMessage(entry.id, createContent(wording, entry)));
+        await push.display(createPushMessage(entry.id, createContent(localization, entry)));
     },
   }).mutate;
 }
@@ -71,8 +71,8 @@ function useDismissalOnSignOut(memberId: string | null): void {
 export function useNotificationSync(): void {
   const { push } = useRuntime();
   const queryClient = useQueryClient();
-  const memberId = useMember()?.id ?? null;
-  const userId = useIsSessionLost() ? null : memberId;
+  const memberId = useMemberId();
+  const userId = useSessionUserId();
   const { notificationsEnabled } = useSettings();
   const { permission } = usePushPermission();
   const isAllowed = notificationsEnabled && permission === "granted";

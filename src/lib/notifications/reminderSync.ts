@@ -7,7 +7,7 @@ import { useFavoriteEvents } from "../favorites/favoriteEvents";
 import { useWalletTickets } from "../wallet/walletTickets";
 import { STORED_HAS_PROMPTED, usePushPermission } from "./permission";
 import { createReminders } from "./reminders";
-import { useWording } from "./wording";
+import { useLocalization } from "./localization";
 
 /**
  * Keeps the system's scheduled reminders equal to the wallet and the favorites. It prompts for
@@ -16,7 +16,7 @@ import { useWording } from "./wording";
 export function useReminderSync(): void {
   const { push } = useRuntime();
   const { notificationsEnabled } = useSettings();
-  const wording = useWording();
+  const localization = useLocalization();
   const tickets = useWalletTickets();
   const { data: favorites } = useFavoriteEvents();
   const hasPrompted = useStoredValue(STORED_HAS_PROMPTED);
@@ -32,7 +32,7 @@ export function useReminderSync(): void {
   useEffect(() => {
     if (permission === undefined) return;
     const reminders = notificationsEnabled
-      ? createReminders(wording, { tickets, favorites: favorites ?? [] }, Date.now())
+      ? createReminders(localization, { tickets, favorites: favorites ?? [] }, Date.now())
       : [];
     if (reminders.length > 0 && permission === "requestable" && !hasPrompted) requestPermission();
     replaceScheduled(permission === "granted" ? reminders : []);
@@ -45,6 +45,6 @@ export function useReminderSync(): void {
     replaceScheduled,
     requestPermission,
     tickets,
-    wording,
+    localization,
   ]);
 }

@@ -7,7 +7,7 @@ import {
 } from "@tamani/domain";
 import type { ScheduledMessage, Subject } from "@/services/push";
 import { createPushMessage, formatSchedule } from "./content";
-import type { Wording } from "./wording";
+import type { Localization } from "./localization";
 
 interface ReminderSources {
   tickets: Ticket[];
@@ -29,7 +29,7 @@ function getEventsById({ tickets, favorites }: ReminderSources) {
 
 /** Returns the reminders that are still to come, one of each kind per event. */
 export function createReminders(
-  wording: Wording,
+  localization: Localization,
   sources: ReminderSources,
   now: number,
 ): ScheduledMessage[] {
@@ -38,9 +38,9 @@ export function createReminders(
       const displayAt = event.startsAt - REMINDER_LEAD_TIMES_MS[kind];
       if (displayAt <= now) return [];
       const message = createPushMessage(`${kind}_${eventId}`, {
-        headline: wording.t(`notifications.headlines.${kind}`),
+        headline: localization.t(`notifications.headlines.${kind}`),
         title: event.title,
-        detail: formatSchedule(wording, event),
+        detail: formatSchedule(localization, event),
         subject,
       });
       return { ...message, displayAt };

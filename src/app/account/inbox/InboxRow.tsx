@@ -17,7 +17,7 @@ import { Touchable } from "@/components/Touchable";
 import type { Tone } from "@/constants/colors";
 import { createContent } from "@/lib/notifications/content";
 import { useOpenSubject } from "@/lib/notifications/openSubject";
-import { useWording } from "@/lib/notifications/wording";
+import { useLocalization } from "@/lib/notifications/localization";
 import { UnreadMark } from "./UnreadMark";
 
 const BADGES: Record<Notification["kind"], { icon: LucideIcon; tone: Tone }> = {
@@ -46,14 +46,14 @@ interface InboxRowProps {
 }
 
 export function InboxRow({ notification, isUnread, now }: InboxRowProps) {
-  const wording = useWording();
+  const localization = useLocalization();
   const openSubject = useOpenSubject();
-  const { headline, title, detail, subject } = createContent(wording, notification);
-  const age = formatAge(wording.t, now - notification.createdAt);
+  const { headline, title, detail, subject } = createContent(localization, notification);
+  const age = formatAge(localization.t, now - notification.createdAt);
   const label = `${headline}, ${title}, ${detail}, ${age}`;
   return (
     <Touchable
-      label={isUnread ? `${wording.t("notifications.unread")}, ${label}` : label}
+      label={isUnread ? `${localization.t("notifications.unread")}, ${label}` : label}
       onPress={() => openSubject(subject)}
     >
       <Card>

@@ -3,6 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DeliveryNotice, useDeliveryProblem } from "@/components/DeliveryNotice";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -12,7 +13,6 @@ import { useMember } from "@/contexts/session";
 import { useCurrentTime } from "@/lib/clock";
 import { useSearchAction } from "@/lib/discovery/searchAction";
 import { useInbox } from "@/lib/notifications/inbox";
-import { DeliveryNotice, useDeliveryProblem } from "@/components/DeliveryNotice";
 import { InboxRow } from "./InboxRow";
 
 function GuestInbox({ notice }: { notice: ReactNode }) {

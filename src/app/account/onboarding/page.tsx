@@ -22,7 +22,6 @@ export function OnboardingPage() {
       <ErrorNotice error={error} />
       <ProviderButtons
         leading={<Button label={t("account.continueAsGuest")} onPress={() => finishOnboarding()} />}
-        onSignedIn={() => finishOnboarding()}
       />
       <Text variant="caption" color="secondaryText" align="center">
         {t("account.guestHint")}

@@ -35,6 +35,16 @@ test("goes back once signed in, when the device holds no guest data", async () =
   expect(screen.getByText(user.email)).toBeOnTheScreen();
 });
 
+test("a sign-in before onboarding leads to Home", async () => {
+  const { navigation } = await renderScreen("Home", {
+    services: mockSignIn().services,
+    settings: { isOnboarded: false },
+  });
+  await act(async () => navigation.navigate("SignIn"));
+  await pressButton("Continue with Google");
+  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+});
+
 test("lists the guest data that it offers to keep", async () => {
   await signIn({ services: mockSignIn(GUEST_PURCHASES).services });
   expect(await screen.findByText("2 tickets")).toBeOnTheScreen();

@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { listEventsByIdContract } from "@tamani/domain";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { moveGuestFavorites } from "@/lib/favorites/favorites";
 import { getFavoriteIds, getStoredFavorites } from "@/lib/favorites/favoriteState";
 import { backend, mockFunction, setDocument } from "@test/app/backend";
 import { buildListedEvent, findEventCard, MEMBER } from "@test/app/discovery";
+import { setAuthUser } from "@test/app/firebaseDoubles";
+import { pressButton } from "@test/app/press";
 import { createTestRuntime, renderScreen } from "@test/app/renderScreen";
 
 const EVENT = buildListedEvent({ id: "zouglou", title: "Zouglou" });
@@ -46,7 +48,7 @@ test("reports a toggle that the device could not store", async () => {
   await renderScreen("Favorites", { prepare: storeFavorite(null) });
   AsyncStorage.setItem.mockImplementationOnce(() => Promise.reject(new Error("Disk full")));
 
-  await fireEventAsync.press(screen.getByRole("button", { name: REMOVE_LABEL }));
+  await pressButton(REMOVE_LABEL);
 
   expect(await screen.findByText(/free up/i)).toBeOnTheScreen();
 });
@@ -64,10 +66,23 @@ test("a member's offline removal shows at once and is sent on reconnection", asy
   setDocument(FAVORITE_PATH, FAVORITE);
   await renderAsMember({ isOnline: false, prepare: storeFavorite(MEMBER.id) });
 
-  await fireEventAsync.press(await screen.findByRole("button", { name: REMOVE_LABEL }));
+  await pressButton(REMOVE_LABEL);
   await screen.findByText("Tap the heart on an event.");
   expect(backend.documents.has(FAVORITE_PATH)).toBe(true);
   await act(async () => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(backend.documents.has(FAVORITE_PATH)).toBe(false));
+});
+
+test("a removal made during a lost session is sent after the next sign-in", async () => {
+  setDocument(FAVORITE_PATH, FAVORITE);
+  await renderAsMember({ prepare: storeFavorite(MEMBER.id) });
+  setAuthUser(null);
+
+  await pressButton(REMOVE_LABEL);
+  await screen.findByText("Tap the heart on an event.");
+  expect(backend.documents.has(FAVORITE_PATH)).toBe(true);
+  setAuthUser({ uid: MEMBER.id });
 
   await waitFor(() => expect(backend.documents.has(FAVORITE_PATH)).toBe(false));
 });

@@ -15,7 +15,9 @@ import {
 import { EventFeed } from "./EventFeed";
 import { BannerSkeleton } from "./FeaturedBanner";
 import { HomeHeader } from "./HomeHeader";
-import { getLocationProblem, LocationOption, LocationPrompt } from "./LocationControls";
+import { LocationOption } from "./LocationOption";
+import { getLocationProblem } from "./locationProblem";
+import { LocationPrompt } from "./LocationPrompt";
 
 export function HomePage() {
   const { t } = useTranslation();

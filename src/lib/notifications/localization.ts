@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useSettings } from "@/contexts/settings";
 
 /** What a function outside React needs to write text in the selected language. */
-export interface Wording {
+export interface Localization {
   t: TFunction;
   locale: Locale;
 }
 
-export function useWording(): Wording {
+export function useLocalization(): Localization {
   const { t } = useTranslation();
   const { locale } = useSettings();
   return useMemo(() => ({ t, locale }), [locale, t]);
