@@ -1,7 +1,6 @@
 import type { Coordinates } from "@tamani/domain";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -13,11 +12,10 @@ import type { MapCamera } from "@/services/map";
 import { ZOOM_LEVELS } from "@/services/map/constants";
 import { Button } from "../Button";
 import { Card } from "../Card";
-import { IconButton } from "../IconButton";
+import { ModalHeader } from "../FullScreenModal";
 import { Notice } from "../Notice";
 import { Screen } from "../Screen";
 import { ScrollContent } from "../ScrollContent";
-import { Row } from "../Stack";
 import { StateCard } from "../StateCard";
 import { Text } from "../Text";
 
@@ -49,14 +47,7 @@ export function PinPicker({ cityCenter, initialPin, onConfirm, onClose }: PinPic
     setCamera({ center: position, zoom: ZOOM_LEVELS.street });
   }
 
-  const header = (
-    <Row justify="space-between">
-      <Text role="heading" variant="price">
-        {t("map.pin.title")}
-      </Text>
-      <IconButton icon={X} label={t("common.close")} onPress={onClose} />
-    </Row>
-  );
+  const header = <ModalHeader title={t("map.pin.title")} onClose={onClose} />;
   const locationControls = (
     <>
       {problem && <Notice tone="info" icon={MapPinOff} message={t(`map.location.${problem}`)} />}

@@ -3,9 +3,9 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Modal } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { Keyboard } from "react-native";
 import { Field } from "../Field";
+import { FullScreenModal } from "../FullScreenModal";
 import { SelectButton } from "../SelectButton";
 import { PinPicker } from "./PinPicker";
 
@@ -28,7 +28,6 @@ export function VenuePinField({
 }: VenuePinFieldProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const isMotionReduced = useReducedMotion();
 
   function openPicker() {
     Keyboard.dismiss();
@@ -56,20 +55,14 @@ export function VenuePinField({
           onPress={openPicker}
         />
       </Field>
-      <Modal
-        visible={isOpen}
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType={isMotionReduced ? "none" : "slide"}
-        onRequestClose={() => setIsOpen(false)}
-      >
+      <FullScreenModal isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <PinPicker
           cityCenter={defaultCenter}
           initialPin={value}
           onConfirm={confirmPin}
           onClose={() => setIsOpen(false)}
         />
-      </Modal>
+      </FullScreenModal>
     </>
   );
 }

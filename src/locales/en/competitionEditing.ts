@@ -5,7 +5,6 @@ export const competitionEditing: typeof french.competitionEditing = {
     new: "New competition",
     draft: "Draft",
     published: "Edit competition",
-    locked: "Edit competition",
   },
   sections: {
     schedule: "Voting period",
@@ -27,7 +26,9 @@ export const competitionEditing: typeof french.competitionEditing = {
   linkedEvent: {
     hint: "The votes also appear in its statistics.",
     none: "No event",
-    loadMore: "Show more events",
+    title: "Linked event",
+    emptyTitle: "No published event",
+    emptyMessage: "Publish an event first. You can then link it to this competition.",
   },
   contestant: {
     name: "Contestant {{number}} name",
@@ -53,7 +54,7 @@ export const competitionEditing: typeof french.competitionEditing = {
       "To keep the result fair, the times, contestants and packs can’t change once voting opens. You can still edit the overview.",
     label: "Locked",
   },
-  published: "Your competition is published",
+  toasts: { published: "Your competition is published" },
   notEditable: "This competition can’t be edited",
   notOrganizer: "Turn on the organizer space in your profile to create a competition.",
   dashboard: {

@@ -140,6 +140,7 @@ export const eventEditing: typeof french.eventEditing = {
     saveDraft: "Save draft",
     publish: "Publish",
     saveChanges: "Save changes",
+    waitingForPhoto: "You can save once the photo is sent.",
     invalidFields_one: "{{count}} field to check",
     invalidFields_other: "{{count}} fields to check",
   },

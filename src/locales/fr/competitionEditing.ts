@@ -5,7 +5,6 @@ export const competitionEditing = {
     new: "Nouveau concours",
     draft: "Brouillon",
     published: "Modifier le concours",
-    locked: "Modifier le concours",
   },
   sections: {
     schedule: "Période de vote",
@@ -27,7 +26,9 @@ export const competitionEditing = {
   linkedEvent: {
     hint: "Les votes s’affichent aussi dans ses statistiques.",
     none: "Aucun événement",
-    loadMore: "Voir plus d’événements",
+    title: "Événement lié",
+    emptyTitle: "Aucun événement publié",
+    emptyMessage: "Publiez d’abord un événement. Vous pourrez ensuite le lier à ce concours.",
   },
   contestant: {
     name: "Nom du candidat {{number}}",
@@ -53,7 +54,7 @@ export const competitionEditing = {
       "Pour un résultat équitable, les dates, les candidats et les packs ne changent plus une fois les votes ouverts. La présentation reste modifiable.",
     label: "Verrouillé",
   },
-  published: "Votre concours est publié",
+  toasts: { published: "Votre concours est publié" },
   notEditable: "Modification impossible",
   notOrganizer: "Activez l’espace organisateur dans votre profil pour créer un concours.",
   dashboard: {

@@ -142,6 +142,7 @@ export const eventEditing = {
     saveDraft: "Enregistrer",
     publish: "Publier",
     saveChanges: "Enregistrer les modifications",
+    waitingForPhoto: "Vous pourrez enregistrer après l’envoi de la photo.",
     invalidFields_one: "{{count}} champ à revoir",
     invalidFields_other: "{{count}} champs à revoir",
   },

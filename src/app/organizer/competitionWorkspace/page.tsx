@@ -12,25 +12,22 @@ import { StateScreen } from "@/components/EditorStates";
 import { Hero } from "@/components/Hero";
 import { InfoRow } from "@/components/InfoRow";
 import { ListRow } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StateCard } from "@/components/StateCard";
+import { StatisticsSkeleton, StatisticsView } from "@/components/StatisticsView";
 import { Text } from "@/components/Text";
 import { useMember } from "@/contexts/session";
 import { useCompetitionStatistics } from "@/lib/competitionEditing/dashboard";
-import { useFormat } from "@/lib/format";
 import { useCompetition } from "@/lib/voting/competition";
 import { useCompetitionPhase } from "@/lib/voting/phase";
-import { StatisticsSkeleton } from "../eventWorkspace/StatisticsTab";
 import { CancelCard } from "./CancelCard";
 import { StatisticsCards } from "./StatisticsCards";
 
 function Workspace({ competition }: { competition: Competition }) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
   const navigation = useNavigation();
   const { id: competitionId, name, winnerName } = competition;
   const phase = useCompetitionPhase(competition);
@@ -66,16 +63,9 @@ function Workspace({ competition }: { competition: Competition }) {
             onPress={() => navigation.navigate("Competition", { competitionId })}
           />
         </Card>
-        {query.isRefetchError && (
-          <Notice
-            tone="warning"
-            title={t("workspace.statistics.stale")}
-            message={formatError(query.error)}
-          />
-        )}
-        <QueryView query={query} skeleton={<StatisticsSkeleton />}>
+        <StatisticsView query={query}>
           {(statistics) => <StatisticsCards competition={competition} statistics={statistics} />}
-        </QueryView>
+        </StatisticsView>
         {isActive && <CancelCard competitionId={competitionId} />}
       </ScrollContent>
     </Screen>

@@ -7,7 +7,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useMember } from "@/contexts/session";
-import { OrganizerCompetitions } from "../competitionWorkspace/OrganizerCompetitions";
+import { OrganizerCompetitions } from "./OrganizerCompetitions";
 import { OrganizerEvents } from "./OrganizerEvents";
 import { OrganizerSection } from "./OrganizerSection";
 

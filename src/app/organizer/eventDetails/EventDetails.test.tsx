@@ -1,4 +1,3 @@
-import { NavigationContainer } from "@react-navigation/native";
 import {
   cancelEventContract,
   DomainError,
@@ -6,11 +5,9 @@ import {
   previewEventCancellationContract,
 } from "@tamani/domain";
 import { mockFunction, setDocument } from "@test/app/backend";
-import { createTestRuntime } from "@test/app/renderScreen";
+import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildTicketType, buildUser, START_TIME } from "@test/builders";
-import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
-import { Providers } from "@/app/shell/Providers";
-import { EventDetails } from "./EventDetails";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 function setEvent(overrides = {}) {
   setDocument("events/event", buildEvent({ id: "event", ...overrides }));
@@ -19,14 +16,9 @@ function setEvent(overrides = {}) {
 async function renderDetails(overrides = {}) {
   setEvent(overrides);
   setDocument("events/event/ticketTypes/standard", buildTicketType({ allocatedCount: 65 }));
-  const runtime = await createTestRuntime({ member: buildUser({ isOrganizer: true }) });
-  await renderAsync(
-    <Providers runtime={runtime}>
-      <NavigationContainer>
-        <EventDetails eventId="event" />
-      </NavigationContainer>
-    </Providers>,
-  );
+  const member = buildUser({ id: "organizer", isOrganizer: true });
+  await renderScreen("EventWorkspace", { member, params: { eventId: "event" } });
+  fireEvent.press(await screen.findByRole("radio", { name: "Details" }));
 }
 
 async function pressButton(name) {

@@ -7,20 +7,19 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
-import { EventCardSkeleton } from "@/components/EventCard";
 import { ListRow } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { ScrollContent } from "@/components/ScrollContent";
 import { RowSkeletons } from "@/components/Skeleton";
 import { useCurrentTime } from "@/lib/clock";
-import { useEvent, useTicketTypes } from "@/lib/event";
+import { useTicketTypes } from "@/lib/event";
 import { CancellationProgress } from "./CancellationProgress";
 import { CancelSheet } from "./CancelSheet";
 import { EventSummary } from "./EventSummary";
 import { StockCard } from "./StockCard";
 
-function DetailCards({ event }: { event: Event }) {
+/** The Details tab of an event's workspace. */
+export function EventDetails({ event }: { event: Event }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const eventId = event.id;
@@ -30,7 +29,8 @@ function DetailCards({ event }: { event: Event }) {
   const isOpen = status === "published";
 
   return (
-    <>
+    // The key scrolls back to the top after a cancellation, where its progress shows.
+    <ScrollContent key={event.status}>
       {status === "cancelled" && <CancellationProgress eventId={eventId} />}
       <EventSummary event={event} status={status} />
       <Card isFlush>
@@ -70,26 +70,6 @@ function DetailCards({ event }: { event: Event }) {
         isOpen={isCancelSheetOpen && isOpen}
         onClose={() => setIsCancelSheetOpen(false)}
       />
-    </>
-  );
-}
-
-/** The Details tab of an event's workspace. */
-export function EventDetails({ eventId }: { eventId: string }) {
-  const { t } = useTranslation();
-  const query = useEvent(eventId);
-  return (
-    // The key scrolls back to the top after a cancellation, where its progress shows.
-    <ScrollContent key={query.data?.status}>
-      <QueryView query={query} skeleton={<EventCardSkeleton />}>
-        {(event) =>
-          event ? (
-            <DetailCards event={event} />
-          ) : (
-            <Notice tone="error" message={t("errors.NOT_FOUND")} />
-          )
-        }
-      </QueryView>
     </ScrollContent>
   );
 }

@@ -1,37 +1,16 @@
 import { getEventStatus, type Event, type EventStatistics } from "@tamani/domain";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
-import { Card } from "@/components/Card";
 import { DailySalesChart } from "@/components/DailySalesChart";
 import { Notice } from "@/components/Notice";
-import { QueryView } from "@/components/QueryView";
 import { OperatorBreakdown, SalesBreakdown } from "@/components/SalesBreakdown";
 import { SalesStatement } from "@/components/SalesStatement";
 import { ScrollContent } from "@/components/ScrollContent";
-import { Skeleton } from "@/components/Skeleton";
-import { Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
+import { StatisticsView } from "@/components/StatisticsView";
 import { useCurrentTime } from "@/lib/clock";
-import { useFormat } from "@/lib/format";
 import { useEventStatistics } from "@/lib/workspace/dashboard";
 import { AttendanceTiles, RevenueCard } from "./summaryCards";
-
-export function StatisticsSkeleton() {
-  return (
-    <Stack>
-      <Card>
-        <Skeleton width="30%" />
-        <Skeleton width="70%" height={32} />
-        <Skeleton height={6} />
-        <Skeleton width="50%" />
-      </Card>
-      <Card>
-        <Skeleton width="60%" height={18} />
-        <Skeleton height={120} />
-      </Card>
-    </Stack>
-  );
-}
 
 function SalesCards({ event, statistics }: { event: Event; statistics: EventStatistics }) {
   const { t } = useTranslation();
@@ -63,7 +42,6 @@ function SalesCards({ event, statistics }: { event: Event; statistics: EventStat
 
 export function StatisticsTab({ event }: { event: Event }) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
   const query = useEventStatistics(event.id);
   const emptyState = getEventStatus(event, useCurrentTime()) === "published" ? "onSale" : "closed";
   return (
@@ -71,14 +49,7 @@ export function StatisticsTab({ event }: { event: Event }) {
       {event.status === "cancelled" && (
         <Notice tone="warning" message={t("workspace.statistics.cancelled")} />
       )}
-      {query.isRefetchError && (
-        <Notice
-          tone="warning"
-          title={t("workspace.statistics.stale")}
-          message={formatError(query.error)}
-        />
-      )}
-      <QueryView query={query} skeleton={<StatisticsSkeleton />}>
+      <StatisticsView query={query}>
         {(statistics) => (
           <>
             <RevenueCard statistics={statistics} />
@@ -96,7 +67,7 @@ export function StatisticsTab({ event }: { event: Event }) {
             )}
           </>
         )}
-      </QueryView>
+      </StatisticsView>
     </ScrollContent>
   );
 }

@@ -11,14 +11,15 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StateCard } from "@/components/StateCard";
+import { StatisticsSkeleton } from "@/components/StatisticsView";
 import { useMember } from "@/contexts/session";
 import { useEvent } from "@/lib/event";
 import { useAttendeeExport } from "@/lib/workspace/attendees";
-import { ConflictList } from "../conflicts/ConflictList";
 import { EventDetails } from "../eventDetails/EventDetails";
 import { AttendeesTab } from "./AttendeesTab";
+import { ConflictsTab } from "./ConflictsTab";
 import { StaffTab } from "./StaffTab";
-import { StatisticsSkeleton, StatisticsTab } from "./StatisticsTab";
+import { StatisticsTab } from "./StatisticsTab";
 
 const TABS = ["statistics", "attendees", "staff", "details", "conflicts"] as const;
 
@@ -52,8 +53,8 @@ function Workspace({ event }: { event: Event }) {
       {tab === "statistics" && <StatisticsTab event={event} />}
       {tab === "attendees" && <AttendeesTab event={event} csvExport={csvExport} />}
       {tab === "staff" && <StaffTab eventId={event.id} />}
-      {tab === "conflicts" && <ConflictList eventId={event.id} />}
-      {tab === "details" && <EventDetails eventId={event.id} />}
+      {tab === "conflicts" && <ConflictsTab event={event} />}
+      {tab === "details" && <EventDetails event={event} />}
     </Screen>
   );
 }

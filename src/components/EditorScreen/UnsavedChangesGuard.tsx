@@ -7,11 +7,11 @@ import { ConfirmSheet } from "../ConfirmSheet";
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   /** Set it to leave without a question, for instance after publishing. It is dispatched once. */
-  exitAction?: NavigationAction | null;
+  exitAction: NavigationAction | null;
 }
 
 /** Asks before the screen closes, whether by its back button, Android's or the iOS swipe. */
-export function UnsavedChangesGuard({ hasChanges, exitAction = null }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({ hasChanges, exitAction }: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUploadingImage = useIsUploadingImage();

@@ -8,12 +8,11 @@ import { Card } from "../Card";
 import { ErrorNotice } from "../ErrorNotice";
 import { Notice } from "../Notice";
 import { Row } from "../Stack";
+import { Text } from "../Text";
 
 interface FooterAction {
   onPress: () => void;
   isLoading: boolean;
-  /** Replaces "Save draft" or "Publish". */
-  label?: string;
 }
 
 interface EditorFooterProps {
@@ -42,7 +41,8 @@ function useIsKeyboardVisible(): boolean {
 export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: EditorFooterProps) {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isDisabled = useIsUploadingImage() || publish.isLoading || saveDraft?.isLoading;
+  const isUploadingImage = useIsUploadingImage();
+  const isDisabled = isUploadingImage || publish.isLoading || saveDraft?.isLoading;
   return (
     <Card isRaised style={styles.card}>
       {invalidFieldLabels.length > 0 && (
@@ -55,6 +55,11 @@ export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: 
         </ScrollView>
       )}
       <ErrorNotice error={error} />
+      {isUploadingImage && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t("eventEditing.footer.waitingForPhoto")}
+        </Text>
+      )}
       <Row align="stretch">
         {saveDraft && (
           <Button
@@ -66,7 +71,7 @@ export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: 
           />
         )}
         <Button
-          label={t("eventEditing.footer.publish")}
+          label={t(`eventEditing.footer.${saveDraft ? "publish" : "saveChanges"}`)}
           isDisabled={isDisabled}
           style={styles.button}
           {...publish}

@@ -1,4 +1,4 @@
-import type { ScanConflict } from "@tamani/domain";
+import type { Event, ScanConflict } from "@tamani/domain";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import WifiOff from "lucide-react-native/icons/wifi-off";
@@ -12,7 +12,6 @@ import { Row, Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
 import { Text } from "@/components/Text";
 import { useScanConflicts } from "@/lib/door/doorQueries";
-import { useEvent } from "@/lib/event";
 import { useFormat } from "@/lib/format";
 
 function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone: string }) {
@@ -59,22 +58,14 @@ function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone
 }
 
 /** The admissions that the server would have refused, for the event's organizer. */
-export function ConflictList({ eventId }: { eventId: string }) {
+export function ConflictsTab({ event }: { event: Event }) {
   const { t } = useTranslation();
-  const conflicts = useScanConflicts(eventId);
-  const event = useEvent(eventId);
-  const timeZone = event.data?.timeZone;
-  const query = timeZone
-    ? conflicts
-    : { ...conflicts, data: undefined, error: conflicts.error ?? event.error };
+  const query = useScanConflicts(event.id);
   return (
     <PagedList
       query={query}
-      extraData={timeZone}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) =>
-        timeZone ? <ConflictCard conflict={item} timeZone={timeZone} /> : null
-      }
+      renderItem={({ item }) => <ConflictCard conflict={item} timeZone={event.timeZone} />}
       header={
         query.data?.length ? <Notice tone="info" message={t("door.conflicts.explanation")} /> : null
       }
