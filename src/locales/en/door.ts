@@ -26,6 +26,7 @@ export const door: typeof french.door = {
   },
   camera: {
     allow: "Allow the camera",
+    restart: "Restart the camera",
     openSettings: "Open settings",
     unasked: {
       title: "Scan tickets",
@@ -33,17 +34,16 @@ export const door: typeof french.door = {
     },
     denied: {
       title: "Camera not allowed",
-      message:
-        "Allow it here or in the settings to read QR codes. Or type the code printed under the QR.",
+      message: "Allow it here or in the settings to read QR codes. Or type the ticket’s code.",
     },
     blocked: {
       title: "Camera blocked",
       message:
-        "Turn the camera on in Tamani’s settings, then come back. Or type the code printed under the QR.",
+        "Turn the camera on in Tamani’s settings, then come back. Or type the ticket’s code.",
     },
     failed: {
       title: "Camera unavailable",
-      message: "Close other apps that are using it. Or type the code printed under the QR.",
+      message: "Close other apps that are using it. Or type the ticket’s code.",
     },
   },
   result: {
@@ -67,8 +67,9 @@ export const door: typeof french.door = {
     queued: "{{queuedCount, integer}} to sync",
   },
   list: {
-    downloading: "Downloading the list · {{rowCount, integer}} / {{soldCount, integer}}",
-    interrupted: "List incomplete · {{rowCount, integer}} / {{soldCount, integer}}",
+    downloading: "Downloading the list",
+    interrupted: "List incomplete",
+    progress: "{{rowCount, integer}} / {{soldCount, integer}}",
     ready: "Offline list updated {{age}}",
     offline: "Offline, list updated {{age}}. A ticket let in here can still pass at another gate.",
     cancelled: "Event cancelled: every ticket is refused.",
@@ -119,7 +120,7 @@ export const door: typeof french.door = {
 };
 
 export const doorErrors: typeof french.doorErrors = {
-  MALFORMED_ENTRY_CODE: "A ticket code has 12 letters and digits, and no letter U.",
+  MALFORMED_ENTRY_CODE: "A ticket code has 12 letters and digits, and no letter\u00a0U.",
   DOOR_LIST_INCOMPLETE: "This phone’s list is incomplete. Reconnect to check this ticket.",
   DOOR_LIST_TOO_LARGE:
     "Above {{maxCount, integer}} tickets, the scanner works only with a connection.",

@@ -26,6 +26,7 @@ export const door = {
   },
   camera: {
     allow: "Autoriser l’appareil photo",
+    restart: "Relancer l’appareil photo",
     openSettings: "Ouvrir les réglages",
     unasked: {
       title: "Scannez les billets",
@@ -34,17 +35,17 @@ export const door = {
     denied: {
       title: "Appareil photo non autorisé",
       message:
-        "Autorisez-le ici ou dans les réglages pour lire les codes QR. Sinon, saisissez le code écrit sous le QR.",
+        "Autorisez-le ici ou dans les réglages pour lire les codes QR. Sinon, saisissez le code du billet.",
     },
     blocked: {
       title: "Appareil photo bloqué",
       message:
-        "Dans les réglages de Tamani, activez l’appareil photo, puis revenez ici. Sinon, saisissez le code écrit sous le QR.",
+        "Dans les réglages de Tamani, activez l’appareil photo, puis revenez ici. Sinon, saisissez le code du billet.",
     },
     failed: {
       title: "Appareil photo indisponible",
       message:
-        "Fermez les autres applications qui l’utilisent. Sinon, saisissez le code écrit sous le QR.",
+        "Fermez les autres applications qui l’utilisent. Sinon, saisissez le code du billet.",
     },
   },
   result: {
@@ -68,8 +69,9 @@ export const door = {
     queued: "{{queuedCount, integer}} à synchroniser",
   },
   list: {
-    downloading: "Téléchargement de la liste · {{rowCount, integer}} / {{soldCount, integer}}",
-    interrupted: "Liste incomplète · {{rowCount, integer}} / {{soldCount, integer}}",
+    downloading: "Téléchargement de la liste",
+    interrupted: "Liste incomplète",
+    progress: "{{rowCount, integer}} / {{soldCount, integer}}",
     ready: "Liste hors connexion mise à jour {{age}}",
     offline:
       "Hors connexion, liste mise à jour {{age}}. Un billet admis ici peut encore passer à une autre porte.",
@@ -121,7 +123,7 @@ export const door = {
 };
 
 export const doorErrors: Record<ScanErrorCode, string> = {
-  MALFORMED_ENTRY_CODE: "Un code de billet comporte 12 lettres et chiffres, sans la lettre U.",
+  MALFORMED_ENTRY_CODE: "Un code de billet comporte 12 lettres et chiffres, sans la lettre\u00a0U.",
   DOOR_LIST_INCOMPLETE:
     "La liste de ce téléphone est incomplète. Retrouvez du réseau pour vérifier ce billet.",
   DOOR_LIST_TOO_LARGE:

@@ -1,7 +1,7 @@
 import CameraIcon from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import { useTranslation } from "react-i18next";
-import { Linking, ScrollView, StyleSheet } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { IconBadge } from "@/components/IconBadge";
@@ -11,19 +11,33 @@ import type { CameraAccess } from "./useCameraAccess";
 
 interface CameraPromptProps {
   access: Exclude<CameraAccess, "loading" | "granted">;
+  /** Omits the explanation, to leave room for a scan result. */
+  isCompact: boolean;
   onRequest: () => void;
 }
 
-/** Takes the viewfinder's place while the camera cannot be used. */
-export function CameraPrompt({ access, onRequest }: CameraPromptProps) {
+/** Replaces the viewfinder while the camera cannot be used. */
+export function CameraPrompt({ access, isCompact, onRequest }: CameraPromptProps) {
   const { t } = useTranslation();
   const isUnasked = access === "unasked";
   const settingsAction = {
     label: t("door.camera.openSettings"),
     onPress: () => void Linking.openSettings(),
   };
+  const requestAction = {
+    label: t(access === "failed" ? "door.camera.restart" : "door.camera.allow"),
+    onPress: onRequest,
+  };
+  const mainAction = access === "blocked" ? settingsAction : requestAction;
+
+  if (isCompact)
+    return (
+      <View style={styles.area}>
+        <Button variant="link" isCompact icon={CameraOff} {...mainAction} />
+      </View>
+    );
   return (
-    <ScrollView style={styles.area} contentContainerStyle={styles.content}>
+    <View style={styles.area}>
       <Card>
         <Row gap="md">
           <IconBadge
@@ -36,21 +50,11 @@ export function CameraPrompt({ access, onRequest }: CameraPromptProps) {
           </Text>
         </Row>
         <Text color="secondaryText">{t(`door.camera.${access}.message`)}</Text>
-        {access === "blocked" ? (
-          <Button {...settingsAction} />
-        ) : (
-          <Button
-            label={t(access === "failed" ? "common.retry" : "door.camera.allow")}
-            onPress={onRequest}
-          />
-        )}
+        <Button {...mainAction} />
         {access === "denied" && <Button variant="link" {...settingsAction} />}
       </Card>
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  area: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: "center" },
-});
+const styles = StyleSheet.create({ area: { flexGrow: 1, justifyContent: "center" } });

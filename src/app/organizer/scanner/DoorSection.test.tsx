@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { listDoorEventsContract, uploadScansContract } from "@tamani/domain";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildUser } from "@test/builders";
 import { STORED_MEMBER } from "@/contexts/session";
@@ -22,7 +23,7 @@ test("a staff grant leads to the event's scanner", async () => {
   mockFunction(listDoorEventsContract, () => ({ events: [event] }));
   const { navigation } = await renderScreen("Profile", { member: buildUser() });
 
-  fireEvent.press(await screen.findByRole("button", { name: /Scan tickets/ }));
+  await pressButton(/Scan tickets/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: "Scanner",

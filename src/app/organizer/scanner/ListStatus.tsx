@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, isDoorOver, MINUTE_MS } from "@tamani/domain";
+import { DAY_MS, getErrorCode, HOUR_MS, isDoorOver, MINUTE_MS } from "@tamani/domain";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import ListChecks from "lucide-react-native/icons/list-checks";
@@ -24,8 +24,9 @@ interface StatusProps {
   listState: ListState;
 }
 
-function useIsOffline({ isServerReachable }: DoorStatus): boolean {
-  return !useIsOnline() || !isServerReachable;
+/** Also true on a network that carries no data, as with an empty bundle or a saturated cell. */
+function useIsOffline({ isServerReachable, refreshError }: DoorStatus): boolean {
+  return !useIsOnline() || !isServerReachable || getErrorCode(refreshError) === "NETWORK";
 }
 
 export function Counters({ status, listState }: StatusProps) {
@@ -80,24 +81,36 @@ export function ListStatus({ status, listState }: StatusProps) {
   if (isDoorOver(event, now))
     return <StatusLine icon={CloudAlert} color="warning" text={t("door.list.ended")} />;
 
+  const retryButton = (
+    <Button variant="link" isCompact label={t("common.retry")} onPress={refresh} />
+  );
   const failure = refreshError && !isOffline && (
     <Row justify="center">
       <StatusLine icon={CloudAlert} color="error" text={formatError(refreshError)} />
-      <Button variant="link" isCompact label={t("common.retry")} onPress={refresh} />
+      {retryButton}
     </Row>
   );
 
   if (downloadedAt === null) {
-    const label = t(isOffline || refreshError ? "door.list.interrupted" : "door.list.downloading", {
+    const state = t(isOffline || refreshError ? "door.list.interrupted" : "door.list.downloading");
+    const progress = t("door.list.progress", {
       rowCount: Math.min(rowCount, soldCount),
       soldCount,
     });
+    const label = soldCount > 0 ? `${state} · ${progress}` : state;
     return (
       <Stack gap="sm">
-        <ProgressBar label={label} value={rowCount} maxValue={soldCount} />
-        <Text variant="caption" color="secondaryText" align="center" isTabular>
-          {label}
-        </Text>
+        {soldCount > 0 && <ProgressBar label={label} value={rowCount} maxValue={soldCount} />}
+        {isOffline ? (
+          <Row justify="center">
+            <StatusLine icon={WifiOff} color="warning" text={label} />
+            {retryButton}
+          </Row>
+        ) : (
+          <Text variant="caption" color="secondaryText" align="center" isTabular>
+            {label}
+          </Text>
+        )}
         {failure}
       </Stack>
     );

@@ -63,7 +63,7 @@ function Outcome({ appearance, title, ticket, detail, children }: OutcomeProps) 
         {title}
       </Text>
       {holder && (
-        <Text variant="control" color={text} align="center" numberOfLines={2}>
+        <Text variant="control" color={text} align="center">
           {holder}
         </Text>
       )}

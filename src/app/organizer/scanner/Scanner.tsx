@@ -4,7 +4,7 @@ import Keyboard from "lucide-react-native/icons/keyboard";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { Row, Stack } from "@/components/Stack";
@@ -42,6 +42,7 @@ export function Scanner({ door, status, listState }: ScannerProps) {
   const [openSheet, setOpenSheet] = useState<"code" | "search" | "gate" | null>(null);
   const { event } = listState;
   const hasCamera = access === "granted";
+  const hasScan = isPending || result !== undefined || error !== null;
   const closeSheet = () => setOpenSheet(null);
 
   function submitTicket(input: TicketInput): void {
@@ -76,20 +77,22 @@ export function Scanner({ door, status, listState }: ScannerProps) {
           onEditGate={() => setOpenSheet("gate")}
           torch={hasCamera ? { isOn: isTorchOn, onToggle: () => setIsTorchOn(!isTorchOn) } : null}
         />
-        <Counters status={status} listState={listState} />
-        {hasCamera || access === "loading" ? (
-          <Viewfinder />
-        ) : (
-          <CameraPrompt access={access} onRequest={requestAccess} />
-        )}
-        {renderOutcome()}
+        <ScrollView contentContainerStyle={styles.scanArea}>
+          <Counters status={status} listState={listState} />
+          {hasCamera || access === "loading" ? (
+            <Viewfinder />
+          ) : (
+            <CameraPrompt access={access} isCompact={hasScan} onRequest={requestAccess} />
+          )}
+          {renderOutcome()}
+        </ScrollView>
         <Row align="stretch">
           <Button
             variant="secondary"
             icon={Keyboard}
             label={t("door.code.open")}
             onPress={() => setOpenSheet("code")}
-            style={styles.action}
+            style={[styles.action, styles.wrappingAction]}
           />
           <Button
             variant="secondary"
@@ -116,5 +119,8 @@ export function Scanner({ door, status, listState }: ScannerProps) {
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.night },
   controls: { paddingHorizontal: SPACING.lg },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
+  scanArea: { flexGrow: 1, gap: SPACING.md },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  // Of the two labels, only this one has several words.
+  wrappingAction: { flexShrink: 1 },
 }));

@@ -30,12 +30,18 @@ export function ScannerHeader({ eventTitle, onEditGate, torch }: ScannerHeaderPr
         onPress={onEditGate}
         style={styles.title}
       >
-        <Row justify="center">
-          <Text variant="cardTitle" numberOfLines={1}>
-            {gateName ?? t("door.gate.title")}
+        {gateName ? (
+          <Row justify="center">
+            <Text variant="cardTitle" numberOfLines={1}>
+              {gateName}
+            </Text>
+            <Icon icon={Pencil} size={14} color="secondaryText" />
+          </Row>
+        ) : (
+          <Text variant="control" color="link" align="center" numberOfLines={1}>
+            {t("door.gate.title")}
           </Text>
-          <Icon icon={Pencil} size={14} color="secondaryText" />
-        </Row>
+        )}
         <Text variant="caption" color="secondaryText" align="center" numberOfLines={1}>
           {eventTitle}
         </Text>

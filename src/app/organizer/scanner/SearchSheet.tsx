@@ -34,30 +34,28 @@ function AttendeeRow({ attendee, event, onSubmit }: SearchProps & { attendee: Do
   const holderName = attendee.holderName || t("common.unnamed");
   return (
     <Row gap="md">
-      <Stack gap="none" isFlexible>
+      <Stack gap="xs" isFlexible>
         <Text weight="semibold">{holderName}</Text>
         <Text variant="metadata" color="secondaryText">
           {phoneSuffix ? `${ticketTypeName} · ••\u00a0${phoneSuffix}` : ticketTypeName}
         </Text>
+        {status === "used" && usedAt !== null && (
+          <Pill
+            tone="warning"
+            label={t("door.search.usedAt", { time: formatTime(usedAt, event.timeZone, "time") })}
+          />
+        )}
+        {(status === "transferred" || status === "cancelled") && (
+          <Pill tone="error" label={t(`wallet.statuses.${status}`)} />
+        )}
       </Stack>
-      {status === "valid" ? (
+      {status === "valid" && (
         <Button
           isCompact
           label={t("door.search.admit")}
           aria-label={t("door.search.admitHolder", { holderName })}
           onPress={() => onSubmit({ code: { kind: "ticketId", value: id }, qrDigest })}
         />
-      ) : (
-        <Stack>
-          {status === "used" && usedAt !== null ? (
-            <Pill
-              tone="warning"
-              label={t("door.search.usedAt", { time: formatTime(usedAt, event.timeZone, "time") })}
-            />
-          ) : (
-            <Pill tone="error" label={t(`wallet.statuses.${status}`)} />
-          )}
-        </Stack>
       )}
     </Row>
   );

@@ -9,11 +9,12 @@ import {
   searchDoorAttendeesContract,
 } from "@tamani/domain";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { notificationAsync } from "expo-haptics";
 import { Linking } from "react-native";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildTicket, buildUser } from "@test/builders";
 import { buildDoorTicket, buildListPage } from "@test/doorBuilders";
@@ -62,8 +63,6 @@ async function openScanner() {
 
 const queryCamera = () => screen.queryByTestId("camera", { includeHiddenElements: true });
 const showCode = (data) => act(async () => queryCamera().props.onBarcodeScanned({ data }));
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole("button", { name }));
 const disconnectNetwork = () => act(async () => onlineManager.setOnline(false));
 
 async function enterCode(code) {
@@ -175,6 +174,25 @@ test("without a complete list, a failed scan is retried with the same scan id", 
   expect(scanTicket.mock.calls[1]).toEqual(scanTicket.mock.calls[0]);
 });
 
+test("a list with no sold ticket to count shows no progress", async () => {
+  mockFunction(getDoorEventContract, () => ({ event, soldCount: 0, serverTime: Date.now() }));
+  mockFunction(getDoorListContract, () => new Promise(() => {}));
+
+  await renderScanner();
+
+  expect(await screen.findByText("Downloading the list")).toBeOnTheScreen();
+});
+
+test("a network that carries no data counts as offline", async () => {
+  await openScanner();
+  await disconnectNetwork();
+  mockFunction(getDoorEventContract, () => Promise.reject(new DomainError("NETWORK")));
+
+  await act(async () => onlineManager.setOnline(true));
+
+  expect(await screen.findByText(/can still pass at another gate/)).toBeOnTheScreen();
+});
+
 test("the gate's name goes with each scan", async () => {
   const scanTicket = mockAdmission();
   await openScanner();
@@ -239,6 +257,27 @@ test("a permission denied for good leads to the settings and leaves manual entry
 
   expect(openSettings).toHaveBeenCalled();
   expect(screen.getByRole("button", { name: "Enter code" })).toBeOnTheScreen();
+});
+
+test("a result replaces the camera's explanation and keeps its button", async () => {
+  setPermission("denied");
+  mockAdmission();
+  await openScanner();
+
+  await enterCode(entryCode);
+
+  await screen.findByText("Admitted");
+  expect(screen.queryByText("Camera not allowed")).toBeNull();
+  expect(screen.getByRole("button", { name: "Allow the camera" })).toBeOnTheScreen();
+});
+
+test("a camera that fails to start can be restarted", async () => {
+  await openScanner();
+  await act(async () => queryCamera().props.onMountError());
+
+  await pressButton("Restart the camera");
+
+  expect(queryCamera()).not.toBeNull();
 });
 
 test("access that is revoked while scanning closes the scanner", async () => {
