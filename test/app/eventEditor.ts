@@ -1,5 +1,6 @@
 import { getEventFormContract } from "@tamani/domain";
 import { mockFunction } from "./backend";
+import { pressButton, pressControl } from "./press";
 import { renderScreen } from "./renderScreen";
 import { buildUser } from "../builders";
 import { buildEventForm } from "../eventForm";
@@ -7,18 +8,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 export const ORGANIZER = buildUser({ isOrganizer: true });
 
-export async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function fillField(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function chooseCity(name) {
   await pressButton(/^City,/);
-  await act(async () => fireEvent.press(screen.getByRole("radio", { name })));
+  await pressControl(name, "radio");
 }
 
 export function getLastForm(handler) {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { useIsUploadingImage } from "@/lib/imageUpload";
+import { useIsOnline } from "@/lib/network";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { ErrorNotice } from "../ErrorNotice";
@@ -42,7 +43,9 @@ export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: 
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isUploadingImage = useIsUploadingImage();
-  const isDisabled = isUploadingImage || publish.isLoading || saveDraft?.isLoading;
+  const isOnline = useIsOnline();
+  const isBlocked = !isOnline || isUploadingImage;
+  const isDisabled = isBlocked || publish.isLoading || saveDraft?.isLoading;
   return (
     <Card isRaised style={styles.card}>
       {invalidFieldLabels.length > 0 && (
@@ -55,9 +58,9 @@ export function EditorFooter({ invalidFieldLabels, error, saveDraft, publish }: 
         </ScrollView>
       )}
       <ErrorNotice error={error} />
-      {isUploadingImage && (
-        <Text variant="caption" color="secondaryText" align="center">
-          {t("eventEditing.footer.waitingForPhoto")}
+      {isBlocked && (
+        <Text aria-live="polite" variant="caption" weight="semibold" color="warning">
+          {t(`eventEditing.footer.${isOnline ? "waitingForPhoto" : "offline"}`)}
         </Text>
       )}
       <Row align="stretch">

@@ -1,16 +1,19 @@
 import { StackActions, type NavigationAction } from "@react-navigation/native";
 import type { UseMutationResult } from "@tanstack/react-query";
+import History from "lucide-react-native/icons/history";
 import { useState, type ReactNode } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { useToast } from "@/contexts/toast";
+import { Notice } from "../Notice";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
 import { ScrollContent } from "../ScrollContent";
 import { DeleteDraftButton } from "./DeleteDraftButton";
 import { EditorFooter } from "./EditorFooter";
 import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
+import { useFormBackup } from "./useFormBackup";
 
 interface EditorScreenProps<Values extends FieldValues, Key> {
   /** The locale section of the titles and of the message after publishing. */
@@ -31,7 +34,7 @@ interface EditorScreenProps<Values extends FieldValues, Key> {
 }
 
 /** The frame of an editor: it saves, publishes and deletes the form that `children` fill. */
-export function EditorScreen<Values extends FieldValues, Key extends object>({
+export function EditorScreen<Values extends FieldValues, Key extends Record<string, string>>({
   section,
   status,
   form,
@@ -50,6 +53,9 @@ export function EditorScreen<Values extends FieldValues, Key extends object>({
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const currentStatus = status === "new" && hasSavedDraft ? "draft" : status;
   const isPublished = status === "published";
+  // A form that the server does not hold gets another id each time it opens.
+  const formId = currentStatus === "new" ? section : Object.values(requestKey).join("/");
+  const isRestored = useFormBackup(formId, form, draftSchema);
 
   function confirmDraft(savedValues: Values) {
     form.reset(savedValues, { keepValues: true });
@@ -96,8 +102,14 @@ export function EditorScreen<Values extends FieldValues, Key extends object>({
         <ScreenHeader title={t(`${section}.titles.${currentStatus}`)} accessory={deleteButton} />
       }
       footer={footer}
+      hasOfflineBanner={false}
     >
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent>
+        {isRestored && !hasSavedDraft && (
+          <Notice tone="info" icon={History} message={t("eventEditing.restored")} />
+        )}
+        {children}
+      </ScrollContent>
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} exitAction={exitAction} />
     </Screen>
   );

@@ -63,14 +63,21 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
           {isBusy ? (
             <UploadProgress isUploading={isUploading} />
           ) : (
-            <Row justify="space-between" isWrapping>
-              <Button variant="link" isCompact label={chooseLabel} onPress={choosePhoto} />
+            <Row justify="space-between" gap="none" isWrapping>
+              <Button
+                variant="link"
+                isCompact
+                label={chooseLabel}
+                onPress={choosePhoto}
+                style={styles.link}
+              />
               {value !== null && (
                 <Button
                   variant="destructiveLink"
                   isCompact
                   label={t("eventEditing.image.remove")}
                   onPress={() => onChange(null)}
+                  style={styles.link}
                 />
               )}
             </Row>
@@ -91,5 +98,6 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
 const styles = StyleSheet.create({
   wide: { width: "100%", aspectRatio: 16 / 9, borderRadius: RADII.button },
   square: { width: 88, height: 88, borderRadius: RADII.button },
+  link: { flexShrink: 1 },
   progress: { paddingVertical: SPACING.xs },
 });

@@ -15,6 +15,7 @@ interface SalesStatementProps {
 export function SalesStatement({ totals: { grossXof, refundedXof } }: SalesStatementProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
+  const netXof = grossXof - refundedXof;
   return (
     <Card title={t("workspace.sales.statement")}>
       <DetailRow label={t("workspace.sales.gross")} value={formatAmount(grossXof)} />
@@ -26,12 +27,14 @@ export function SalesStatement({ totals: { grossXof, refundedXof } }: SalesState
       <Row justify="space-between" isWrapping>
         <Text weight="bold">{t("workspace.sales.net")}</Text>
         <Text variant="price" color="price">
-          {formatAmount(grossXof - refundedXof)}
+          {formatAmount(netXof)}
         </Text>
       </Row>
-      <Text variant="caption" color="secondaryText">
-        {t("workspace.sales.payout")}
-      </Text>
+      {netXof > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t("workspace.sales.payout")}
+        </Text>
+      )}
     </Card>
   );
 }

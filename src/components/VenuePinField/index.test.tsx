@@ -2,6 +2,7 @@ import { getCity } from "@tamani/domain";
 import { fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
 import { Providers } from "@/app/shell/Providers";
 import { readLocation } from "@/services/location";
+import { pressButton } from "@test/app/press";
 import { createTestRuntime } from "@test/app/renderScreen";
 import { VenuePinField } from ".";
 
@@ -23,18 +24,14 @@ async function openPicker(value = null) {
       />
     </Providers>,
   );
-  fireEvent.press(await screen.findByRole("button", { name: /^Pin, / }));
+  await pressButton(/^Pin, /);
   return { onChange, map: await screen.findByLabelText("Venue map") };
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 test("saves the pin on confirmation", async () => {
   const { onChange, map } = await openPicker();
   fireEvent(map, "pinChange", POSITION);
-  pressButton("Confirm this location");
+  await pressButton("Confirm this location");
   expect(onChange.mock.calls).toEqual([[POSITION]]);
 });
 
@@ -46,15 +43,15 @@ test("cannot be confirmed without a pin", async () => {
 test("closing keeps the saved pin, and the map opens on it again", async () => {
   const { onChange, map } = await openPicker(POSITION);
   fireEvent(map, "pinChange", { lat: 6, lng: -5 });
-  pressButton("Close");
-  pressButton("Pin, Pin placed");
+  await pressButton("Close");
+  await pressButton("Pin, Pin placed");
   expect(onChange).not.toHaveBeenCalled();
   expect(screen.getByLabelText("Venue map").props.pin).toEqual(POSITION);
 });
 
 test("says why the user's location cannot be used", async () => {
   await openPicker();
-  pressButton("Use my location");
+  await pressButton("Use my location");
   expect(await screen.findByText("Location is turned off for Tamani.")).toBeOnTheScreen();
 });
 
@@ -62,14 +59,14 @@ test("keeps a pin that was placed before tiles failed", async () => {
   const { onChange, map } = await openPicker();
   fireEvent(map, "pinChange", POSITION);
   fireEvent(map, "loadError");
-  pressButton("Keep the pin I placed");
+  await pressButton("Keep the pin I placed");
   expect(onChange.mock.calls).toEqual([[POSITION]]);
 });
 
 test("takes the city centre when tiles fail", async () => {
   const { onChange, map } = await openPicker();
   fireEvent(map, "loadError");
-  pressButton("Use the city centre");
+  await pressButton("Use the city centre");
   expect(onChange.mock.calls).toEqual([[{ lat: 5.345, lng: -4.024 }]]);
 });
 
@@ -77,6 +74,6 @@ test("takes the user's location when tiles fail", async () => {
   readLocation.mockResolvedValue({ status: "found", position: POSITION });
   const { onChange, map } = await openPicker();
   fireEvent(map, "loadError");
-  pressButton("Use my location");
+  await pressButton("Use my location");
   await waitFor(() => expect(onChange).toHaveBeenCalledWith(POSITION));
 });

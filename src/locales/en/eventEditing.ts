@@ -43,6 +43,7 @@ export const eventEditing: typeof french.eventEditing = {
     price: "Enter 0 for a free ticket.",
     priceAfterSales: "A new price applies only to future sales.",
   },
+  restored: "We recovered your latest changes. They are not saved yet.",
   inPerson: "In person",
   salesNotice:
     "Tickets have been sold. If you change the time, the city, the venue name or the address, their holders get an SMS.",
@@ -78,7 +79,7 @@ export const eventEditing: typeof french.eventEditing = {
   },
   closed: {
     title: "This event can’t be edited",
-    action: "Open its workspace",
+    action: "View statistics",
   },
   notOrganizer: {
     title: "For organizers",
@@ -121,7 +122,7 @@ export const eventEditing: typeof french.eventEditing = {
   image: {
     choose: "Choose a photo",
     change: "Change photo",
-    remove: "Remove",
+    remove: "Remove photo",
     preparing: "Preparing the photo…",
     uploading: "Uploading the photo…",
   },
@@ -140,6 +141,7 @@ export const eventEditing: typeof french.eventEditing = {
     saveDraft: "Save draft",
     publish: "Publish",
     saveChanges: "Save changes",
+    offline: "Offline. You can save once the network is back.",
     waitingForPhoto: "You can save once the photo is sent.",
     invalidFields_one: "{{count}} field to check",
     invalidFields_other: "{{count}} fields to check",

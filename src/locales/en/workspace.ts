@@ -47,8 +47,8 @@ export const workspace: typeof french.workspace = {
     revenue: "Revenue",
     byDay: "Tickets sold per day",
     byType: "Revenue by ticket",
-    sold_one: "{{count, integer}} sold",
-    sold_other: "{{count, integer}} sold",
+    sold_one: "{{count, integer}}\u00a0sold",
+    sold_other: "{{count, integer}}\u00a0sold",
     checkIns: "Check-ins",
     checkInCount: "{{admittedCount, integer}} of {{soldCount, integer}}",
     votes: "Votes",
@@ -109,7 +109,7 @@ export const workspace: typeof french.workspace = {
     gross: "Gross sales",
     refunds: "Refunds",
     net: "Net",
-    payout: "Your revenue is paid to you after the end, outside the app.",
+    payout: "Your revenue is paid to you outside the app, once the event or competition has ended.",
   },
 };
 

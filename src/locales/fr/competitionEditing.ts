@@ -62,8 +62,8 @@ export const competitionEditing = {
     untitled: "Concours sans nom",
     emptyTitle: "Votre premier concours",
     emptyMessage: "Présentez vos candidats et laissez le public les départager par mobile money.",
-    opensOn: "Dès {{time}}",
-    closesOn: "Clôture {{time}}",
+    opensOn: "Dès le {{time}}",
+    closesOn: "Jusqu’au {{time}}",
   },
   workspace: {
     edit: "Modifier le concours",

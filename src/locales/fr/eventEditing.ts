@@ -43,6 +43,7 @@ export const eventEditing = {
     price: "Saisissez 0 pour un billet gratuit.",
     priceAfterSales: "Un nouveau prix ne vaut que pour les prochaines ventes.",
   },
+  restored: "Nous avons retrouvé votre dernière saisie. Elle n’est pas encore enregistrée.",
   inPerson: "Sur place",
   salesNotice:
     "Des billets sont déjà vendus. Si vous changez l’heure, la ville, le nom du lieu ou l’adresse, leurs titulaires recevront un SMS.",
@@ -78,7 +79,7 @@ export const eventEditing = {
   },
   closed: {
     title: "Modification impossible",
-    action: "Ouvrir son espace",
+    action: "Voir les statistiques",
   },
   notOrganizer: {
     title: "Réservé aux organisateurs",
@@ -123,7 +124,7 @@ export const eventEditing = {
   image: {
     choose: "Choisir une photo",
     change: "Changer la photo",
-    remove: "Retirer",
+    remove: "Retirer la photo",
     preparing: "Préparation de la photo…",
     uploading: "Envoi de la photo…",
   },
@@ -141,7 +142,8 @@ export const eventEditing = {
   footer: {
     saveDraft: "Enregistrer",
     publish: "Publier",
-    saveChanges: "Enregistrer les modifications",
+    saveChanges: "Enregistrer",
+    offline: "Hors connexion. Vous pourrez enregistrer au retour du réseau.",
     waitingForPhoto: "Vous pourrez enregistrer après l’envoi de la photo.",
     invalidFields_one: "{{count}} champ à revoir",
     invalidFields_other: "{{count}} champs à revoir",

@@ -50,8 +50,8 @@ export const workspace = {
     revenue: "Recettes",
     byDay: "Billets vendus par jour",
     byType: "Recettes par billet",
-    sold_one: "{{count, integer}} vendu",
-    sold_other: "{{count, integer}} vendus",
+    sold_one: "{{count, integer}}\u00a0vendu",
+    sold_other: "{{count, integer}}\u00a0vendus",
     checkIns: "Entrées",
     checkInCount: "{{admittedCount, integer}} sur {{soldCount, integer}}",
     votes: "Votes",
@@ -116,7 +116,8 @@ export const workspace = {
     gross: "Ventes brutes",
     refunds: "Remboursements",
     net: "Net",
-    payout: "Vos recettes vous sont versées après la fin, en dehors de l’application.",
+    payout:
+      "Vos recettes vous sont versées en dehors de l’application, une fois l’événement ou le concours terminé.",
   },
 };
 

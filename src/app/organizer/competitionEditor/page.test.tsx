@@ -8,25 +8,18 @@ import {
   saveCompetitionDraftContract,
 } from "@tamani/domain";
 import { mockFunction } from "@test/app/backend";
+import { fillField } from "@test/app/eventEditor";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildUser } from "@test/builders";
 import { buildCompetitionForm } from "@test/competitionForm";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 const member = buildUser({ isOrganizer: true });
 const startsAt = Date.now() + DAY_MS;
 const STORED_FORM = buildCompetitionForm({ startsAt, endsAt: startsAt + DAY_MS });
 
 let publish;
-
-async function pressControl(name, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-function fillField(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 function mockStoredForm(status, changes = {}) {
   mockFunction(getCompetitionFormContract, () => ({
@@ -42,6 +35,10 @@ async function renderStoredEditor(status, changes) {
   await act(async () => navigation.navigate("CompetitionEditor", { competitionId: "voix" }));
   await screen.findByLabelText("Competition name");
   return navigation;
+}
+
+function buildDashboardEvent(title) {
+  return { ...buildEvent({ title }), soldCount: 0, capacity: 1, netXof: 0 };
 }
 
 const getPublishedForm = () => publish.mock.lastCall[0].form;
@@ -69,7 +66,7 @@ test("an incomplete form is saved as a draft", async () => {
   await renderScreen("CompetitionEditor", { member });
   await fillField("Contestant 1 name", "Aïcha");
 
-  await pressControl("Save draft");
+  await pressButton("Save draft");
 
   expect(await screen.findByText("Draft saved")).toBeOnTheScreen();
   expect(saveDraft.mock.lastCall[0].form.contestants[0].name).toBe("Aïcha");
@@ -78,7 +75,7 @@ test("an incomplete form is saved as a draft", async () => {
 test("publishing an empty form names each missing field", async () => {
   await renderScreen("CompetitionEditor", { member });
 
-  await pressControl("Publish");
+  await pressButton("Publish");
 
   expect(
     await screen.findByText(
@@ -91,10 +88,10 @@ test("publishing an empty form names each missing field", async () => {
 test("a retry after a network failure sends the same request", async () => {
   publish.mockRejectedValueOnce(new DomainError("NETWORK"));
   const navigation = await renderStoredEditor("draft");
-  await pressControl("Publish");
+  await pressButton("Publish");
   await screen.findByText(/Check your connection/);
 
-  await pressControl("Publish");
+  await pressButton("Publish");
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe("CompetitionWorkspace"));
   expect(publish.mock.calls[1]).toEqual(publish.mock.calls[0]);
@@ -102,11 +99,11 @@ test("a retry after a network failure sends the same request", async () => {
 
 test("removing a contestant keeps the ids of the others", async () => {
   await renderStoredEditor("draft");
-  await pressControl("Add a contestant");
+  await pressButton("Add a contestant");
   await fillField("Contestant 3 name", "Fanta Camara");
 
-  await pressControl("Remove contestant 1");
-  await pressControl("Publish");
+  await pressButton("Remove contestant 1");
+  await pressButton("Publish");
 
   expect(getPublishedForm().contestants).toMatchObject([
     { id: "moussa", name: "Moussa Diop" },
@@ -116,10 +113,10 @@ test("removing a contestant keeps the ids of the others", async () => {
 
 test("another time zone keeps the times as they read", async () => {
   await renderStoredEditor("draft");
-  await pressControl(/^Time zone,/);
+  await pressButton(/^Time zone,/);
 
   await pressControl("Benin", "radio");
-  await pressControl("Publish");
+  await pressButton("Publish");
 
   expect(getPublishedForm()).toMatchObject({
     timeZone: "Africa/Porto-Novo",
@@ -128,15 +125,25 @@ test("another time zone keeps the times as they read", async () => {
 });
 
 test("one of the organizer's events can be linked", async () => {
-  const event = { ...buildEvent({ title: "La finale" }), soldCount: 0, capacity: 1, netXof: 0 };
+  const event = buildDashboardEvent("La finale");
   mockFunction(listOrganizerEventsContract, () => ({ entries: [event], nextCursor: null }));
   await renderStoredEditor("draft");
-  await pressControl(/^Linked event/);
+  await pressButton(/^Linked event/);
 
-  await pressControl("La finale", "radio");
-  await pressControl("Publish");
+  await pressButton(/^La finale,/);
+  await pressButton("Publish");
 
   expect(getPublishedForm().eventId).toBe(event.id);
+});
+
+test("the linked event list renders only its visible rows", async () => {
+  const entries = Array.from({ length: 1000 }, () => buildDashboardEvent("La finale"));
+  mockFunction(listOrganizerEventsContract, () => ({ entries, nextCursor: null }));
+  await renderStoredEditor("draft");
+
+  await pressButton(/^Linked event/);
+
+  expect((await screen.findAllByRole("button", { name: /^La finale,/ })).length).toBeLessThan(30);
 });
 
 test("a start in the past warns that publishing locks the rules", async () => {
@@ -149,7 +156,7 @@ test("leaving with changes asks first", async () => {
   await renderStoredEditor("draft");
   await fillField("Pack 1 price", "250");
 
-  await pressControl("Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Leave without saving?")).toBeVisible();
 });
@@ -157,9 +164,9 @@ test("leaving with changes asks first", async () => {
 test("a deleted draft returns to the dashboard", async () => {
   mockFunction(deleteCompetitionDraftContract, () => ({}));
   const navigation = await renderStoredEditor("draft");
-  await pressControl("Delete draft");
+  await pressButton("Delete draft");
 
-  await pressControl("Delete");
+  await pressButton("Delete");
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe("Dashboard"));
 });
@@ -178,10 +185,10 @@ test("voting that opens during an edit drops only the forbidden changes", async 
   await fillField("Pack 1 price", "250");
   publish.mockRejectedValueOnce(new DomainError("COMPETITION_LOCKED"));
   mockStoredForm("locked");
-  await pressControl("Save changes");
+  await pressButton("Save changes");
   await screen.findByText("The voting rules are locked");
 
-  await pressControl("Save changes");
+  await pressButton("Save changes");
 
   expect(getPublishedForm()).toEqual({ ...STORED_FORM, name: "Voix d’Argent" });
 });

@@ -7,6 +7,7 @@ import {
   salesTotalsSchema,
 } from "@tamani/domain";
 import { mockFunction, setDocument } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildUser } from "@test/builders";
 import { buildCompetition, buildContestant } from "@test/competitionBuilders";
@@ -32,7 +33,7 @@ function renderWorkspace(changes = {}, totals = {}) {
 
 async function openCancelSheet() {
   await renderWorkspace();
-  await userEvent.press(await screen.findByRole("button", { name: "Cancel competition" }));
+  await pressButton("Cancel competition");
   return screen.getByRole("button", { name: "Cancel permanently" });
 }
 
@@ -92,7 +93,7 @@ test.each([
   const { navigation } = await renderScreen("Dashboard", { member });
   await userEvent.press(screen.getByText("Competitions"));
 
-  await userEvent.press(await screen.findByRole("button", { name: label }));
+  await pressButton(label);
 
   expect(navigation.getCurrentRoute()).toMatchObject({ name, params: { competitionId: entry.id } });
 });

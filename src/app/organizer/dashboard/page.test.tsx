@@ -1,6 +1,6 @@
 import { becomeOrganizerContract, DomainError, listOrganizerEventsContract } from "@tamani/domain";
-import { pressControl } from "@test/app/account";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildUser } from "@test/builders";
 import { screen, waitFor } from "@testing-library/react-native";
@@ -33,7 +33,7 @@ describe("the dashboard", () => {
   ])("opens the screen behind %s", async (name, entries, expectedRoute) => {
     const { navigation } = await renderDashboard(entries);
     await screen.findByText(/^(Published|Draft|Your first event)$/);
-    await pressControl(name);
+    await pressButton(name);
     await waitFor(() => expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute));
   });
 });
@@ -41,14 +41,14 @@ describe("the dashboard", () => {
 describe("becoming an organizer", () => {
   async function submitSheet(displayName) {
     const rendered = await renderScreen("Profile", { member: buildUser({ displayName }) });
-    await pressControl(/^Become an organizer/);
-    await pressControl("Open my space");
+    await pressButton(/^Become an organizer/);
+    await pressButton("Open my space");
     return rendered;
   }
 
   test("sends a guest to sign in", async () => {
     const { navigation } = await renderScreen("Profile");
-    await pressControl(/^Become an organizer/);
+    await pressButton(/^Become an organizer/);
     expect(navigation.getCurrentRoute().name).toBe("SignIn");
   });
 

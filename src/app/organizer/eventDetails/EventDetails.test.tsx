@@ -5,9 +5,10 @@ import {
   previewEventCancellationContract,
 } from "@tamani/domain";
 import { mockFunction, setDocument } from "@test/app/backend";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildTicketType, buildUser, START_TIME } from "@test/builders";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 function setEvent(overrides = {}) {
   setDocument("events/event", buildEvent({ id: "event", ...overrides }));
@@ -18,11 +19,7 @@ async function renderDetails(overrides = {}) {
   setDocument("events/event/ticketTypes/standard", buildTicketType({ allocatedCount: 65 }));
   const member = buildUser({ id: "organizer", isOrganizer: true });
   await renderScreen("EventWorkspace", { member, params: { eventId: "event" } });
-  fireEvent.press(await screen.findByRole("radio", { name: "Details" }));
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  await pressControl("Details", "radio");
 }
 
 async function openCancelSheet() {

@@ -11,12 +11,12 @@ import {
   fillField,
   getLastForm,
   ORGANIZER,
-  pressButton,
   renderNewEditor,
   renderStoredEditor,
 } from "@test/app/eventEditor";
 import { mockFunction } from "@test/app/backend";
 import { pickDateTime } from "@test/app/dateTimePickerDouble";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildUser } from "@test/builders";
 import { buildEventForm, buildTicketTypeForm } from "@test/eventForm";
@@ -54,6 +54,13 @@ test("a cancelled event cannot be edited", async () => {
   await renderScreen("EventEditor", { member: ORGANIZER, params: { eventId: "event" } });
 
   expect(await screen.findByText("This event can’t be edited")).toBeVisible();
+});
+
+test("offline, the form says why it cannot be saved", async () => {
+  await renderScreen("EventEditor", { member: ORGANIZER, isOnline: false });
+
+  expect(screen.getByText(/You can save once the network is back/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Save draft" })).toBeDisabled();
 });
 
 describe("a draft", () => {

@@ -25,18 +25,18 @@ function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Stack gap="none" isFlexible>
-          <Text variant="cardTitle">{ticket.holderName || t("common.unnamed")}</Text>
+      <Stack gap="xs">
+        <Text variant="cardTitle">{ticket.holderName || t("common.unnamed")}</Text>
+        <Row justify="space-between" isWrapping>
           <Text variant="metadata" color="secondaryText">
             {ticket.ticketTypeName}
           </Text>
-        </Stack>
-        <Pill
-          tone={reason === "duplicate" ? "warning" : "error"}
-          label={t(`door.conflicts.reasons.${reason}`)}
-        />
-      </Row>
+          <Pill
+            tone={reason === "duplicate" ? "warning" : "error"}
+            label={t(`door.conflicts.reasons.${reason}`)}
+          />
+        </Row>
+      </Stack>
       <Stack gap="xs">
         {ticket.usedAt !== null && (
           <InfoRow

@@ -9,8 +9,8 @@ import {
   listEventStaffContract,
   revokeStaffAccessContract,
 } from "@tamani/domain";
-import { pressControl } from "@test/app/account";
 import { mockFunction, setDocument } from "@test/app/backend";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildTicket, buildUser } from "@test/builders";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -61,7 +61,7 @@ test("another account sees no tabs", async () => {
 
 test("the header opens the event's scanner", async () => {
   const { navigation } = await renderWorkspace();
-  await pressControl("Scan tickets");
+  await pressButton("Scan tickets");
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: "Scanner",
     params: { eventId: "event" },
@@ -87,7 +87,7 @@ describe("statistics", () => {
     await renderWorkspace();
     expect(await screen.findByText("17")).toBeOnTheScreen();
     expect(screen.queryByText("41")).toBeNull();
-    await pressControl("Previous week");
+    await pressButton("Previous week");
     expect(screen.getByText("41")).toBeOnTheScreen();
   });
 });
@@ -125,7 +125,7 @@ describe("export", () => {
       cursor ? readLastPage() : FIRST_PAGE,
     );
     const { runtime } = await openTab("Attendees");
-    await pressControl("Export all attendees");
+    await pressButton("Export all attendees");
     return { exportAttendees, shareCsv: runtime.fileSharing.shareCsv };
   }
 
@@ -145,7 +145,7 @@ describe("export", () => {
   test("resumes at the page that failed", async () => {
     const readLastPage = jest.fn(() => LAST_PAGE).mockRejectedValueOnce(new DomainError("NETWORK"));
     const { exportAttendees, shareCsv } = await startExport(readLastPage);
-    await pressControl("Resume export");
+    await pressButton("Resume export");
     await waitFor(() => expect(shareCsv).toHaveBeenCalled());
     expect(exportAttendees.mock.calls.map(([{ cursor }]) => cursor)).toEqual([
       null,
@@ -158,7 +158,7 @@ describe("export", () => {
     let resolvePage;
     const { shareCsv } = await startExport(() => new Promise((resolve) => (resolvePage = resolve)));
     await screen.findByText("2,000 of 2,001");
-    await pressControl("Cancel");
+    await pressButton("Cancel");
     await act(async () => resolvePage(LAST_PAGE));
     expect(shareCsv).not.toHaveBeenCalled();
   });
@@ -168,7 +168,7 @@ describe("staff", () => {
   async function submitEmail(email) {
     await openTab("Staff");
     fireEvent.changeText(screen.getByLabelText("Account e-mail"), email);
-    await pressControl("Give access");
+    await pressButton("Give access");
   }
 
   test("a new member appears in the list", async () => {
@@ -200,9 +200,9 @@ describe("staff", () => {
     mockFunction(listEventStaffContract, () => ({ staff: [STAFF_MEMBER] }));
     const revokeAccess = mockFunction(revokeStaffAccessContract, () => ({}));
     await openTab("Staff");
-    await pressControl("Remove Koffi Mensah");
+    await pressButton("Remove Koffi Mensah");
     expect(revokeAccess).not.toHaveBeenCalled();
-    await pressControl("Remove access");
+    await pressButton("Remove access");
     await waitFor(() =>
       expect(revokeAccess).toHaveBeenCalledWith({ eventId: "event", userId: "koffi" }),
     );
