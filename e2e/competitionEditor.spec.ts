@@ -7,16 +7,11 @@ import { TEST_LOGINS } from "../dev/testLogins";
 import { signInAs, signInAsNewMember } from "./support/account";
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, runScheduledJobs, serverContext } from "./support/backend";
-import {
-  choosePhoto,
-  getFutureDay,
-  getTextbox,
-  holdFunctionCalls,
-  pickDateTime,
-} from "./support/editor";
+import { choosePhoto, getFutureDay, getTextbox, pickDateTime } from "./support/editor";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
 import { createPayerPhone } from "./support/simulator";
+import { holdFunctionCalls, recoverFromFailure } from "./support/states";
 import {
   fillVoteSheet,
   listVoteOrders,
@@ -29,7 +24,7 @@ const LONG_NAME =
   "Grand concours international des jeunes voix de la lagune et des savanes, douzième édition";
 
 /** Waits for `text`, scrolls it to the top, and captures the screen. */
-async function expectState(page: Page, text: string | RegExp, name: string): Promise<void> {
+async function expectSection(page: Page, text: string | RegExp, name: string): Promise<void> {
   const element = getVisibleText(page, text).first();
   await expect(element).toBeVisible();
   await element.evaluate((node) => {
@@ -77,36 +72,40 @@ async function fillForm(page: Page): Promise<void> {
 test("a draft is completed, published and shown to the public", async ({ page }) => {
   const { id: organizerId } = await signInAsNewMember(page, { isOrganizer: true });
   const { event } = await publishEvent({ organizerId, cityId: "bissau" });
-  await openDashboard(page);
-  await expectState(page, "Your first competition", "dashboard-empty");
+  await recoverFromFailure(
+    page,
+    "listOrganizerCompetitions",
+    "organizer-competition-dashboard",
+    () => openDashboard(page),
+  );
+  await expectSection(page, "Your first competition", "dashboard-empty");
   await pressButton(page, "Create a competition");
-  await expectState(page, "New competition", "new");
+  await expectSection(page, "New competition", "new");
   await getTextbox(page, "Competition name").fill("Étoiles de demain");
   await pressButton(page, "Publish");
   await expect(getVisibleText(page, "7 fields to check")).toBeVisible();
-  await expectState(page, "Vote packs", "invalid");
+  await expectSection(page, "Vote packs", "invalid");
   await pressButton(page, "Save draft");
   await expect(getVisibleText(page, "Draft saved")).toBeVisible();
   await pressButton(page, "Back");
-  await expectState(page, "Draft", "dashboard-draft");
+  await expectSection(page, "Draft", "dashboard-draft");
 
-  const releaseForm = await holdFunctionCalls(page, "getCompetitionForm");
-  await pressButton(page, /^Étoiles de demain/);
-  await expectState(page, "Edit competition", "editor-loading");
-  releaseForm();
+  await recoverFromFailure(page, "getCompetitionForm", "organizer-competition-editor", () =>
+    pressButton(page, /^Étoiles de demain/),
+  );
   await fillForm(page);
   await pressButton(page, /^Linked event/);
-  await expectState(page, event.title, "linked-event");
-  await page.getByRole("radio", { name: event.title }).click();
+  await expectSection(page, event.title, "linked-event");
+  await pressButton(page, new RegExp(`^${event.title},`));
   await pressButton(page, /^Time zone/);
-  await expectState(page, "Benin", "time-zone");
+  await expectSection(page, "Benin", "time-zone");
   await page.getByRole("radio", { name: "Benin" }).click();
-  await expectState(page, "Overview", "overview");
-  await expectState(page, "Voting period", "schedule");
-  await expectState(page, /^Contestants$/, "contestants");
-  await expectState(page, "Vote packs", "packs");
+  await expectSection(page, "Overview", "overview");
+  await expectSection(page, "Voting period", "schedule");
+  await expectSection(page, /^Contestants$/, "contestants");
+  await expectSection(page, "Vote packs", "packs");
   await pressButton(page, "Publish");
-  await expectState(page, "No votes", "upcoming");
+  await expectSection(page, "No votes", "upcoming");
   await pressButton(page, "View the public page");
 
   await expect(getVisibleText(page, "Fanta Camara")).toBeVisible();
@@ -116,18 +115,42 @@ test("a draft is completed, published and shown to the public", async ({ page })
   ]);
 });
 
+test("a new competition has no event to link, and is not saved offline", async ({
+  page,
+  context,
+}) => {
+  await signInAsNewMember(page, { isOrganizer: true });
+  await openApp(page, "/organizer/competition-editor");
+  await pressButton(page, /^Linked event/);
+  await expectSection(page, "No published event", "linked-event-empty");
+  await pressButton(page, "Close");
+  await pickDateTime(page, "Opens", `${getFutureDay(-1)}T20:00`);
+  await expectSection(page, "Voting period", "immediate");
+
+  await context.setOffline(true);
+
+  await expectSection(page, /You can save once the network is back/, "editor-offline");
+  await expect(page.getByRole("button", { name: "Publish" })).toBeDisabled();
+});
+
+test("another account cannot open a competition's workspace", async ({ page }) => {
+  const { id } = await insertOwnCompetition(page, { organizerId: "other" });
+  await openApp(page, `/organizer/competitions/${id}`);
+  await expectSection(page, "Competition unavailable", "unavailable");
+});
+
 test("an open competition can be renamed while its rules stay locked", async ({ page }) => {
   const { id } = await insertOwnCompetition(page);
   await openApp(page, `/organizer/competitions/${id}`);
   await pressButton(page, "Edit competition");
-  await expectState(page, "The voting rules are locked", "locked");
-  await expectState(page, "Voting period", "locked-rules");
+  await expectSection(page, "The voting rules are locked", "locked");
+  await expectSection(page, "Voting period", "locked-rules");
 
   await getTextbox(page, "Competition name").fill(LONG_NAME);
   await pressButton(page, "Save changes");
 
   await expect(page.getByRole("heading", { name: LONG_NAME })).toBeVisible();
-  await expectState(page, "Live", "long-name");
+  await expectSection(page, "Live", "long-name");
 });
 
 test("a cancellation refunds a paid vote", async ({ page, openDevice }) => {
@@ -140,15 +163,15 @@ test("a cancellation refunds a paid vote", async ({ page, openDevice }) => {
   await openApp(page, `/organizer/competitions/${competition.id}`);
 
   await pressButton(page, "Cancel competition");
-  await expectState(page, "Paid orders", "cancel");
+  await expectSection(page, "Paid orders", "cancel");
   await pressButton(page, "Cancel permanently");
-  await expectState(page, /^Cancellation (in progress|complete)$/, "cancelling");
+  await expectSection(page, /^Cancellation (in progress|complete)$/, "cancelling");
   await runScheduledJobs();
 
-  await expectState(page, "Cancellation complete", "cancelled");
+  await expectSection(page, "Cancellation complete", "cancelled");
   expect(await listVoteOrders(competition)).toMatchObject([{ refundReason: "CANCELLED" }]);
   await openApp(page, `/organizer/competition-editor?competitionId=${competition.id}`);
-  await expectState(page, "This competition can’t be edited", "not-editable");
+  await expectSection(page, "This competition can’t be edited", "not-editable");
 });
 
 test("the seeded organizer sees votes and revenue", async ({ page }) => {
@@ -161,8 +184,8 @@ test("the seeded organizer sees votes and revenue", async ({ page }) => {
 
   await expect(getVisibleText(page, /^Aïcha Traoré · 955\svotes/)).toBeVisible();
   await captureState(page, "organizer-competition-workspace");
-  await expectState(page, "Votes per day", "charts");
-  await expectState(page, "Statement", "statement");
+  await expectSection(page, "Votes per day", "charts");
+  await expectSection(page, "Statement", "statement");
 });
 
 test("the workspace has a loading, an error and an offline state", async ({ page, context }) => {
@@ -174,11 +197,11 @@ test("the workspace has a loading, an error and an offline state", async ({ page
   await page.route("**/getCompetitionStatistics", (route) => route.abort());
   const releaseStatistics = await holdFunctionCalls(page, "getCompetitionStatistics");
   await openApp(page, `/organizer/competitions/${id}`);
-  await expectState(page, "Final result", "loading");
+  await expectSection(page, "Final result", "loading");
 
   releaseStatistics();
-  await expectState(page, /Check your connection/, "error");
+  await expectSection(page, /Check your connection/, "error");
   await context.setOffline(true);
 
-  await expectState(page, "No connection", "offline");
+  await expectSection(page, "No connection", "offline");
 });

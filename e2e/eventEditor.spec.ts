@@ -9,7 +9,6 @@ import {
   choosePhoto,
   getFutureDay,
   getTextbox,
-  holdFunctionCalls,
   listOwnEvents,
   openNewEventEditor,
   pickDateTime,
@@ -17,6 +16,7 @@ import {
 import { expect, test } from "./support/fixtures";
 import { expectEventOnMap, placeVenuePin } from "./support/map";
 import { captureState } from "./support/screenshots";
+import { expectState, holdFunctionCalls, recoverFromFailure } from "./support/states";
 
 async function fillRequiredFields(page: Page, title: string, cityName: string): Promise<void> {
   await getTextbox(page, "Title").fill(title);
@@ -48,17 +48,16 @@ test("a published draft appears in Search and on the Map @check-10", async ({ pa
   await getTextbox(page, "Venue name").fill("Scène de la Lagune");
   await getTextbox(page, "Address").fill("Treichville, face au marché");
   await placeVenuePin(page);
+  await captureField(page, "Artist 1", "editor-artists");
   await captureField(page, "Venue name", "editor-location");
   await captureField(page, "Price", "editor-tickets");
   await pressButton(page, "Save draft");
   await expect(getVisibleText(page, "Draft saved")).toBeVisible();
 
   const [draft] = await listDrafts(organizer);
-  const releaseForm = await holdFunctionCalls(page, "getEventForm");
-  await openApp(page, `/organizer/event-editor?eventId=${draft.id}`);
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
-  await captureState(page, "editor-loading");
-  releaseForm();
+  await recoverFromFailure(page, "getEventForm", "editor", () =>
+    openApp(page, `/organizer/event-editor?eventId=${draft.id}`),
+  );
   await expect(getTextbox(page, "Title")).toHaveValue(title);
   await captureState(page, "editor-draft");
   await pressButton(page, "Publish");
@@ -119,6 +118,27 @@ test("an incomplete event is refused, kept as a draft, then deleted", async ({ p
   await pressButton(page, "Delete");
   await expect(page).toHaveURL(/\/organizer$/);
   expect(await listDrafts(organizer)).toEqual([]);
+});
+
+test("an event typed offline survives a restart, and is saved later", async ({ page, context }) => {
+  const organizer = await openNewEventEditor(page);
+  await context.setOffline(true);
+  await getTextbox(page, "Title").fill("Nuit du Maquis");
+  await expectState(page, /You can save once the network is back/, "editor-offline");
+  await pressButton(page, "Add a ticket type");
+  await getTextbox(page, "Ticket name").last().fill("VIP");
+  await captureState(page, "editor-ticket-types");
+  await context.setOffline(false);
+
+  // The page is hidden before it reloads, as an app is before the system terminates it.
+  await page.reload();
+
+  await expectState(page, /We recovered your latest changes/, "editor-restored");
+  await pressButton(page, "Save draft");
+  await expect(getVisibleText(page, "Draft saved")).toBeVisible();
+  expect(await listDrafts(organizer)).toMatchObject([
+    { form: { title: "Nuit du Maquis", ticketTypes: [{ name: "" }, { name: "VIP" }] } },
+  ]);
 });
 
 test("a file that is no image is refused, and a failed upload is retried", async ({ page }) => {

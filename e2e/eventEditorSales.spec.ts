@@ -1,11 +1,13 @@
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { runScheduledJobs } from "./support/backend";
+import { chooseOption } from "./support/discovery";
 import { captureField, getTextbox, openEventDetails, signInWithOwnEvent } from "./support/editor";
 import { expect, test } from "./support/fixtures";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
 import { createPayerPhone } from "./support/simulator";
 import { listSmsTexts } from "./support/sms";
+import { expectState, recoverFromFailure } from "./support/states";
 
 const LONG_TITLE =
   "Grande nuit des musiques mandingues et du zouglou, avec les orchestres de toute la lagune";
@@ -49,7 +51,9 @@ test("cancelling refunds the buyer and tells them by SMS", async ({ page, openDe
   await buyTickets(await openDevice(), event, { quantity: 2, phone });
   await openEventDetails(page, event);
 
-  await pressButton(page, "Cancel event");
+  await recoverFromFailure(page, "previewEventCancellation", "details-cancel", () =>
+    pressButton(page, "Cancel event"),
+  );
   await expect(page.getByRole("dialog").getByText("10,000 F CFA")).toBeVisible();
   await captureState(page, "details-cancel");
   await pressButton(page, "Cancel permanently");
@@ -61,7 +65,23 @@ test("cancelling refunds the buyer and tells them by SMS", async ({ page, openDe
   await expect(progressTitle).toHaveText("Cancellation complete");
   await captureState(page, "details-cancelled");
   expect(await listEventOrders(event)).toMatchObject([{ refundReason: "CANCELLED" }]);
+  await chooseOption(page, "Statistics");
+  await getVisibleText(page, "−10,000 F CFA").scrollIntoViewIfNeeded();
+  await captureState(page, "workspace-statement-refunded");
+  await chooseOption(page, "Attendees");
+  await expectState(page, /^Cancelled$/, "workspace-attendees-cancelled");
   await openApp(page, `/organizer/event-editor?eventId=${event.id}`);
   await expect(getVisibleText(page, "This event can’t be edited")).toBeVisible();
   await captureState(page, "editor-closed");
+});
+
+test("a published event's form waits for the network", async ({ page, context }) => {
+  await openEventDetails(page, await signInWithOwnEvent(page));
+  await context.setOffline(true);
+
+  await pressButton(page, "Edit event");
+  await expectState(page, "No connection", "editor-stored-offline");
+  await context.setOffline(false);
+
+  await expect(getTextbox(page, "Title")).toHaveValue("Nuit du Zouglou");
 });

@@ -1,15 +1,18 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { DAY_MS, type Event } from "@tamani/domain";
+import { DAY_MS, getDayKey, type Event } from "@tamani/domain";
 import { TEST_LOGINS } from "../dev/testLogins";
 import { getEventDrafts } from "../functions/src/eventEditing/collections";
+import { getSalesTotals } from "../functions/src/orders/orderDocument";
 import { createId } from "../test/builders";
+import { insertCompetition } from "../test/functions/insertCompetition";
 import { createMember, readUser, signInAs, signInAsNewMember } from "./support/account";
-import { getVisibleText, openTab, pressButton } from "./support/app";
+import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { chooseOption, interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
+import { expectState, recoverFromFailure } from "./support/states";
 import { issueTickets } from "./support/wallet";
 
 const LONG_TITLE =
@@ -32,46 +35,22 @@ async function createOrganizerEvent(page: Page, overrides: Partial<Event> = {}) 
   return event;
 }
 
-async function expectState(page: Page, text: string | RegExp, stateName: string): Promise<void> {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureState(page, `workspace-${stateName}`);
-}
-
-/** Captures the loading and error states of whatever `openScreen` opens, then lets it load. */
-async function recoverFromFailure(
-  page: Page,
-  functionName: string,
-  stateName: string,
-  openScreen: () => Promise<void>,
-): Promise<void> {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(`**/${functionName}`, (route) => failure.then(() => route.abort()));
-  await openScreen();
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
-  await captureState(page, `workspace-${stateName}-loading`);
-  failRequests();
-  await expectState(page, /Check your connection/, `${stateName}-error`);
-  await page.unroute(`**/${functionName}`);
-  await pressButton(page, "Try again");
-}
-
 test("a member with no name becomes an organizer and reaches an empty dashboard", async ({
   page,
 }) => {
   const member = await signInAsNewMember(page, { displayName: "" });
   await openTab(page, "Profile");
-  await expectState(page, "Become an organizer", "profile");
+  await expectState(page, "Become an organizer", "workspace-profile");
   await pressButton(page, /^Become an organizer/);
-  await expectState(page, "Receive your revenue", "become");
+  await expectState(page, "Receive your revenue", "workspace-become");
   await pressButton(page, "Open my space");
-  await expectState(page, /required/, "become-invalid");
+  await expectState(page, /required/, "workspace-become-invalid");
   await page.getByRole("textbox", { name: "Organizer name" }).fill(" Lagune  Live ");
-  await recoverFromFailure(page, "listOrganizerEvents", "dashboard", () =>
+  await recoverFromFailure(page, "listOrganizerEvents", "workspace-dashboard", () =>
     pressButton(page, "Open my space"),
   );
 
-  await expectState(page, "Your first event", "dashboard-empty");
+  await expectState(page, "Your first event", "workspace-dashboard-empty");
   expect(await readUser(member.id)).toMatchObject({
     isOrganizer: true,
     displayName: "Lagune Live",
@@ -81,18 +60,63 @@ test("a member with no name becomes an organizer and reaches an empty dashboard"
 test("the seeded organizer reads an event's sales and check-ins", async ({ page }) => {
   await signInAs(page, TEST_LOGINS.organizer);
   await openDashboard(page);
-  await expectState(page, /of 230 sold/, "dashboard");
-  await recoverFromFailure(page, "getEventStatistics", "statistics", () =>
+  await expectState(page, /of 230 sold/, "workspace-dashboard");
+  await recoverFromFailure(page, "getEventStatistics", "workspace-statistics", () =>
     pressButton(page, /^Rooftop Afrobeats.*sold/),
   );
-  await expectState(page, "Tickets sold per day", "statistics");
+  await expectState(page, "Tickets sold per day", "workspace-statistics");
   await getVisibleText(page, /outside the app/).scrollIntoViewIfNeeded();
-  await expectState(page, /^40 of \d+$/, "statement");
+  await expectState(page, /^40 of \d+$/, "workspace-statement");
 
-  await recoverFromFailure(page, "listAttendees", "attendees", () =>
+  await recoverFromFailure(page, "listAttendees", "workspace-attendees", () =>
     chooseOption(page, "Attendees"),
   );
-  await expectState(page, /^Scanned on/, "attendees");
+  await expectState(page, /^Scanned on/, "workspace-attendees");
+});
+
+test("a festival's figures fit, and stay on screen when their refresh fails", async ({ page }) => {
+  const { id, organizerId, timeZone } = await createOrganizerEvent(page);
+  const totals = getSalesTotals(serverContext.firestore);
+  const dailyCounts = [2480, 12_310, 1045, 980, 1720, 860, 415, 190];
+  const byDay = Object.fromEntries(
+    dailyCounts.map((soldCount, index) => [
+      getDayKey(Date.now() - index * DAY_MS, timeZone),
+      { soldCount },
+    ]),
+  );
+  await totals.doc(id).set({ organizerId, soldCount: 20_000, grossXof: 100_000_000, byDay });
+  const { competition } = await insertCompetition(serverContext, {
+    organizerId,
+    eventId: id,
+    status: "closed",
+    isRankingFinal: true,
+  });
+  await totals.doc(competition.id).set({ organizerId, soldCount: 41_230 });
+  await pressButton(page, /^Nuit du Zouglou.*sold/);
+  await expect(getVisibleText(page, "41,230")).toBeVisible();
+  await expectState(page, "12,310", "workspace-statistics-large");
+
+  await pressButton(page, "Scan tickets");
+  await interceptFunction(page, "getEventStatistics", "abort");
+  await pressButton(page, "Back");
+
+  await expectState(page, /Check your connection/, "workspace-statistics-stale");
+  await expect(getVisibleText(page, "12,310")).toBeVisible();
+});
+
+test("a dashboard that was never loaded says that it is offline", async ({ page, context }) => {
+  await signInAsNewMember(page, { isOrganizer: true });
+  await openTab(page, "Profile");
+  await context.setOffline(true);
+
+  await pressButton(page, /^Organizer space/);
+
+  await expectState(page, "No connection", "workspace-dashboard-offline");
+});
+
+test("a link to the dashboard invites a guest to sign in", async ({ page }) => {
+  await openApp(page, "/organizer");
+  await expectState(page, /^Sign in to sell/, "workspace-dashboard-guest");
 });
 
 test("the dashboard lists every status, and leads to the scanner offline", async ({
@@ -111,35 +135,43 @@ test("the dashboard lists every status, and leads to the scanner offline", async
   await captureState(page, "workspace-dashboard-statuses");
 
   await pressButton(page, /^Grande nuit.*Cancelled/);
-  await expectState(page, /Sales closed before/, "statistics-cancelled");
+  await expectState(page, /Sales closed before/, "workspace-statistics-cancelled");
   await context.setOffline(true);
   await chooseOption(page, "Attendees");
-  await expectState(page, "No connection", "offline");
+  await expectState(page, "No connection", "workspace-offline");
   await expect(page.getByRole("button", { name: "Scan tickets" })).toBeEnabled();
 });
 
 test("an organizer searches and exports attendees", async ({ page }) => {
   const event = await createOrganizerEvent(page);
   await pressButton(page, /^Nuit du Zouglou.*sold/);
-  await expectState(page, "No sales yet", "statistics-empty");
+  await expectState(page, "No sales yet", "workspace-statistics-empty");
   await chooseOption(page, "Attendees");
-  await expectState(page, "No attendees yet", "attendees-empty");
+  await expectState(page, "No attendees yet", "workspace-attendees-empty");
 
   await issueTickets(event, { holderName: "Aïcha N’Guessan", holderPhone: "+2250700000001" });
   await issueTickets(event, { holderName: "=1+1", status: "used", usedAt: Date.now() });
   const searchBox = page.getByRole("searchbox", { name: "Name or phone" });
   await searchBox.fill("07 00");
-  await expectState(page, "No results", "attendees-no-match");
+  await expectState(page, "No results", "workspace-attendees-no-match");
   await searchBox.fill("07 00 00 00 01");
-  await expectState(page, "Aïcha N’Guessan", "attendees-search");
+  await expectState(page, "Aïcha N’Guessan", "workspace-attendees-search");
+  await searchBox.fill("");
+  await chooseOption(page, "Checked in");
+  await expect(getVisibleText(page, "=1+1")).toBeVisible();
+  await expect(getVisibleText(page, "Aïcha N’Guessan")).toBeHidden();
+  await chooseOption(page, "All");
+  await searchBox.fill("n'guessan aicha");
+  await expect(getVisibleText(page, "=1+1")).toBeHidden();
+  await expect(getVisibleText(page, "Aïcha N’Guessan")).toBeVisible();
 
   const restoreExport = await interceptFunction(page, "exportAttendees", "abort");
   await pressButton(page, "Export all attendees");
-  await expectState(page, "Export interrupted", "export-failed");
+  await expectState(page, "Export interrupted", "workspace-export-failed");
   await restoreExport();
   const releaseExport = await interceptFunction(page, "exportAttendees", "hold");
   await pressButton(page, "Resume export");
-  await expectState(page, "Exporting", "export-running");
+  await expectState(page, "Exporting", "workspace-export-running");
   const [download] = await Promise.all([page.waitForEvent("download"), releaseExport()]);
 
   const text = await readFile(await download.path(), "utf16le");
@@ -147,23 +179,39 @@ test("an organizer searches and exports attendees", async ({ page }) => {
   expect(text).toContain(`"'=1+1"\t\t"Standard"\t"Checked in"`);
 });
 
+test("scrolling the attendees reaches those of a later page", async ({ page }) => {
+  const event = await createOrganizerEvent(page);
+  await issueTickets(event, { holderName: "Premier Acheteur", createdAt: Date.now() - DAY_MS });
+  await issueTickets(event, { createdAt: Date.now() }, 60);
+  await pressButton(page, /^Nuit du Zouglou.*sold/);
+  await chooseOption(page, "Attendees");
+  await getVisibleText(page, "Awa Koné").first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getVisibleText(page, "Premier Acheteur")).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
 test("an organizer grants and revokes door access", async ({ page }) => {
   const staff = await createMember({ displayName: "Koffi Mensah" });
   await createOrganizerEvent(page);
   await pressButton(page, /^Nuit du Zouglou.*sold/);
-  await chooseOption(page, "Staff");
-  await expectState(page, "No door staff yet", "staff-empty");
+  await recoverFromFailure(page, "listEventStaff", "workspace-staff", () =>
+    chooseOption(page, "Staff"),
+  );
+  await expectState(page, "No door staff yet", "workspace-staff-empty");
 
   const emailInput = page.getByRole("textbox", { name: "Account e-mail" });
   await emailInput.fill("nobody@example.com");
   await pressButton(page, "Give access");
-  await expectState(page, /No Tamani account/, "staff-unknown");
+  await expectState(page, /No Tamani account/, "workspace-staff-unknown");
   await emailInput.fill(staff.email!.toUpperCase());
   await pressButton(page, "Give access");
-  await expectState(page, staff.email!, "staff");
+  await expectState(page, staff.email!, "workspace-staff");
 
   await pressButton(page, "Remove Koffi Mensah");
-  await expectState(page, "Remove access?", "staff-revoke");
+  await expectState(page, "Remove access?", "workspace-staff-revoke");
   await pressButton(page, "Remove access");
   await expect(getVisibleText(page, "No door staff yet")).toBeVisible();
 });
@@ -171,5 +219,5 @@ test("an organizer grants and revokes door access", async ({ page }) => {
 test("door staff cannot open the workspace of their event", async ({ page }) => {
   await signInAs(page, TEST_LOGINS.doorStaff);
   await page.goto("/organizer/events/rooftop-afrobeats");
-  await expectState(page, "Event unavailable", "unavailable");
+  await expectState(page, "Event unavailable", "workspace-unavailable");
 });

@@ -53,3 +53,12 @@ export const test = base.extend<{
     await Promise.all(browsers.map((browser) => browser.close()));
   },
 });
+
+/** Reports a refusal as final, as a phone does. The browser's camera module never does so. */
+export async function denyCameraPermanently(page: Page): Promise<void> {
+  await page.route("**/*.bundle?*", async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll("canAskAgain: true", "canAskAgain: false");
+    await route.fulfill({ response, body });
+  });
+}

@@ -76,14 +76,3 @@ export async function listOwnEvents(organizer: { id: string }) {
   const query = getEvents(serverContext.firestore).where("organizerId", "==", organizer.id);
   return (await query.get()).docs.map((document) => document.data());
 }
-
-/** Holds the calls of one function in the browser. Returns the function that lets them through. */
-export async function holdFunctionCalls(page: Page, name: string) {
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(`**/${name}`, async (route) => {
-    await released;
-    await route.fallback();
-  });
-  return release;
-}
