@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { createApp, loadRuntime } from "@/app/App";
+import { abortTimedOutCalls } from "@/lib/callTimeout";
 import { restartFirestoreOnReconnection } from "@/lib/firestoreConnection";
 import { parseEnvironment } from "@/services/config";
 import { createCredentialServices } from "@/services/credentials/createCredentialServices";
@@ -30,6 +31,7 @@ const firebase = createFirebaseClients(
   functionsUrl,
 );
 restartFirestoreOnReconnection(firebase.firestore);
+abortTimedOutCalls(functionsUrl);
 
 const runtimePromise = loadRuntime({
   firebase,

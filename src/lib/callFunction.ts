@@ -1,6 +1,5 @@
 import {
   DomainError,
-  SECOND_MS,
   type Contract,
   type ErrorCode,
   type ErrorDetails,
@@ -10,11 +9,9 @@ import {
 import { httpsCallable, type FunctionsError } from "firebase/functions";
 import type { Runtime } from "@/contexts/runtime";
 import { STORED_MEMBER } from "@/contexts/session";
-
-const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
+import { getCallTimeoutMs } from "./callTimeout";
 
 interface CallOptions {
-  timeoutMs?: number;
   /** The member to call as, or null for the device's guest. Defaults to whoever is signed in. */
   userId?: string | null;
 }
@@ -32,12 +29,10 @@ export async function callFunction<C extends Contract>(
   { firebase, deviceId, deviceStore }: Runtime,
   contract: C,
   request: RequestOf<C>,
-  {
-    timeoutMs = DEFAULT_TIMEOUT_MS,
-    userId = deviceStore.get(STORED_MEMBER)?.id ?? null,
-  }: CallOptions = {},
+  { userId = deviceStore.get(STORED_MEMBER)?.id ?? null }: CallOptions = {},
 ): Promise<ResponseOf<C>> {
-  const call = httpsCallable(firebase.functions, contract.name, { timeout: timeoutMs });
+  const timeout = getCallTimeoutMs(contract.name);
+  const call = httpsCallable(firebase.functions, contract.name, { timeout });
   const { data } = await call({ deviceId, userId, request }).catch((error: FunctionsError) => {
     throw createDomainError(error);
   });

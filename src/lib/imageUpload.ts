@@ -1,20 +1,17 @@
-import { getErrorCode, SECOND_MS, uploadImageContract } from "@tamani/domain";
+import { getErrorCode, uploadImageContract } from "@tamani/domain";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { useRuntime } from "@/contexts/runtime";
 import { pickPhoto, type Photo } from "@/services/photoLibrary";
 import { callFunction } from "./callFunction";
 
 const MUTATION_KEY = [uploadImageContract.name];
-/** A resized photo of 400 kB takes about a minute on an EDGE connection. */
-const UPLOAD_TIMEOUT_MS = 120 * SECOND_MS;
 
 /** Picks a photo, then uploads it. A retry sends the same photo without opening the picker. */
 export function useImageUpload(onUploaded: (imageId: string) => void) {
   const runtime = useRuntime();
   const upload = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: ({ base64 }: Photo) =>
-      callFunction(runtime, uploadImageContract, { base64 }, { timeoutMs: UPLOAD_TIMEOUT_MS }),
+    mutationFn: ({ base64 }: Photo) => callFunction(runtime, uploadImageContract, { base64 }),
     onSuccess: ({ imageId }) => onUploaded(imageId),
   });
   const pick = useMutation({
