@@ -1,6 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
@@ -42,14 +41,8 @@ export function PagedList<Item>({
   const { colors } = useTheme();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
 
-  // A hidden list can measure every row as 0 high, and would then draw and fetch all of them.
-  const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
-  if (!hasBeenFocused) return null;
-
   function loadNextPage() {
-    if (isFocused && hasNextPage && !isFetching) fetchNextPage?.();
+    if (hasNextPage && !isFetching) fetchNextPage?.();
   }
 
   const footer =

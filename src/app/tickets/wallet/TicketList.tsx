@@ -27,9 +27,6 @@ export function TicketList({ period }: { period: Period }) {
 
   return (
     <PagedList
-      // Rows measured as 0 behind another screen can make FlashList's height estimate negative,
-      // and it then never draws a first row. A new list starts with a new estimate.
-      key={rows.length === 0 ? "empty" : "filled"}
       query={{ data: isKnown ? rows : undefined, error, refetch }}
       keyExtractor={({ ticket }) => ticket.orderId}
       getItemType={({ isFirstOfEvent }) => (isFirstOfEvent ? "event" : "order")}
