@@ -6,6 +6,10 @@ import type { DoorTicket } from "./scan";
 
 /** With 48 bits, a made-up code matches a list of 50,000 tickets once in 5 billion attempts. */
 const DIGEST_BYTE_COUNT = 6;
+const DIGEST_LENGTH = (DIGEST_BYTE_COUNT * 4) / 3;
+/** A row starts with two digests and a one-digit status, each followed by a separator. */
+const ENTRY_CODE_OFFSET = DIGEST_LENGTH + 1;
+const STATUS_OFFSET = 2 * ENTRY_CODE_OFFSET;
 const MAX_FIRST_NAME_LENGTH = 16;
 const SEPARATOR = "|";
 const STATUSES = ticketStatusSchema.options;
@@ -46,8 +50,11 @@ export function encodeDoorRow(ticket: DoorTicket, labels: string[]): string {
 
 /** Reads only what an index of the rows needs, so that a list of 50,000 opens quickly. */
 export function decodeDoorRowKeys(row: string) {
-  const [qrDigest = "", entryCodeDigest = "", status] = row.split(SEPARATOR, 3);
-  return { qrDigest, entryCodeDigest, status: STATUSES[Number(status)] ?? "cancelled" };
+  return {
+    qrDigest: row.slice(0, DIGEST_LENGTH),
+    entryCodeDigest: row.slice(ENTRY_CODE_OFFSET, ENTRY_CODE_OFFSET + DIGEST_LENGTH),
+    status: STATUSES[Number(row[STATUS_OFFSET])] ?? "cancelled",
+  };
 }
 
 export function decodeDoorRow(row: string, labels: string[]): DoorTicket {
