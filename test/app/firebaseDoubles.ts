@@ -68,9 +68,10 @@ export const firestoreDouble = {
     const onNext = rest.find((argument) => typeof argument === "function");
     const listener = () =>
       onNext(source.constraints ? getQuerySnapshot(source) : getDocumentSnapshot(source));
-    backend.listeners.add(listener);
+    const notifyListener = () => act(listener);
+    backend.listeners.add(notifyListener);
     listener();
-    return () => backend.listeners.delete(listener);
+    return () => backend.listeners.delete(notifyListener);
   }),
 };
 

@@ -2,9 +2,11 @@ import { getImageUrl, type ImageVariant } from "@tamani/domain";
 import { Image } from "expo-image";
 import type { LucideIcon } from "lucide-react-native";
 import Drum from "lucide-react-native/icons/drum";
+import { useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { useRuntime } from "@/contexts/runtime";
 import { createThemedStyles } from "@/contexts/theme";
+import { useIsOnline } from "@/lib/network";
 import { Icon } from "../Icon";
 
 const FADE_MS = 150;
@@ -18,6 +20,27 @@ interface CoverProps extends ViewProps {
   placeholderSize?: keyof typeof PLACEHOLDER_ICON_SIZES;
 }
 
+function StoredImage({ imageId, variant }: { imageId: string; variant: ImageVariant }) {
+  const { functionsUrl } = useRuntime();
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <Image
+      // expo-image does not retry a download, so a failed image is mounted again on reconnection.
+      key={hasFailed && isOnline ? "retry" : "initial"}
+      source={getImageUrl(functionsUrl, imageId, variant)}
+      // The list that led here has usually cached the thumbnail.
+      placeholder={variant === "cover" ? getImageUrl(functionsUrl, imageId, "thumbnail") : null}
+      placeholderContentFit="cover"
+      recyclingKey={imageId}
+      transition={FADE_MS}
+      alt=""
+      onError={() => setHasFailed(true)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 /** A stored picture, sized by `style`, over a placeholder that shows while it is absent. */
 export function Cover({
   imageId,
@@ -29,21 +52,12 @@ export function Cover({
   ...props
 }: CoverProps) {
   const styles = useStyles();
-  const { functionsUrl } = useRuntime();
   return (
     <View style={[styles.frame, style]} {...props}>
       <View style={styles.placeholder}>
         <Icon icon={placeholderIcon} size={PLACEHOLDER_ICON_SIZES[placeholderSize]} color="price" />
       </View>
-      {imageId !== null && (
-        <Image
-          source={getImageUrl(functionsUrl, imageId, variant)}
-          recyclingKey={imageId}
-          transition={FADE_MS}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {imageId !== null && <StoredImage imageId={imageId} variant={variant} />}
       {children}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { RADII, SPACING } from "@/constants/layout";
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { Card } from "../Card";
 import { Cover } from "../Cover";
 import { EventStatusPill } from "../EventStatusPill";
@@ -25,14 +25,14 @@ export function EventCard({ event }: EventProps) {
             placeholderSize="large"
             style={styles.cover}
           >
-            <Row gap="xs" style={styles.pills}>
+            <Row gap="xs" isWrapping style={styles.pills}>
               <Pill label={t(`common.categories.${event.category}`)} tone="overlay" />
               <EventStatusPill event={event} />
             </Row>
           </Cover>
           <Stack gap="sm" style={styles.body}>
-            <Row justify="space-between" align="flex-start">
-              <Text variant="cardTitle" numberOfLines={2}>
+            <Row justify="space-between" align="flex-start" isWrapping>
+              <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
                 {event.title}
               </Text>
               <EventPrice event={event} />
@@ -77,7 +77,9 @@ export function CompactEventCard({ event }: EventProps) {
 export function EventCardSkeleton() {
   return (
     <Card isFlush>
-      <Skeleton height={190} radius={0} />
+      <View style={styles.cover}>
+        <Skeleton height="100%" radius={0} />
+      </View>
       <Stack gap="sm" style={styles.body}>
         <Skeleton width="70%" height={18} />
         <Skeleton width="45%" />
@@ -89,7 +91,9 @@ export function EventCardSkeleton() {
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 16 / 9 },
-  pills: { padding: SPACING.md },
+  pills: { padding: SPACING.md, marginRight: TOUCH_TARGET_SIZE + SPACING.xs },
+  // The price moves to its own line when it would leave the title less than this.
+  title: { flexGrow: 1, flexBasis: "52%" },
   body: { padding: SPACING.lg, paddingVertical: SPACING.md },
   coverHeart: { position: "absolute", top: SPACING.md, right: SPACING.md },
   compactCard: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },

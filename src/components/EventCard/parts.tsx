@@ -5,7 +5,6 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 import { useFormat } from "@/lib/format";
 import { InfoRow } from "../InfoRow";
@@ -35,25 +34,15 @@ export function EventLink({ event, children }: EventProps & { children: ReactNod
 
 export function EventDetails({ event }: EventProps) {
   const { formatVenue } = useFormat();
-  const { formatShortSchedule, formatDistance } = useEventFormat();
-  const distance = formatDistance(event);
+  const { formatShortSchedule, appendDistance } = useEventFormat();
   return (
     <Stack gap="xs">
-      <InfoRow icon={Calendar} text={formatShortSchedule(event)} numberOfLines={1} />
-      <Row gap="xs">
-        <Stack style={styles.shrinking}>
-          <InfoRow
-            icon={event.mode === "online" ? Video : MapPin}
-            text={formatVenue(event)}
-            numberOfLines={1}
-          />
-        </Stack>
-        {distance !== null && (
-          <Text variant="metadata" color="secondaryText" style={styles.fixed}>
-            · {distance}
-          </Text>
-        )}
-      </Row>
+      <InfoRow icon={Calendar} text={formatShortSchedule(event)} />
+      <InfoRow
+        icon={event.mode === "online" ? Video : MapPin}
+        text={appendDistance(formatVenue(event), event)}
+        numberOfLines={2}
+      />
     </Stack>
   );
 }
@@ -74,5 +63,3 @@ export function EventPrice({ event: { minPriceXof } }: EventProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ shrinking: { flexShrink: 1 }, fixed: { flexShrink: 0 } });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { Card } from "../Card";
 import { Cover } from "../Cover";
+import { Skeleton } from "../Skeleton";
 import { Row } from "../Stack";
 
 interface HeroProps {
@@ -39,6 +40,20 @@ export function Hero({
       </Cover>
       <Card isRaised style={styles.card}>
         {children}
+      </Card>
+    </View>
+  );
+}
+
+export function HeroSkeleton() {
+  return (
+    <View>
+      <View style={styles.cover}>
+        <Skeleton height="100%" radius={RADII.banner} />
+      </View>
+      <Card isRaised style={styles.card}>
+        <Skeleton width="70%" height={20} />
+        <Skeleton width="45%" />
       </Card>
     </View>
   );

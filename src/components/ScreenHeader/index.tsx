@@ -31,11 +31,11 @@ export function ScreenHeader({ title, accessory }: HeaderProps) {
   );
 }
 
-/** The header of a tab. */
+/** The header of a tab. Its title is large already, and leaves the room to the accessory. */
 export function TabHeader({ title, accessory }: HeaderProps) {
   return (
-    <Row justify="space-between" style={styles.tabHeader}>
-      <Text role="heading" variant="title" numberOfLines={1}>
+    <Row justify="space-between" isWrapping style={styles.tabHeader}>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1}>
         {title}
       </Text>
       {accessory}

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { Button, type ButtonProps } from "../Button";
 import { Row } from "../Stack";
 import { Text } from "../Text";
@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
     <Row justify="space-between" style={styles.header}>
-      <Text role="heading" variant="section">
+      <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
       {action && <Button variant="link" isCompact {...action} />}
@@ -20,4 +20,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: TOUCH_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_TARGET_SIZE },
+  title: { paddingVertical: SPACING.sm },
+});

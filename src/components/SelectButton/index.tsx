@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { StyleSheet } from "react-native";
+import { SPACING } from "@/constants/layout";
 import { useInputStyles } from "../Field/useInputStyles";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -35,7 +36,7 @@ export function SelectButton({
         variant="control"
         weight="regular"
         color={isEmpty ? "secondaryText" : "text"}
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {text}
       </Text>
@@ -44,4 +45,6 @@ export function SelectButton({
   );
 }
 
-const styles = StyleSheet.create({ button: { justifyContent: "space-between", gap: 4 } });
+const styles = StyleSheet.create({
+  button: { justifyContent: "space-between", gap: SPACING.xs, paddingVertical: SPACING.xs },
+});

@@ -14,7 +14,7 @@ const OPACITY_ANIMATION = {
 
 interface SkeletonProps {
   width?: DimensionValue;
-  height?: number;
+  height?: DimensionValue;
   radius?: number;
 }
 

@@ -13,6 +13,7 @@ import { useLocation } from "./location";
 
 type Schedule = Pick<EventSummary, "startsAt" | "endsAt" | "timeZone">;
 
+const MIN_DISTANCE_KM = 0.1;
 const MAX_PRECISE_DISTANCE_KM = 10;
 /** Beyond it, a date needs its year to be unambiguous. */
 const MAX_YEARLESS_INTERVAL_MS = 180 * DAY_MS;
@@ -71,16 +72,16 @@ export function useEventFormat() {
       return `${capitalizeText(day)}\n${hours.join(" – ")} (${zone})`;
     },
 
-    /** Returns null for an online event, and while the user's position is unknown. */
-    formatDistance(event: ListedEvent): string | null {
+    /** Returns `text` unchanged for an online event, and while the user's position is unknown. */
+    appendDistance(text: string, event: ListedEvent): string {
       const eventPosition = getEventPosition(event);
-      if (!position || !eventPosition) return null;
-      const distanceKm = getDistanceKm(position, eventPosition);
+      if (!position || !eventPosition) return text;
+      const distanceKm = Math.max(getDistanceKm(position, eventPosition), MIN_DISTANCE_KM);
       const figure =
         distanceKm < MAX_PRECISE_DISTANCE_KM
           ? distanceKm.toFixed(1).replace(".", t("discovery.decimalSeparator"))
           : formatInteger(Math.round(distanceKm));
-      return `${figure}\u00a0km`;
+      return `${text} ·\u00a0${figure}\u00a0km`;
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { AccountErrorCode } from "@tamani/domain";
 
 export const account = {
-  tagline: "Vos sorties, vos billets, vos votes.",
+  tagline: "Vos sorties, vos billets, vos\u00a0votes.",
   continueAsGuest: "Continuer en invité",
   continueWith: { google: "Continuer avec Google", apple: "Continuer avec Apple" },
   guestHint: "Achetez et votez même sans compte.",

@@ -1,7 +1,7 @@
 export const map = {
   label: "Carte des événements",
   recenter: "Centrer sur ma position",
-  searching: "Recherche des événements…",
+  searching: "Recherche en cours…",
   count_one: "{{count}} événement dans cette zone",
   count_other: "{{count}} événements dans cette zone",
   truncatedTitle: "Les {{eventCount}} prochains événements",
@@ -10,7 +10,7 @@ export const map = {
   emptyTitle: "Aucun événement dans cette zone",
   emptyMessage: "Déplacez la carte ou élargissez la vue.",
   showRegion: "Voir toute la région",
-  venueCount: "{{eventCount}} événements à cet endroit",
+  venueCount: "{{eventCount}} événements ici",
   offline: "La carte reviendra avec le réseau. Voici les événements déjà chargés.",
   loadFailedTitle: "Carte indisponible",
   loadFailed: "Voici les événements en liste.",

@@ -45,11 +45,11 @@ export const notifications = {
   },
   disabled: {
     title: "Rappels désactivés",
-    message: "Vous ne serez pas prévenu avant vos événements.",
+    message: "Vous ne recevrez aucun rappel avant vos événements.",
     action: "Activer les notifications",
   },
   requestable: {
-    title: "Soyez prévenu à temps",
+    title: "Ne ratez pas le début",
     message: "Recevez un rappel 24\u00a0h et 2\u00a0h avant vos événements, même sans réseau.",
     action: "Autoriser les notifications",
   },

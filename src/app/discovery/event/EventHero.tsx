@@ -23,7 +23,7 @@ const LONG_TITLE_LENGTH = 40;
 
 export function EventHero({ event }: { event: Event }) {
   const { t } = useTranslation();
-  const { formatFullSchedule, formatDistance } = useEventFormat();
+  const { formatFullSchedule, appendDistance } = useEventFormat();
   const { formatAddress } = useFormat();
   const shareLink = useShareLink();
   const isOnline = event.mode === "online";
@@ -53,10 +53,7 @@ export function EventHero({ event }: { event: Event }) {
         {event.title}
       </Text>
       <InfoRow icon={Calendar} text={schedule} />
-      <InfoRow
-        icon={isOnline ? Video : MapPin}
-        text={[address, formatDistance(event)].filter(Boolean).join(" · ")}
-      />
+      <InfoRow icon={isOnline ? Video : MapPin} text={appendDistance(address, event)} />
       {event.artists.length > 0 && <InfoRow icon={MicVocal} text={event.artists.join(", ")} />}
     </Hero>
   );

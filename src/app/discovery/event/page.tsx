@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ActionBar } from "@/components/ActionBar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { EventCardSkeleton } from "@/components/EventCard";
+import { HeroSkeleton } from "@/components/Hero";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -106,7 +106,7 @@ export function EventPage({ route }: StaticScreenProps<{ eventId: string }>) {
 
   const skeleton = (
     <Stack>
-      <EventCardSkeleton />
+      <HeroSkeleton />
       <RowSkeletons rowCount={2} />
     </Stack>
   );

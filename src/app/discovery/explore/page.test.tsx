@@ -1,7 +1,8 @@
 import { DomainError, listEventsContract } from "@tamani/domain";
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { mockFunction } from "@test/app/backend";
 import { buildListedEvent, findEventCard, mockEventList } from "@test/app/discovery";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 
 test("follows the cursor past empty pages to a match", async () => {
@@ -32,8 +33,8 @@ test("a new filter is combined with the earlier ones", async () => {
   const listEvents = mockEventList([]);
   await renderScreen("Explore", { params: { category: "show" } });
 
-  await fireEventAsync.press(screen.getByRole("button", { name: "Format" }));
-  await fireEventAsync.press(screen.getByRole("radio", { name: "Online" }));
+  await pressButton("Format");
+  await pressControl("Online", "radio");
 
   await screen.findByText("No results");
   expect(listEvents).toHaveBeenLastCalledWith(
@@ -45,7 +46,7 @@ test("the filters outlast a visit to another tab", async () => {
   const { navigation } = await renderScreen("Explore", { params: { category: "show" } });
 
   await act(async () => navigation.navigate("Home"));
-  await fireEventAsync.press(screen.getByRole("tab", { name: "Explore" }));
+  await pressControl("Explore", "tab");
 
   expect(screen.getByRole("button", { name: "Shows" })).toBeOnTheScreen();
 });

@@ -6,12 +6,13 @@ import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ChipGroup";
 import { EventCard, EventCardSkeleton } from "@/components/EventCard";
 import { CATEGORY_ICONS } from "@/components/EventCard/categoryIcons";
+import { HeroSkeleton } from "@/components/Hero";
 import { PagedList } from "@/components/PagedList";
 import { SectionHeader } from "@/components/SectionHeader";
 import { Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
 import { FeaturedCompetitions } from "../../voting/featured/FeaturedCompetitions";
-import { BannerSkeleton, FeaturedBanner } from "./FeaturedBanner";
+import { FeaturedBanner } from "./FeaturedBanner";
 import { useHomeEvents } from "./useHomeEvents";
 
 /** At the end of a list that keeps paging, the competitions would never be reached. */
@@ -79,7 +80,7 @@ export function EventFeed({ cityId, prompt, onChangeCity }: EventFeedProps) {
       header={
         <>
           {prompt}
-          {isFeaturedLoading && <BannerSkeleton />}
+          {isFeaturedLoading && <HeroSkeleton />}
           {featuredEvent && <FeaturedBanner event={featuredEvent} />}
           <Stack gap="xs">
             <ChipGroup options={categoryOptions} value={category} onChange={setCategory} />

@@ -6,11 +6,9 @@ import { CATEGORY_ICONS } from "@/components/EventCard/categoryIcons";
 import { Hero } from "@/components/Hero";
 import { Icon } from "@/components/Icon";
 import { Pill } from "@/components/Pill";
-import { Skeleton } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { RADII } from "@/constants/layout";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 
 export function FeaturedBanner({ event }: { event: ListedEvent }) {
@@ -44,8 +42,4 @@ export function FeaturedBanner({ event }: { event: ListedEvent }) {
       </Hero>
     </Touchable>
   );
-}
-
-export function BannerSkeleton() {
-  return <Skeleton height={252} radius={RADII.banner} />;
 }

@@ -1,8 +1,9 @@
 import { DAY_MS } from "@tamani/domain";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { STORED_CITY } from "@/lib/discovery/selectedCity";
 import { findEventCard, mockEventList } from "@test/app/discovery";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 
 jest.mock("expo-location", () => ({
@@ -41,7 +42,7 @@ test("shows the city picker when the user refuses the location", async () => {
   mockLocation("undetermined", "denied");
   await renderHome();
 
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Use my location" }));
+  await pressButton("Use my location");
 
   expect(await screen.findByRole("radio", { name: "Dakar" })).toBeOnTheScreen();
 });
@@ -55,6 +56,14 @@ test("lists the events around the nearest city, with their distance", async () =
   expect(listEvents).toHaveBeenCalledWith(
     expect.objectContaining({ cityIds: ["abidjan", "grand-bassam"] }),
   );
+});
+
+test("shows the smallest distance for an event at the user's position", async () => {
+  mockEventList([{ lat: PLATEAU.latitude, lng: PLATEAU.longitude }]);
+
+  await renderHome();
+
+  expect(await screen.findByText(/0\.1\skm/)).toBeOnTheScreen();
 });
 
 test.each([

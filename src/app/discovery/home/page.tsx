@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { CityPicker, CityPickerSheet } from "@/components/CityPicker";
 import { EventCardSkeleton } from "@/components/EventCard";
+import { HeroSkeleton } from "@/components/Hero";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useLocation } from "@/lib/discovery/location";
@@ -13,7 +14,6 @@ import {
   useSelectedCity,
 } from "@/lib/discovery/selectedCity";
 import { EventFeed } from "./EventFeed";
-import { BannerSkeleton } from "./FeaturedBanner";
 import { HomeHeader } from "./HomeHeader";
 import { LocationOption } from "./LocationOption";
 import { getLocationProblem } from "./locationProblem";
@@ -54,7 +54,7 @@ export function HomePage() {
       );
     return (
       <ScrollContent>
-        <BannerSkeleton />
+        <HeroSkeleton />
         <EventCardSkeleton />
       </ScrollContent>
     );
