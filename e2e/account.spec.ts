@@ -3,7 +3,14 @@ import { createCaller } from "../functions/src/runtime/caller";
 import { createTicketDocument, getTickets } from "../functions/src/tickets/ticketDocument";
 import { buildOrder, buildTicket } from "../test/builders";
 import { continueWithProvider, createMember, signInAs } from "./support/account";
-import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
+import {
+  blockBackend,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+  readStorage,
+} from "./support/app";
 import { serverContext } from "./support/backend";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
@@ -22,11 +29,6 @@ async function insertPurchase({ userId, ownerKey }) {
   await getOrders(firestore).doc(order.id).set(order);
   await getTickets(firestore).doc(ticket.id).set(ticket);
   return ticket;
-}
-
-/** Everything that the app has stored on the device, as one searchable text. */
-function readStorage(page) {
-  return page.evaluate(() => JSON.stringify({ ...localStorage }));
 }
 
 async function openProfileWithGuestTicket(page) {
@@ -92,14 +94,20 @@ test("signing out removes the member from the device", async ({ page }) => {
   expect(await readStorage(page)).not.toContain(ticket.qrSecret);
 });
 
-test("a session survives an offline restart, and can be ended offline", async ({ page }) => {
+test("a session survives an offline restart, and can be ended offline", async ({
+  page,
+  context,
+}) => {
   const { member } = await signInWithTicket(page);
   await blockBackend(page);
   await page.reload();
   await expect(getVisibleText(page, member.email)).toBeVisible();
   await expect(getVisibleText(page, "has expired")).toBeHidden();
 
+  await context.setOffline(true);
   await pressButton(page, "Sign out");
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+  await captureState(page, "profile-sign-out-offline");
   await pressButton(page, "Yes, sign out");
   await expect.poll(() => readStorage(page)).not.toContain(member.id);
 });

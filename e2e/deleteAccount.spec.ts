@@ -12,7 +12,7 @@ import {
   signInAs,
   signInAsNewMember,
 } from "./support/account";
-import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
+import { getVisibleText, openApp, openTab, pressButton, readStorage } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
@@ -27,10 +27,6 @@ async function openDeletion(page: Page) {
 async function answerApplePrompt(page: Page, email: string) {
   await page.getByRole("textbox", { name: "Test e-mail" }).fill(email);
   await pressButton(page, "Use this e-mail");
-}
-
-function readStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify({ ...localStorage }));
 }
 
 test("deleting an account clears both devices and keeps the order", async ({
@@ -117,4 +113,15 @@ test("a link asks for a sign-in, then warns of a pending order", async ({ page }
   await continueWithProvider(page, member.email);
   await expect(getVisibleText(page, /waiting for your payment/)).toBeVisible();
   await captureState(page, "delete-account-pending-order");
+});
+
+test("deletion is disabled offline", async ({ page, context }) => {
+  await signInAsNewMember(page);
+  await openDeletion(page);
+  await expect(getVisibleText(page, "What is deleted")).toBeVisible();
+
+  await context.setOffline(true);
+
+  await expect(page.getByRole("button", { name: "Delete my account" })).toBeDisabled();
+  await captureState(page, "delete-account-offline");
 });

@@ -1,10 +1,12 @@
 import { DAY_MS } from "@tamani/domain";
+import { PORTS } from "../dev/addresses";
 import { getEvents, getEventSecrets, getTicketTypes } from "../functions/src/events/collections";
 import { signInAsNewMember } from "./support/account";
-import { getVisibleText, openApp, pressButton } from "./support/app";
+import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { waitForCachedText } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { buyTickets } from "./support/purchase";
 import { captureState } from "./support/screenshots";
 
 const { firestore } = serverContext;
@@ -75,6 +77,38 @@ test("an online event shows its link only to someone with access", async ({ page
   await expect(guestPage.getByRole("button", { name: "Reserve" })).toBeVisible();
   await expect(getVisibleText(guestPage, "The link is for ticket holders only.")).toBeVisible();
   await captureState(guestPage, "event-online-locked");
+});
+
+test("a guest's ticket reveals an online event's link", async ({ page }) => {
+  const onlineUrl = "https://live.example.com/kora";
+  const { event } = await publishEvent({ mode: "online" });
+  await getEventSecrets(firestore).doc(event.id).set({ organizerId: event.organizerId, onlineUrl });
+  await buyTickets(page, event);
+
+  await page.goto(`/events/${event.id}`);
+
+  await expect(getVisibleText(page, onlineUrl)).toBeVisible();
+});
+
+test("an event shows its loading, error and offline states", async ({ page, context }) => {
+  const isFirestoreUrl = (url: URL) => url.port === String(PORTS.firestore);
+  await page.route(isFirestoreUrl, () => {});
+  await openApp(page, "/events/nuit-du-zouglou");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureState(page, "event-loading");
+
+  await blockBackend(page);
+  await page.reload();
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureState(page, "event-error");
+
+  await context.setOffline(true);
+  await expect(getVisibleText(page, "No connection")).toBeVisible();
+  await captureState(page, "event-offline-empty");
+
+  await page.unrouteAll();
+  await context.setOffline(false);
+  await expect(page.getByRole("heading", { name: "Nuit du Zouglou" })).toBeVisible();
 });
 
 test("a link to an unknown event leads on to Search", async ({ page }) => {

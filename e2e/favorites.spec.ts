@@ -1,6 +1,7 @@
-import { signInAs, signInAsNewMember } from "./support/account";
+import { createMember, signInAs, signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
-import { getEventCard } from "./support/discovery";
+import { serverContext } from "./support/backend";
+import { getEventCard, interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
 
@@ -11,7 +12,19 @@ async function addFavorite(page, title) {
   await expect(page.getByRole("button", { name: `Remove ${title} from favorites` })).toBeVisible();
 }
 
-test("a guest's favorites are readable after a restart without the backend", async ({ page }) => {
+/** Signs in a member whose one favorite was saved on another device. */
+async function openRemoteFavorites(page) {
+  const member = await createMember();
+  const favorite = { userId: member.id, eventId: "ngor-sunset", createdAt: Date.now() };
+  await serverContext.firestore.doc(`users/${member.id}/favorites/ngor-sunset`).set(favorite);
+  await signInAs(page, member);
+  await pressButton(page, "Favorites");
+}
+
+test("a guest's favorites are readable after a restart without the backend", async ({
+  page,
+  context,
+}) => {
   await openApp(page, "/favorites");
   await expect(getVisibleText(page, "Tap the heart on an event.")).toBeVisible();
   await captureState(page, "favorites-empty");
@@ -27,6 +40,9 @@ test("a guest's favorites are readable after a restart without the backend", asy
   await page.reload();
 
   await expect(getEventCard(page, TITLE)).toBeVisible();
+  await context.setOffline(true);
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+  await captureState(page, "favorites-offline");
 });
 
 test("a member's offline favorite outlasts a restart and reaches another device", async ({
@@ -50,4 +66,27 @@ test("a member's offline favorite outlasts a restart and reaches another device"
   await expect(getEventCard(otherPage, TITLE)).toBeVisible();
   await pressButton(otherPage, `Remove ${TITLE} from favorites`);
   await expect(getVisibleText(page, "Tap the heart on an event.")).toBeVisible();
+});
+
+test("favorites from another device show a skeleton while they download", async ({ page }) => {
+  const release = await interceptFunction(page, "listEventsById", "hold");
+  await openRemoteFavorites(page);
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureState(page, "favorites-loading");
+
+  await release();
+
+  await expect(getEventCard(page, "Ngor Sunset")).toBeVisible();
+});
+
+test("a failed download of favorites can be retried", async ({ page }) => {
+  const restore = await interceptFunction(page, "listEventsById", "abort");
+  await openRemoteFavorites(page);
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureState(page, "favorites-error");
+
+  await restore();
+  await pressButton(page, "Try again");
+
+  await expect(getEventCard(page, "Ngor Sunset")).toBeVisible();
 });

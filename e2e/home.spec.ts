@@ -1,4 +1,5 @@
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
+import { publishEvent } from "./support/backend";
 import {
   chooseOption,
   denyLocation,
@@ -79,6 +80,50 @@ test("a cold Home features a festival and transfers under 300 KB", async ({ page
 
   expect(Buffer.concat(await Promise.all(bodies)).length).toBeLessThan(MAX_COLD_HOME_BYTES);
   await captureState(page, "home-abidjan");
+});
+
+test("a category without events leads back to all of them", async ({ page }) => {
+  await presetCity(page, "bamako");
+  await openApp(page);
+  await chooseOption(page, "Ceremonies");
+  await expect(getVisibleText(page, "Nothing in this category")).toBeVisible();
+  await captureState(page, "home-empty-category");
+
+  await pressButton(page, "Show all categories");
+
+  await expect(getEventCard(page, "Grand bal poussière")).toBeVisible();
+});
+
+test("the featured competitions follow the first events", async ({ page }) => {
+  const title =
+    "Grande nuit internationale des musiques mandingues et des percussions d’Afrique de l’Ouest";
+  await publishEvent({ title, cityId: "kayes", coverImageId: null, minPriceXof: 150_000 });
+  await presetCity(page, "kayes");
+  await openApp(page);
+
+  await expect(page.getByRole("heading", { name: "Vote now" })).toBeVisible();
+  await getEventCard(page, title)
+    .first()
+    .evaluate((card) => card.scrollIntoView());
+  await captureState(page, "home-long-title-no-image");
+});
+
+test("a picture that failed offline loads on reconnection", async ({ page, context }) => {
+  const hasLoadedCover = () =>
+    [...document.images].some(({ src, naturalWidth }) => src.includes("getImage") && naturalWidth);
+  await presetCity(page, "bamako");
+  await page.route(/getImage/, (route) => route.abort());
+  const failure = page.waitForEvent("requestfailed", (request) => /getImage/.test(request.url()));
+  await openApp(page);
+  await failure;
+  await context.setOffline(true);
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+  await page.unroute(/getImage/);
+  expect(await page.evaluate(hasLoadedCover)).toBe(false);
+
+  await context.setOffline(false);
+
+  await page.waitForFunction(hasLoadedCover);
 });
 
 test("See all opens Search with Home's city and category", async ({ page }) => {

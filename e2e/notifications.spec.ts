@@ -8,7 +8,7 @@ import {
 import { buildEvent, buildOrder, buildTicket } from "../test/builders";
 import { insertHeldTicket } from "../test/functions/audience";
 import { createMember, signInAs, signInAsNewMember } from "./support/account";
-import { getVisibleText, openApp, pressButton } from "./support/app";
+import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent, runScheduledJobs, serverContext } from "./support/backend";
 import { expect, test } from "./support/fixtures";
 import { buyTickets } from "./support/purchase";
@@ -104,6 +104,23 @@ test("the job reminds a holder, and the entry opens the event", async ({ page })
   await pressButton(page, "Notifications, unread");
   await getRow(page, /It’s tomorrow/).click();
   await expect(page).toHaveURL(`/events/${event.id}`);
+});
+
+test("a guest's favorite is reminded until notifications are turned off", async ({ page }) => {
+  const { event } = await publishEvent();
+  const getReminderTimes = async () =>
+    (await getPushState(page)).scheduled.map(({ displayAt }) => displayAt);
+  await openApp(page, `/events/${event.id}`);
+  await pressButton(page, `Add ${event.title} to favorites`);
+  await expect
+    .poll(getReminderTimes)
+    .toEqual([event.startsAt - DAY_MS, event.startsAt - 2 * HOUR_MS]);
+
+  await pressButton(page, "Back");
+  await openTab(page, "Profile");
+  await page.getByRole("switch", { name: "Notifications" }).click();
+
+  await expect.poll(getReminderTimes).toEqual([]);
 });
 
 test("the inbox is paged, remembers what was read, and shows offline", async ({

@@ -4,7 +4,12 @@ import { format } from "date-fns/format";
 import { setDate } from "date-fns/setDate";
 import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent } from "./support/backend";
-import { chooseOption, createUniqueWord, getEventCard } from "./support/discovery";
+import {
+  chooseOption,
+  createUniqueWord,
+  getEventCard,
+  interceptFunction,
+} from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
 
@@ -51,6 +56,51 @@ test("search ignores case, accents and word order, and says when nothing matches
   await fillSearch(page, "kora");
   await expect(getVisibleText(page, "No connection")).toBeVisible();
   await captureState(page, "search-offline");
+});
+
+for (const [field, searchText] of [
+  ["an artist", "ndeye faye"],
+  ["a venue", "theatre ocean"],
+]) {
+  test(`a search by ${field} leads to the event`, async ({ page }) => {
+    await openApp(page, "/explore");
+    await expect(getEventCard(page, "Masques et mémoires")).toBeVisible();
+
+    await fillSearch(page, searchText);
+
+    await expect(getEventCard(page, "Masques et mémoires")).toBeHidden();
+    await getEventCard(page, "Sabar sur la Corniche").click();
+    await expect(page).toHaveURL("/events/sabar-sur-la-corniche");
+  });
+}
+
+test("the format filter keeps only online events", async ({ page }) => {
+  await openApp(page, "/explore?nearCityId=dakar");
+  await expect(getEventCard(page, "Ngor Sunset")).toBeVisible();
+
+  await pressButton(page, "Format");
+  await captureState(page, "search-format-sheet");
+  await chooseOption(page, "Online");
+
+  await expect(getEventCard(page, "Ngor Sunset")).toBeHidden();
+  await expect(getEventCard(page, "Atelier\\s: premiers pas à la kora")).toBeVisible();
+});
+
+test("search shows its loading and error states", async ({ page }) => {
+  const release = await interceptFunction(page, "listEvents", "hold");
+  await openApp(page, "/explore");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureState(page, "search-loading");
+  await release();
+
+  const restore = await interceptFunction(page, "listEvents", "abort");
+  await fillSearch(page, "sabar");
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureState(page, "search-error");
+  await restore();
+  await pressButton(page, "Try again");
+
+  await expect(getEventCard(page, "Sabar sur la Corniche")).toBeVisible();
 });
 
 test("a match behind a page of non-matches is found", async ({ page }) => {

@@ -27,6 +27,16 @@ test("French and the dark theme apply at once and survive a restart @check-09", 
   );
 });
 
+test("the system theme follows the device", async ({ page }) => {
+  await openApp(page, "/profile");
+  const heading = page.getByRole("heading", { name: "Settings" });
+  await expect(heading).not.toHaveCSS("color", DARK_THEME_TEXT_COLOR);
+
+  await page.emulateMedia({ colorScheme: "dark" });
+
+  await expect(heading).toHaveCSS("color", DARK_THEME_TEXT_COLOR);
+});
+
 test("a member's changes reach the server, also when made offline before a restart", async ({
   page,
 }) => {

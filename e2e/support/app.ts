@@ -39,3 +39,8 @@ export async function blockBackend(page: Page) {
   await page.route(isBackendUrl, (route) => route.abort());
   return () => page.unroute(isBackendUrl);
 }
+
+/** Everything that the app has stored on the device, as one searchable text. */
+export function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify({ ...localStorage }));
+}
