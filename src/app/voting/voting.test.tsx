@@ -9,6 +9,7 @@ import {
 import { mockFunction, setDocument } from "@test/app/backend";
 import { firestoreDouble } from "@test/app/firebaseDoubles";
 import { buildAttempt, mockOrderFunctions, setOrder, storeAttempt } from "@test/app/orders";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildOrder } from "@test/builders";
 import { buildCompetition, buildContestant, buildVotePack } from "@test/competitionBuilders";
@@ -51,10 +52,6 @@ function renderCompetition(params, options) {
 
 function findButton(name) {
   return screen.findByRole("button", { name });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await findButton(name));
 }
 
 beforeEach(() => {
@@ -145,6 +142,15 @@ describe("the vote sheet", () => {
     await pressButton("Pay 200 F CFA");
     await screen.findByText("Choose an operator.");
     expect(functions.createOrder).not.toHaveBeenCalled();
+  });
+
+  test("keeps a typed number when it is closed and reopened", async () => {
+    await renderCompetition({ contestantId: "aicha" }, lastVote);
+    await pressButton("Change");
+    fireEvent.changeText(await screen.findByLabelText("MTN MoMo number"), "05 99");
+    await pressButton("Close");
+    await pressButton("Vote for Moussa Diop");
+    expect(await screen.findByLabelText("MTN MoMo number")).toHaveDisplayValue("05 99");
   });
 
   test("shows the server's refusal", async () => {

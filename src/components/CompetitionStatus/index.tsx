@@ -16,10 +16,12 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import Radio from "lucide-react-native/icons/radio";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useCurrentTime } from "@/lib/clock";
 import { useFormat } from "@/lib/format";
 import { useIsOnline } from "@/lib/network";
 import { useClockOffset } from "@/lib/voting/phase";
+import { Icon } from "../Icon";
 import { InfoRow } from "../InfoRow";
 import { Pill } from "../Pill";
 import { Row } from "../Stack";
@@ -60,7 +62,15 @@ function Countdown({ time, label }: { time: number; label: "opensIn" | "closesIn
   const { t } = useTranslation();
   const now = useCurrentTime(useIsFocused() ? SECOND_MS : MINUTE_MS) + useClockOffset();
   const duration = formatDuration(t, Math.max(0, time - now));
-  return <InfoRow icon={Clock} text={t(`voting.${label}`, { duration })} />;
+  // Digits of varying width would wrap the line, and so resize its card, from one second to the next.
+  return (
+    <Row style={styles.countdown}>
+      <Icon icon={Clock} size={16} color="secondaryText" />
+      <Text variant="metadata" color="secondaryText" isTabular>
+        {t(`voting.${label}`, { duration })}
+      </Text>
+    </Row>
+  );
 }
 
 interface CompetitionStatusProps {
@@ -91,3 +101,5 @@ export function CompetitionStatus({ competition, phase }: CompetitionStatusProps
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { flexShrink: 1 } });

@@ -27,7 +27,7 @@ export function ContestantSummary({
         style={{ width: photoSize, height: photoSize, borderRadius: RADII.button }}
       />
       <Stack gap="none" isFlexible>
-        <Text variant="control" numberOfLines={2}>
+        <Text variant="control" numberOfLines={3}>
           {contestant.name}
         </Text>
         {children}

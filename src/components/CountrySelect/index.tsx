@@ -1,7 +1,9 @@
 import { countrySchema, getCallingCode, type Country } from "@tamani/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { OptionRow } from "../OptionRow";
 import { SelectButton } from "../SelectButton";
 import { Sheet } from "../Sheet";
@@ -15,6 +17,8 @@ interface CountrySelectProps {
 export function CountrySelect({ value, onChange }: CountrySelectProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isWindowNarrow = useIsWindowNarrow();
+  const callingCode = getCallingCode(value);
 
   function selectCountry(country: Country) {
     onChange(country);
@@ -25,7 +29,8 @@ export function CountrySelect({ value, onChange }: CountrySelectProps) {
     <>
       <SelectButton
         label={t("common.country")}
-        text={`${value} ${getCallingCode(value)}`}
+        text={isWindowNarrow ? callingCode : `${value} ${callingCode}`}
+        style={styles.button}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={t("common.country")} isOpen={isOpen} onClose={() => setIsOpen(false)}>
@@ -44,3 +49,5 @@ export function CountrySelect({ value, onChange }: CountrySelectProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.sm, gap: 0 } });

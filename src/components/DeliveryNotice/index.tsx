@@ -1,11 +1,11 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { ErrorNotice } from "../ErrorNotice";
-import { Notice } from "../Notice";
 import { useSettings } from "@/contexts/settings";
 import { useUpdateProfile } from "@/lib/account/profile";
 import { usePushPermission } from "@/lib/notifications/permission";
+import { ErrorNotice } from "../ErrorNotice";
+import { Notice } from "../Notice";
 
 type DeliveryProblem = "disabled" | "requestable" | "blocked";
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "@/constants/layout";
 import { Row } from "../Stack";
 import { Text } from "../Text";
 
@@ -9,7 +11,7 @@ interface DetailRowProps {
 /** A label and its value, as on a receipt. The value moves to its own line rather than wrap. */
 export function DetailRow({ label, value }: DetailRowProps) {
   return (
-    <Row justify="space-between" gap="xs" isWrapping>
+    <Row justify="space-between" gap="none" isWrapping style={styles.row}>
       <Text variant="metadata" color="secondaryText">
         {label}
       </Text>
@@ -19,3 +21,5 @@ export function DetailRow({ label, value }: DetailRowProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: SPACING.lg } });

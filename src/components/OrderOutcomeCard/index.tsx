@@ -41,6 +41,9 @@ const APPEARANCES: Record<
   CANCELLED: { icon: Ban, tone: "warning" },
 };
 
+/** A retry with the same account would fail again. */
+const ACCOUNT_OUTCOMES: OrderOutcome[] = ["LIMIT_REACHED", "ACCOUNT_NOT_USABLE"];
+
 interface OrderOutcomeCardProps {
   order: Order;
   outcome: OrderOutcome;
@@ -66,22 +69,24 @@ export function OrderOutcomeCard({ order, outcome, onRetried, onEdit }: OrderOut
 
   useEffect(() => playHaptic(tone), [tone]);
 
-  const retryActions = {
-    action: {
+  function getActions() {
+    if (!isRetryable(order)) {
+      const openReceipt = () => navigation.navigate("Receipt", { orderId: order.id });
+      return { action: { label: t("payment.openReceipt"), onPress: openReceipt } };
+    }
+    const retryAction = {
       label: t("common.retry"),
       isLoading: isSubmitting,
       isDisabled: !isOnline,
-      // An order that was placed on another device has no stored values to repeat.
-      onPress: () => (attempt ? submitOrder(attempt.values) : onEdit()),
-    },
-    secondaryAction: attempt && { label: t("payment.editOrder"), onPress: onEdit },
-  };
-  const receiptActions = {
-    action: {
-      label: t("payment.openReceipt"),
-      onPress: () => navigation.navigate("Receipt", { orderId: order.id }),
-    },
-  };
+    };
+    // An order that was placed on another device has no stored values to repeat.
+    if (!attempt) return { action: { ...retryAction, onPress: onEdit } };
+    const repeatAction = { ...retryAction, onPress: () => submitOrder(attempt.values) };
+    const editAction = { label: t("payment.editOrder"), onPress: onEdit };
+    return ACCOUNT_OUTCOMES.includes(outcome)
+      ? { action: editAction, secondaryAction: repeatAction }
+      : { action: repeatAction, secondaryAction: editAction };
+  }
 
   return (
     <StateCard
@@ -90,7 +95,7 @@ export function OrderOutcomeCard({ order, outcome, onRetried, onEdit }: OrderOut
       borderColor={tone}
       title={t(`payment.outcomes.${outcome}.title`, values)}
       message={t(`payment.outcomes.${outcome}.message`, values)}
-      {...(isRetryable(order) ? retryActions : receiptActions)}
+      {...getActions()}
     >
       {outcome === "EXPIRED" && order.isPaymentStarted && (
         <Notice tone="info" message={t("payment.latePayment")} />

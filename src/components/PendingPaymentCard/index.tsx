@@ -1,4 +1,4 @@
-import { formatPhoneNumber, type Operator, type Order } from "@tamani/domain";
+import type { Operator, Order } from "@tamani/domain";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,6 +7,7 @@ import { useFormat } from "@/lib/format";
 import { useIsOnline } from "@/lib/network";
 import { useOrderAttempts } from "@/lib/orders/attempts";
 import { hasPaymentPage, useIsPaymentStarting, useStartPayment } from "@/lib/orders/startPayment";
+import { formatUnbrokenPhone } from "@/lib/phone";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { Divider } from "../Divider";
@@ -50,9 +51,7 @@ export function PendingPaymentCard({
     operator: t(`common.operators.${operator}`),
     amount: formatAmount(order.amountXof),
     recipient: payment
-      ? t("payment.toPhone", {
-          phone: formatPhoneNumber(payment.payerPhone, "NATIONAL").replaceAll(" ", "\u00a0"),
-        })
+      ? t("payment.toPhone", { phone: formatUnbrokenPhone(payment.payerPhone, "NATIONAL") })
       : t("payment.toPayer"),
   };
   const startAction = {

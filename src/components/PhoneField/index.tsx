@@ -5,11 +5,16 @@ import {
   type FieldValues,
   type UseControllerProps,
 } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { createPhoneInput } from "@/lib/phone";
 import { CountrySelect } from "../CountrySelect";
 import { Field, type FieldProps } from "../Field";
 import { Input } from "../Input";
 import { Row } from "../Stack";
+
+/** Holds 10 digits in pairs, in points at the default text size. */
+const MIN_INPUT_WIDTH = 132;
 
 type PhoneFieldProps<Values extends FieldValues, Output> = Pick<
   UseControllerProps<Values, FieldPath<Values>, Output>,
@@ -29,6 +34,7 @@ export function PhoneField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const phone: PhoneInput = value;
+  const { fontScale } = useWindowDimensions();
 
   /** The calling code of an international number overrides the picker. */
   function changePhone({ text, country }: PhoneInput) {
@@ -36,9 +42,16 @@ export function PhoneField<Values extends FieldValues, Output>({
     onChange({ text, country: "country" in result ? result.country : country });
   }
 
+  /** Not done while typing, because the start of a number can be valid too. */
+  function formatPhone() {
+    const result = normalizePhoneNumber(phone.text, phone.country);
+    if ("e164" in result) onChange(createPhoneInput(result.e164, result.country));
+    onBlur();
+  }
+
   return (
     <Field label={label} hint={hint} errorCode={error?.message}>
-      <Row>
+      <Row gap="xs" isWrapping>
         <CountrySelect
           value={phone.country}
           onChange={(country) => changePhone({ ...phone, country })}
@@ -48,15 +61,15 @@ export function PhoneField<Values extends FieldValues, Output>({
           label={label}
           value={phone.text}
           onChangeText={(text) => changePhone({ ...phone, text })}
-          onBlur={onBlur}
+          onBlur={formatPhone}
           isInvalid={error !== undefined}
           inputMode="tel"
           autoComplete="tel"
-          frameStyle={styles.number}
+          frameStyle={[styles.number, { minWidth: MIN_INPUT_WIDTH * fontScale }]}
         />
       </Row>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ number: { flex: 1 } });
+const styles = StyleSheet.create({ number: { flex: 1, paddingHorizontal: SPACING.sm } });

@@ -1,23 +1,21 @@
 import Check from "lucide-react-native/icons/check";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/contexts/theme";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 
 const STEPS = ["tickets", "review", "payment"] as const;
-/** In points at the default text size. A narrower window labels only the current step. */
-const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 /** The three steps of a ticket purchase. */
 export function StepStrip({ step }: { step: (typeof STEPS)[number] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasAllLabels = width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
+  const hasAllLabels = !useIsWindowNarrow();
   const currentIndex = STEPS.indexOf(step);
   return (
     <Card

@@ -8,7 +8,7 @@ import {
 import { useEffect } from "react";
 import { z } from "zod";
 import { useRuntime, useStoredValue } from "@/contexts/runtime";
-import { getOwnerKeyPrefix, useMember } from "@/contexts/session";
+import { getOwnerKeyPrefix, useMemberId } from "@/contexts/session";
 import type { StoredValue } from "@/services/deviceStore";
 import { useCallablePages, useCallableQuery } from "../callableHooks";
 
@@ -32,7 +32,7 @@ function selectOrders({ orders }: ResponseOf<typeof listOrdersContract>): Order[
 /** The caller's orders, newest first. They are fetched again whenever `isVisible` becomes true. */
 export function useOrderHistory(isVisible: boolean) {
   const { deviceStore } = useRuntime();
-  const userId = useMember()?.id ?? null;
+  const userId = useMemberId();
   const storedOrders = useStoredValue(defineStoredOrders(userId));
   const query = useCallablePages(listOrdersContract, {}, selectOrders, {
     enabled: isVisible,
@@ -55,7 +55,7 @@ export type Receipt = ResponseOf<typeof getReceiptContract>;
 
 /** Until the server answers, `data` holds History's copy of the order and `isPartial` is true. */
 export function useReceipt(orderId: string) {
-  const storedOrders = useStoredValue(defineStoredOrders(useMember()?.id ?? null));
+  const storedOrders = useStoredValue(defineStoredOrders(useMemberId()));
   const query = useCallableQuery(getReceiptContract, { orderId }, { staleTime: 0 });
   const order = storedOrders.find(({ id }) => id === orderId);
   const data: Receipt | undefined =

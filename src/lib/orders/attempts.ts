@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo } from "react";
 import { z } from "zod";
 import { useRuntime, useStoredValue } from "@/contexts/runtime";
-import { getOwnerKeyPrefix, useMember } from "@/contexts/session";
+import { getOwnerKeyPrefix, useMemberId } from "@/contexts/session";
 import type { DeviceStore, StoredValue } from "@/services/deviceStore";
 
 const MAX_ATTEMPT_COUNT = 20;
@@ -101,13 +101,13 @@ export async function moveGuestAttempts(deviceStore: DeviceStore, userId: string
 
 export function useAttemptStore() {
   const { deviceStore } = useRuntime();
-  const userId = useMember()?.id ?? null;
+  const userId = useMemberId();
   return useMemo(() => createAttemptStore(deviceStore, userId), [deviceStore, userId]);
 }
 
 /** The recent attempts of the member and of this device's guest, newest first. */
 export function useOrderAttempts(): OrderAttempt[] {
-  const ownAttempts = useStoredValue(getStoredAttempts(useMember()?.id ?? null));
+  const ownAttempts = useStoredValue(getStoredAttempts(useMemberId()));
   const guestAttempts = useStoredValue(getStoredAttempts(null));
   return useMemo(
     () => [...new Set([...ownAttempts, ...guestAttempts])].sort(compareByNewest),

@@ -10,6 +10,10 @@ import { useSyncExternalStore } from "react";
 import { useRuntime } from "@/contexts/runtime";
 import { callFunction } from "../callFunction";
 
+export function hasRanking(phase: CompetitionPhase): boolean {
+  return phase !== "upcoming" && phase !== "cancelled";
+}
+
 /** Server time minus device time; 0 until the server has answered. */
 export function useClockOffset(): number {
   const runtime = useRuntime();

@@ -1,7 +1,7 @@
 import { listTicketsContract } from "@tamani/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useRuntime, type Runtime } from "@/contexts/runtime";
-import { useMember } from "@/contexts/session";
+import { useMemberId } from "@/contexts/session";
 import { downloadTickets } from "./downloadTickets";
 import { listWalletTickets, readWallet, updateWallet } from "./walletStore";
 import { getWalletOwners } from "./walletTickets";
@@ -30,7 +30,7 @@ async function syncWallet(runtime: Runtime, memberId: string | null, signal: Abo
  */
 export function useWalletSync() {
   const runtime = useRuntime();
-  const memberId = useMember()?.id ?? null;
+  const memberId = useMemberId();
   return useQuery({
     queryKey: [listTicketsContract.name, memberId],
     queryFn: ({ signal }) => syncWallet(runtime, memberId, signal),

@@ -1,7 +1,7 @@
 import type { Ticket } from "@tamani/domain";
 import { useMemo, useSyncExternalStore } from "react";
 import { useRuntime } from "@/contexts/runtime";
-import { useMember } from "@/contexts/session";
+import { useMemberId } from "@/contexts/session";
 import type { DeviceStore } from "@/services/deviceStore";
 import { listWalletTickets, readWallet, type WalletSnapshot } from "./walletStore";
 
@@ -27,7 +27,7 @@ function createTicketReader(deviceStore: DeviceStore, memberId: string | null) {
 /** Returns the tickets stored on the device, oldest first, without the network or Auth. */
 export function useWalletTickets(): Ticket[] {
   const { deviceStore } = useRuntime();
-  const memberId = useMember()?.id ?? null;
+  const memberId = useMemberId();
   const readTickets = useMemo(
     () => createTicketReader(deviceStore, memberId),
     [deviceStore, memberId],

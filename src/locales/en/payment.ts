@@ -44,7 +44,7 @@ export const payment: typeof french.payment = {
   },
   noPrompt: "Nothing received? Look for the pending request in the {{operator}} menu.",
   reserved_one: "Your ticket is reserved.",
-  reserved_other: "Your {{count}} tickets are reserved.",
+  reserved_other: "Your {{count}}\u00a0tickets are reserved.",
   ticketsAppear_one: "Your ticket appears here",
   ticketsAppear_other: "Your tickets appear here",
   payNow: "Pay now",
@@ -128,5 +128,5 @@ export const payment: typeof french.payment = {
   editOrder: "Change the order",
   openReceipt: "View the receipt",
   unknownTitle: "Order not found",
-  unknownMessage: "Open it on the phone, or with the account, that placed it.",
+  unknownMessage: "Open it with the phone or the account that placed it.",
 };

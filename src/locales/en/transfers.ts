@@ -27,7 +27,7 @@ export const transfers: typeof french.transfers = {
   },
   list: {
     title: "Pending transfers",
-    introduction: "No SMS? Your friend can ask for a new code in Tickets, then Receive a ticket.",
+    introduction: "No SMS? Your friend can ask for a new code in Tickets › Receive a ticket.",
     emptyTitle: "No pending transfers",
     emptyMessage: "A ticket that you send to a number stays here until your friend claims it.",
     guestTitle: "Sign in first",

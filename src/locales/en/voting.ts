@@ -37,9 +37,9 @@ export const voting: typeof french.voting = {
     cancelled: "Cancelled",
   },
   duration: {
-    days: "{{major}}\u00a0d {{minor}}\u00a0h",
-    hours: "{{major}}\u00a0h {{minor}}\u00a0min",
-    minutes: "{{major}}\u00a0min {{minor}}\u00a0s",
+    days: "{{major}}\u00a0d\u00a0{{minor}}\u00a0h",
+    hours: "{{major}}\u00a0h\u00a0{{minor}}\u00a0min",
+    minutes: "{{major}}\u00a0min\u00a0{{minor}}\u00a0s",
   },
   opensIn: "Opens in {{duration}}",
   closesIn: "Closes in {{duration}}",

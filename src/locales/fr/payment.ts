@@ -42,7 +42,7 @@ export const payment = {
   },
   noPrompt: "Rien reçu\u00a0? Cherchez la demande en attente dans le menu {{operator}}.",
   reserved_one: "Votre place est réservée.",
-  reserved_other: "Vos {{count}} places sont réservées.",
+  reserved_other: "Vos {{count}}\u00a0places sont réservées.",
   ticketsAppear_one: "Votre billet s’affiche ici",
   ticketsAppear_other: "Vos billets s’affichent ici",
   payNow: "Payer maintenant",
@@ -56,7 +56,7 @@ export const payment = {
   savingTitle_one: "Votre billet arrive",
   savingTitle_other: "Vos billets arrivent",
   savingMessage:
-    "Commande confirmée. Nous l’enregistrons sur ce téléphone, pour entrer même sans réseau.",
+    "Commande confirmée. Nous l’enregistrons sur ce téléphone\u00a0: vous entrerez même sans réseau.",
   savingOffline: "Le téléchargement reprendra au retour du réseau.",
   ticketsReady_one: "C’est confirmé\u00a0! Votre billet est prêt.",
   ticketsReady_other: "C’est confirmé\u00a0! Vos {{count}} billets sont prêts.",

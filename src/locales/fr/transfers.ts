@@ -18,7 +18,7 @@ export const transfers = {
   },
   confirm: "Transférer le billet",
   editRecipient: "Changer de destinataire",
-  offline: "Le transfert demande une connexion. Votre billet reste disponible.",
+  offline: "Le transfert nécessite une connexion. Votre billet reste disponible.",
   unknownOutcome:
     "La réponse n’est pas arrivée, et le billet est peut-être parti. Réessayez\u00a0: il ne sera pas envoyé deux fois.",
   doneTitle: "Billet transféré",
@@ -31,7 +31,7 @@ export const transfers = {
   list: {
     title: "Transferts en attente",
     introduction:
-      "SMS non reçu\u00a0? Votre proche peut demander un nouveau code dans Billets, puis Recevoir un billet.",
+      "SMS non reçu\u00a0? Votre proche peut demander un nouveau code dans Billets › Recevoir un billet.",
     emptyTitle: "Aucun transfert en attente",
     emptyMessage: "Un billet envoyé à un numéro reste ici jusqu’à ce que votre proche le récupère.",
     guestTitle: "Connectez-vous",
@@ -45,7 +45,7 @@ export const transfers = {
       "Le {{phone}} ne pourra plus récupérer ce billet. Il vous revient avec un nouveau code QR.",
     cancelConfirm: "Reprendre mon billet",
     keep: "Garder le transfert",
-    cancelled: "Transfert annulé. Le billet revient dans vos billets.",
+    cancelled: "Transfert annulé. Votre billet vous revient.",
   },
 };
 

@@ -37,9 +37,9 @@ export const voting = {
     cancelled: "Annulé",
   },
   duration: {
-    days: "{{major}}\u00a0j {{minor}}\u00a0h",
-    hours: "{{major}}\u00a0h {{minor}}\u00a0min",
-    minutes: "{{major}}\u00a0min {{minor}}\u00a0s",
+    days: "{{major}}\u00a0j\u00a0{{minor}}\u00a0h",
+    hours: "{{major}}\u00a0h\u00a0{{minor}}\u00a0min",
+    minutes: "{{major}}\u00a0min\u00a0{{minor}}\u00a0s",
   },
   opensIn: "Ouverture dans {{duration}}",
   closesIn: "Clôture dans {{duration}}",
@@ -123,11 +123,11 @@ export const voting = {
     recount: {
       title: "Recompter les votes",
       message: "Additionne les lignes du registre et les compare au total de chaque candidat.",
-      start: "Lancer le recomptage",
+      start: "Recompter",
       match: "Tous les totaux correspondent au registre.",
       mismatch:
         "Un total ne correspond pas au registre. Exportez le registre et prévenez l’organisateur.",
-      line: "Classement\u00a0: {{votes, integer}} · Registre\u00a0: {{recountedVotes, integer}}",
+      line: "Classement\u00a0: {{votes, integer}} · Registre\u00a0:\u00a0{{recountedVotes, integer}}",
     },
     rules: {
       title: "Les règles",
@@ -146,7 +146,7 @@ export const voting = {
     export: {
       title: "Refaire le calcul vous-même",
       message:
-        "Le fichier contient toutes les lignes, dans l’ordre. Additionnez les votes par candidat\u00a0; à égalité, la dernière ligne la plus ancienne l’emporte.",
+        "Le fichier contient toutes les lignes, dans l’ordre. Additionnez les votes par candidat\u00a0; à égalité, celui dont la dernière ligne vient en premier l’emporte.",
       start: "Exporter en CSV",
       fileName: "Votes {{name}}",
     },

@@ -61,7 +61,7 @@ export const wallet = {
       title: "Retrouver mes billets",
       heading: "Nouveau téléphone\u00a0?",
       message:
-        "Saisissez le numéro donné lors de l’achat. Un code SMS vous permet de ramener vos billets ici.",
+        "Saisissez le numéro donné lors de l’achat. Vous recevrez un code par SMS pour récupérer vos billets.",
     },
     transfer: {
       title: "Recevoir un billet",

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { getErrorCode, getRemainingCount, type Event, type TicketType } from "@tamani/domain";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,12 +17,11 @@ import { useIsOnline } from "@/lib/network";
 import { useOrderAttempts } from "@/lib/orders/attempts";
 import { useOperators } from "@/lib/orders/paymentForm";
 import { useSubmitOrder } from "@/lib/orders/submitOrder";
+import { useStepBack } from "@/lib/stepBack";
 import { useCheckoutForm } from "./checkoutForm";
 import { ReviewStep } from "./ReviewStep";
 import { getStockProblem, useSelection, type SelectionParams } from "./selection";
 import { TicketsStep } from "./TicketsStep";
-
-const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 
 interface CheckoutFlowProps {
   event: Event;
@@ -72,10 +71,7 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
     setStep("tickets");
   }
 
-  usePreventRemove(step === "review", ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) showTicketsStep();
-    else navigation.dispatch(action);
-  });
+  useStepBack(step === "review", showTicketsStep);
 
   function submitForm() {
     void checkoutForm.form.handleSubmit(
@@ -126,6 +122,8 @@ export function CheckoutFlow({ event, ticketTypes, selectionParams, now }: Check
 
   return (
     <Screen
+      // The action bar says what being offline means here.
+      hasOfflineBanner={false}
       header={<ScreenHeader title={t("checkout.title")} />}
       footer={
         <>

@@ -16,7 +16,7 @@ import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { Toggle } from "@/components/Toggle";
 import { useMember } from "@/contexts/session";
-import { useFormat } from "@/lib/format";
+import { useTicketSummaryFormat } from "@/lib/wallet/ticketSummary";
 import type { CheckoutForm } from "./checkoutForm";
 import type { Selection } from "./selection";
 
@@ -30,10 +30,9 @@ interface ReviewStepProps {
 
 export function ReviewStep({ event, selection, checkoutForm, isFree, onEdit }: ReviewStepProps) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const formatSummary = useTicketSummaryFormat();
   const isGuest = useMember() === null;
   const { form, isPaidByOther, setIsPaidByOther } = checkoutForm;
-  const date = formatTime(event.startsAt, event.timeZone, "shortDate").replaceAll(" ", "\u00a0");
   const { ticketType, quantity } = selection;
 
   const nameField = (
@@ -53,7 +52,7 @@ export function ReviewStep({ event, selection, checkoutForm, isFree, onEdit }: R
       <SummaryCard
         imageId={event.coverImageId}
         title={event.title}
-        subtitle={ticketType ? `${quantity} × ${ticketType.name} · ${date}` : date}
+        subtitle={formatSummary(ticketType && `${quantity} × ${ticketType.name}`, event)}
         accessory={
           <IconButton
             isPlain

@@ -12,11 +12,11 @@ import { z } from "zod";
 import { useMember } from "@/contexts/session";
 import { useOrderAttempts } from "@/lib/orders/attempts";
 import {
-  createPhoneInput,
   getPaymentDefaults,
   paymentFormSchema,
   type PaymentFormValues,
 } from "@/lib/orders/paymentForm";
+import { createPhoneInput } from "@/lib/phone";
 
 /** A hidden field keeps what was typed in it, but is neither validated nor sent. */
 function createHiddenFieldSchema<Input>() {

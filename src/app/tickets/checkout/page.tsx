@@ -4,6 +4,7 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
+import { Card } from "@/components/Card";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -36,7 +37,12 @@ function CheckoutSkeleton() {
   return (
     <Stack>
       <Skeleton height={46} radius={RADII.card} />
-      <RowSkeletons rowCount={3} />
+      <RowSkeletons rowCount={1} />
+      <Card>
+        <Skeleton width="55%" height={20} />
+        <Skeleton height={128} radius={RADII.button} />
+        <Skeleton height={64} radius={RADII.button} />
+      </Card>
     </Stack>
   );
 }

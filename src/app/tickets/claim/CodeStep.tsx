@@ -13,7 +13,7 @@ import { FONTS } from "@/constants/typography";
 import { useSettings } from "@/contexts/settings";
 import { useToast } from "@/contexts/toast";
 import { useCurrentTime } from "@/lib/clock";
-import { formatUnbrokenPhone } from "@/lib/transfers/recipientFormat";
+import { formatUnbrokenPhone } from "@/lib/phone";
 import { useClaimTickets, useRequestClaimCode } from "@/lib/wallet/claim";
 import { playHaptic } from "@/services/haptics";
 import { StepCard } from "./StepCard";

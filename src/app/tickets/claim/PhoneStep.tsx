@@ -14,7 +14,7 @@ import { ListRow } from "@/components/ListRow";
 import { PhoneField } from "@/components/PhoneField";
 import { useMember } from "@/contexts/session";
 import { useSettings } from "@/contexts/settings";
-import { createPhoneInput } from "@/lib/orders/paymentForm";
+import { createPhoneInput, useDefaultCountry } from "@/lib/phone";
 import { useRequestClaimCode } from "@/lib/wallet/claim";
 import { StepCard } from "./StepCard";
 
@@ -32,10 +32,11 @@ export function PhoneStep({ purpose, initialPhone, onContinue }: PhoneStepProps)
   const navigation = useNavigation();
   const { locale } = useSettings();
   const isGuest = useMember() === null;
+  const defaultCountry = useDefaultCountry();
   const codeRequest = useRequestClaimCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { phone: createPhoneInput(initialPhone, "CI") },
+    defaultValues: { phone: createPhoneInput(initialPhone, defaultCountry) },
   });
 
   const requestCode = {

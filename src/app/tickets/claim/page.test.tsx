@@ -5,15 +5,17 @@ import {
   requestClaimCodeContract,
 } from "@tamani/domain";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildTicket } from "@test/builders";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { STORED_CITY } from "@/lib/discovery/selectedCity";
 
 const PHONE = "+2250501234567";
 
 async function submitField(label, text, buttonName) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await userEvent.press(screen.getByRole("button", { name: buttonName }));
+  await pressButton(buttonName);
 }
 
 async function submitPhone({
@@ -41,6 +43,27 @@ test("requests a code for the number as typed", async () => {
   expect(requestCode.mock.calls).toEqual([[{ phone: PHONE, purpose: "recovery", locale: "en" }]]);
 });
 
+test("reads a national number in the country of the selected city", async () => {
+  const requestCode = mockFunction(requestClaimCodeContract, () => ({}));
+  await renderScreen("Claim", {
+    params: { purpose: "recovery" },
+    prepare: ({ deviceStore }) =>
+      deviceStore.set(STORED_CITY, { cityId: "cotonou", source: "picker" }),
+  });
+  await submitField("Phone number", "01 97 12 34 56", "Send me a code");
+  await screen.findByText("Enter the code");
+  expect(requestCode.mock.calls).toMatchObject([[{ phone: "+2290197123456" }]]);
+});
+
+test("back returns from the code to the typed number", async () => {
+  const { navigation } = await renderScreen("Home");
+  act(() => navigation.navigate("Claim", { purpose: "transfer" }));
+  await submitField("Phone number", "+221 77 123 45 67", "I already have a code");
+  await screen.findByText("Enter the code");
+  act(() => navigation.goBack());
+  expect(await screen.findByLabelText("Phone number")).toHaveDisplayValue("77 123 45 67");
+});
+
 test("requests nothing for an invalid number", async () => {
   const requestCode = await submitPhone({ phone: "05 01" });
   expect(await screen.findByText(/This number isn’t valid/)).toBeOnTheScreen();
@@ -63,7 +86,7 @@ test("sends a transfer's recipient a new code only on request", async () => {
     purpose: "transfer",
     buttonName: "I already have a code",
   });
-  await userEvent.press(await screen.findByRole("button", { name: "Send a new code" }));
+  await pressButton("Send a new code");
   await screen.findByText("New code requested");
   expect(requestCode.mock.calls).toEqual([[{ phone: PHONE, purpose: "transfer", locale: "en" }]]);
 });
@@ -98,12 +121,12 @@ test("shows the wallet as loading, not empty, until the claimed tickets arrive",
   mockFunction(listTicketsContract, () => ({ tickets: [], nextCursor: null }));
   mockFunction(claimTicketsContract, () => ({ ticketCount: 1 }));
   await renderScreen("Wallet");
-  await userEvent.press(await screen.findByRole("button", { name: "Receive a ticket" }));
+  await pressButton("Receive a ticket");
   const responders = [];
   mockFunction(listTicketsContract, () => new Promise((resolve) => responders.push(resolve)));
   await submitField("Phone number", PHONE, "I already have a code");
   await submitField("8-digit code", "01234567", "Get my tickets");
-  await userEvent.press(await screen.findByRole("button", { name: "See my tickets" }));
+  await pressButton("See my tickets");
   expect(await screen.findByRole("progressbar")).toBeOnTheScreen();
   responders.at(-1)({ tickets: [buildTicket()], nextCursor: null });
   expect(await screen.findByText("Nuit du Zouglou")).toBeOnTheScreen();

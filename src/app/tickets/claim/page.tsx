@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
+import { useStepBack } from "@/lib/stepBack";
 import { ClaimOutcome } from "./ClaimOutcome";
 import { CodeStep } from "./CodeStep";
 import { PhoneStep } from "./PhoneStep";
@@ -18,6 +19,13 @@ export function ClaimPage({ route }: StaticScreenProps<{ purpose: ClaimPurpose }
   const { t } = useTranslation();
   const purpose = claimPurposeSchema.catch("recovery").parse(route.params.purpose);
   const [step, setStep] = useState<Step>({ name: "phone", phone: null });
+
+  function showPhoneStep() {
+    if (step.name === "code") setStep({ name: "phone", phone: step.phone });
+  }
+
+  useStepBack(step.name === "code", showPhoneStep);
+
   return (
     <Screen header={<ScreenHeader title={t(`wallet.claim.${purpose}.title`)} />}>
       <ScrollContent>
@@ -34,7 +42,7 @@ export function ClaimPage({ route }: StaticScreenProps<{ purpose: ClaimPurpose }
             phone={step.phone}
             requestedAt={step.requestedAt}
             onResent={(requestedAt) => setStep({ ...step, requestedAt })}
-            onChangePhone={() => setStep({ name: "phone", phone: step.phone })}
+            onChangePhone={showPhoneStep}
             onClaimed={(ticketCount) => setStep({ name: "outcome", ticketCount })}
           />
         )}

@@ -6,18 +6,18 @@ import { PendingPaymentCard } from "@/components/PendingPaymentCard";
 import { CheckPaymentButton } from "@/components/PendingPaymentCard/CheckPaymentButton";
 import { StepStrip } from "@/components/StepStrip";
 import { SummaryCard } from "@/components/SummaryCard";
-import { useFormat } from "@/lib/format";
 import { formatOrderItem } from "@/lib/history/orderDisplay";
 import { useMarkOutcomeShown } from "@/lib/orders/attempts";
 import type { OrderQuery } from "@/lib/orders/order";
 import { getOrderOutcome, isRetryable } from "@/lib/orders/outcome";
+import { useTicketSummaryFormat } from "@/lib/wallet/ticketSummary";
 import { VoteCountedCard } from "../../voting/voteStatus/VoteCountedCard";
 import { PaidCard } from "./PaidCard";
 
 /** What the screen does differently for tickets and for votes. */
 function useKindDetails(order: Order) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const formatSummary = useTicketSummaryFormat();
   const { quantity: count } = order;
   if (order.kind === "vote") {
     const { competitionId, contestantId } = order;
@@ -29,11 +29,11 @@ function useKindDetails(order: Order) {
       editAction: StackActions.popTo("Competition", { competitionId, contestantId }),
     };
   }
-  const { eventId, ticketTypeId, itemName, eventStartsAt, timeZone } = order;
+  const { eventId, ticketTypeId, eventStartsAt, timeZone } = order;
   return {
     note: t("payment.reserved", { count }),
     lastInstruction: t("payment.ticketsAppear", { count }),
-    subtitle: `${count} × ${itemName} · ${formatTime(eventStartsAt, timeZone, "shortDate")}`,
+    subtitle: formatSummary(formatOrderItem(t, order), { startsAt: eventStartsAt, timeZone }),
     paidCard: <PaidCard order={order} />,
     editAction: StackActions.replace("Checkout", {
       eventId,

@@ -1,9 +1,10 @@
 import { DomainError, HOUR_MS, listTicketsContract, MINUTE_MS } from "@tamani/domain";
 import { mockFunction, setDocument } from "@test/app/backend";
 import { buildAttempt, mockOrderFunctions, setOrder, storeAttempt } from "@test/app/orders";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildOrder, buildTicket, buildTicketType, buildUser } from "@test/builders";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { getStoredAttempts } from "@/lib/orders/attempts";
 
@@ -18,10 +19,6 @@ function renderPayment(orderOverrides, options) {
     prepare: storeAttempt(),
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 beforeEach(() => {
@@ -88,6 +85,13 @@ describe("an outcome", () => {
     await renderPayment(order);
     await screen.findByText(title);
     expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  });
+
+  test("an unusable account offers to change the order first", async () => {
+    const order = { status: "failed", failureCode: "ACCOUNT_NOT_USABLE" };
+    await renderPayment(order, { prepare: storeAttempt() });
+    const [firstButton] = await screen.findAllByRole("button", { name: /Try again|Change the/ });
+    expect(firstButton).toHaveAccessibleName("Change the order");
   });
 
   test("a retry sends the same values under a new key", async () => {

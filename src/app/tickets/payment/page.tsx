@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
@@ -10,6 +10,7 @@ import { RowSkeletons, Skeleton } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { StateCard } from "@/components/StateCard";
 import { useOrder } from "@/lib/orders/order";
+import { useOpenWallet } from "@/lib/wallet/walletNavigation";
 import { OrderStatus } from "./OrderStatus";
 
 function PaymentSkeleton() {
@@ -30,10 +31,14 @@ function PaymentSkeleton() {
 
 export function PaymentPage({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openWallet = useOpenWallet();
   const query = useOrder(route.params.orderId);
   return (
-    <Screen header={<ScreenHeader title={t("payment.title")} />}>
+    <Screen
+      // The banner says that tickets are available, which this order's may not be yet.
+      hasOfflineBanner={false}
+      header={<ScreenHeader title={t("payment.title")} />}
+    >
       <ScrollContent>
         <QueryView query={query} skeleton={<PaymentSkeleton />}>
           {(order) =>
@@ -47,7 +52,7 @@ export function PaymentPage({ route }: StaticScreenProps<{ orderId: string }>) {
                 message={t("payment.unknownMessage")}
                 action={{
                   label: t("common.openWallet"),
-                  onPress: () => navigation.navigate("Tabs", { screen: "Wallet" }, { pop: true }),
+                  onPress: () => openWallet("upcoming"),
                 }}
               />
             )

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Order } from "@tamani/domain";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
@@ -12,6 +13,11 @@ export function ReceiptActions({ order }: { order: Order }) {
   const navigation = useNavigation();
   const contactSupport = useContactSupport();
   const ticket = useWalletTickets().find(({ orderId }) => orderId === order.id);
+  const ledgerParams = order.kind === "vote" &&
+    order.receiptCode !== null && {
+      competitionId: order.competitionId,
+      receiptCode: order.receiptCode,
+    };
 
   return (
     <>
@@ -20,6 +26,13 @@ export function ReceiptActions({ order }: { order: Order }) {
           icon={TicketIcon}
           label={t("common.openWallet")}
           onPress={() => navigation.navigate("Ticket", { ticketId: ticket.id })}
+        />
+      )}
+      {ledgerParams && (
+        <Button
+          icon={ShieldCheck}
+          label={t("history.receipt.checkVote")}
+          onPress={() => navigation.navigate("Ledger", ledgerParams)}
         />
       )}
       {order.status === "pending" && (

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailRow";
 import { OrderStatusPill } from "@/components/OrderStatusPill";
+import { RowSkeletons, Skeleton } from "@/components/Skeleton";
+import { Stack } from "@/components/Stack";
 import { SummaryCard } from "@/components/SummaryCard";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/layout";
@@ -11,12 +13,14 @@ import { useSettings } from "@/contexts/settings";
 import { useFormat } from "@/lib/format";
 import { formatOrderItem, getDisplayStatus } from "@/lib/history/orderDisplay";
 import type { Receipt } from "@/lib/history/orderHistory";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { formatZonedTime } from "@/lib/wallet/zonedTime";
 
 export function ReceiptCards({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
   const { locale } = useSettings();
   const { formatPrice } = useFormat();
+  const amountVariant = useIsWindowNarrow() ? "title" : "display";
   const { order, payerPhone, operatorReference } = receipt;
   const details = [
     [
@@ -36,7 +40,7 @@ export function ReceiptCards({ receipt }: { receipt: Receipt }) {
         <View>
           <OrderStatusPill order={order} />
         </View>
-        <Text variant="display" color="price" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={amountVariant} color="price" numberOfLines={1} adjustsFontSizeToFit>
           {formatPrice(order.amountXof)}
         </Text>
         <Text color="secondaryText" align="center">
@@ -57,6 +61,25 @@ export function ReceiptCards({ receipt }: { receipt: Receipt }) {
         )}
       </Card>
     </>
+  );
+}
+
+export function ReceiptSkeleton() {
+  return (
+    <Stack>
+      <Card style={styles.outcome}>
+        <Skeleton width={72} height={24} />
+        <Skeleton width="60%" height={38} />
+        <Skeleton width="80%" />
+      </Card>
+      <RowSkeletons rowCount={1} />
+      <Card>
+        <Skeleton width="30%" height={20} />
+        <Skeleton />
+        <Skeleton />
+        <Skeleton />
+      </Card>
+    </Stack>
   );
 }
 

@@ -1,9 +1,10 @@
 import { DomainError, getReceiptContract } from "@tamani/domain";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { storeTickets } from "@test/app/wallet";
 import { buildOrder, buildTicket } from "@test/builders";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 function renderReceipt(overrides = {}, tickets = []) {
@@ -38,7 +39,7 @@ test.each([
 test("passes the order reference to support", async () => {
   Linking.openURL.mockResolvedValue(true);
   await renderReceipt({ id: "A1b2C3" });
-  await userEvent.press(await screen.findByRole("button", { name: "Get help" }));
+  await pressButton("Get help");
   expect(Linking.openURL).toHaveBeenCalledWith(
     expect.stringMatching(/^mailto:support@example\.com\?body=Hello%2C\S+A1b2C3/),
   );
@@ -46,7 +47,7 @@ test("passes the order reference to support", async () => {
 
 test("opens the order's tickets", async () => {
   await renderReceipt({}, [buildTicket({ orderId: "order" })]);
-  await userEvent.press(await screen.findByRole("button", { name: /my tickets/i }));
+  await pressButton(/my tickets/i);
   expect(await screen.findByText("Available offline")).toBeOnTheScreen();
 });
 

@@ -7,12 +7,11 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
-import { RowSkeletons } from "@/components/Skeleton";
 import { StateCard } from "@/components/StateCard";
 import { useReceipt } from "@/lib/history/orderHistory";
 import { useOpenWallet } from "@/lib/wallet/walletNavigation";
 import { ReceiptActions } from "./ReceiptActions";
-import { ReceiptCards } from "./ReceiptCards";
+import { ReceiptCards, ReceiptSkeleton } from "./ReceiptCards";
 
 /** A malformed link is refused as an invalid request. */
 const NOT_FOUND_CODES = ["NOT_FOUND", "INVALID_REQUEST"];
@@ -40,7 +39,7 @@ export function ReceiptPage({ route }: StaticScreenProps<{ orderId: string }>) {
             }}
           />
         ) : (
-          <QueryView query={query} skeleton={<RowSkeletons rowCount={3} />}>
+          <QueryView query={query} skeleton={<ReceiptSkeleton />}>
             {(receipt) => (
               <>
                 <ReceiptCards receipt={receipt} />

@@ -1,6 +1,6 @@
 import type { Ticket } from "@tamani/domain";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, type ViewStyle } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { Card } from "@/components/Card";
 import { Cover } from "@/components/Cover";
@@ -12,8 +12,8 @@ import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/theme";
 import { TicketStub } from "./TicketStub";
 
-/** Below this window height, in points, the cover would push the QR code out of view. */
-const MIN_HEIGHT_FOR_COVER = 760;
+/** In points at the default text size. In a shorter window, the QR code comes before the details. */
+const MIN_REGULAR_HEIGHT = 760;
 
 function LabelledValue({ label, value }: { label: string; value: string }) {
   return (
@@ -28,52 +28,89 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function TicketCard({ ticket }: { ticket: Ticket }) {
+function Heading({ ticket, isCompact }: { ticket: Ticket; isCompact: boolean }) {
+  return (
+    <Row justify="space-between" align="flex-start" style={styles.heading}>
+      <Text
+        role="heading"
+        variant={isCompact ? "cardTitle" : "section"}
+        numberOfLines={isCompact ? 2 : 3}
+      >
+        {ticket.event.title}
+      </Text>
+      <TicketStatusPill ticket={ticket} />
+    </Row>
+  );
+}
+
+function Details({ ticket, style }: { ticket: Ticket; style: ViewStyle }) {
   const { t } = useTranslation();
+  return (
+    <Stack gap="xs" style={style}>
+      <TicketEventInfo event={ticket.event} hasAddress />
+      <Row align="flex-start" style={styles.values}>
+        {ticket.holderName !== "" && (
+          <LabelledValue label={t("wallet.ticket.holder")} value={ticket.holderName} />
+        )}
+        <LabelledValue label={t("wallet.ticket.type")} value={ticket.ticketTypeName} />
+      </Row>
+    </Stack>
+  );
+}
+
+/** An SVG line, because iOS cannot dash a single border. */
+function DashedDivider() {
   const { colors } = useTheme();
-  const hasCover = useWindowDimensions().height >= MIN_HEIGHT_FOR_COVER;
-  const { event } = ticket;
+  return (
+    <Svg width="100%" height={2}>
+      <Line
+        x1={0}
+        x2="100%"
+        y1={1}
+        y2={1}
+        stroke={colors.cardBorder}
+        strokeWidth={2}
+        strokeDasharray="6 4"
+      />
+    </Svg>
+  );
+}
+
+export function TicketCard({ ticket }: { ticket: Ticket }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
     <Card isFlush>
-      {hasCover && <Cover imageId={event.coverImageId} variant="cover" style={styles.cover} />}
-      <Stack gap="xs" style={styles.details}>
-        <Row justify="space-between" align="flex-start">
-          <Text
-            role="heading"
-            variant={hasCover ? "section" : "cardTitle"}
-            numberOfLines={hasCover ? 3 : 2}
-          >
-            {event.title}
-          </Text>
-          <TicketStatusPill ticket={ticket} />
-        </Row>
-        <TicketEventInfo event={event} hasAddress />
-        <Row align="flex-start" style={styles.values}>
-          {ticket.holderName !== "" && (
-            <LabelledValue label={t("wallet.ticket.holder")} value={ticket.holderName} />
-          )}
-          <LabelledValue label={t("wallet.ticket.type")} value={ticket.ticketTypeName} />
-        </Row>
-      </Stack>
-      {/* iOS cannot dash a single border. */}
-      <Svg width="100%" height={2}>
-        <Line
-          x1={0}
-          x2="100%"
-          y1={1}
-          y2={1}
-          stroke={colors.cardBorder}
-          strokeWidth={2}
-          strokeDasharray="6 4"
+      {!isCompact && (
+        <Cover
+          imageId={ticket.event.coverImageId}
+          variant="cover"
+          placeholderSize="large"
+          style={styles.cover}
         />
-      </Svg>
+      )}
+      <Heading ticket={ticket} isCompact={isCompact} />
+      {!isCompact && (
+        <>
+          <Details ticket={ticket} style={styles.details} />
+          <DashedDivider />
+        </>
+      )}
       <TicketStub ticket={ticket} />
+      {isCompact && (
+        <>
+          <DashedDivider />
+          <Details ticket={ticket} style={styles.compactDetails} />
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { height: 112 },
-  details: { padding: SPACING.lg, paddingBottom: SPACING.md },
+  heading: { padding: SPACING.lg, paddingBottom: 0 },
+  details: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  compactDetails: { padding: SPACING.lg },
   values: { marginTop: SPACING.xs },
 });

@@ -65,7 +65,7 @@ function InvalidStub({ ticket }: { ticket: Ticket }) {
   );
 }
 
-/** The part of the ticket below the perforation. */
+/** The ticket's codes, or the reason why it no longer admits. */
 export function TicketStub({ ticket }: { ticket: Ticket }) {
   return ticket.status === "valid" ? (
     <ValidStub ticket={ticket} />

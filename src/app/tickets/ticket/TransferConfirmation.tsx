@@ -10,6 +10,7 @@ import { IconBadge } from "@/components/IconBadge";
 import { Notice } from "@/components/Notice";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { useIsOnline } from "@/lib/network";
 import { formatRecipient } from "@/lib/transfers/recipientFormat";
 
@@ -30,12 +31,15 @@ export function TransferConfirmation({
 }: TransferConfirmationProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isWindowNarrow = useIsWindowNarrow();
   const isOutcomeUnknown = getErrorCode(error) === "NETWORK";
   return (
     <>
       <Card borderColor="brand">
         <Row gap="md">
-          <IconBadge icon={recipient.kind === "phone" ? MessageSquareText : AtSign} />
+          {!isWindowNarrow && (
+            <IconBadge icon={recipient.kind === "phone" ? MessageSquareText : AtSign} />
+          )}
           <Stack gap="none" isFlexible>
             <Text variant="caption" color="secondaryText">
               {t("transfers.sendTo")}

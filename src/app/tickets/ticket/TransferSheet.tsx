@@ -17,8 +17,8 @@ import { Sheet } from "@/components/Sheet";
 import { SummaryCard } from "@/components/SummaryCard";
 import { Text } from "@/components/Text";
 import { useMember } from "@/contexts/session";
-import { useFormat } from "@/lib/format";
 import type { useTransferTicket } from "@/lib/transfers/transfers";
+import { useTicketSummaryFormat } from "@/lib/wallet/ticketSummary";
 import { playHaptic } from "@/services/haptics";
 import { RecipientField } from "./RecipientField";
 import { TransferConfirmation } from "./TransferConfirmation";
@@ -53,7 +53,7 @@ function SignInInvitation({ onLeave }: { onLeave: () => void }) {
 /** The form outlives the sheet, so that closing it by accident loses no typed text. */
 export function TransferSheet({ ticket, transfer, isOpen, onClose }: TransferSheetProps) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const formatSummary = useTicketSummaryFormat();
   const isMember = useMember() !== null;
   const [recipient, setRecipient] = useState<Recipient | null>(null);
   const isTyping = isMember && recipient === null;
@@ -95,7 +95,7 @@ export function TransferSheet({ ticket, transfer, isOpen, onClose }: TransferShe
         <SummaryCard
           imageId={event.coverImageId}
           title={event.title}
-          subtitle={`${ticket.ticketTypeName} · ${formatTime(event.startsAt, event.timeZone, "shortDate")}`}
+          subtitle={formatSummary(ticket.ticketTypeName, event)}
         />
       )}
       {!isMember && <SignInInvitation onLeave={closeSheet} />}

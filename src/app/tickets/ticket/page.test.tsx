@@ -7,10 +7,11 @@ import {
 } from "@tamani/domain";
 import { focusManager } from "@tanstack/react-query";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { storeTickets } from "@test/app/wallet";
 import { buildTicket } from "@test/builders";
-import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from "expo-brightness";
 import { useKeepAwake } from "expo-keep-awake";
 import { httpsCallable } from "firebase/functions";
@@ -33,10 +34,6 @@ function renderTicket(...tickets) {
     params: { ticketId: tickets[0].id },
     prepare: storeTickets(tickets),
   });
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole("button", { name }));
 }
 
 function getEntryCode({ id, qrSecret }) {

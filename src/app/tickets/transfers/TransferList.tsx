@@ -9,7 +9,7 @@ import { PagedList } from "@/components/PagedList";
 import { StateCard } from "@/components/StateCard";
 import { useToast } from "@/contexts/toast";
 import { useFormat } from "@/lib/format";
-import { formatUnbrokenPhone } from "@/lib/transfers/recipientFormat";
+import { formatUnbrokenPhone } from "@/lib/phone";
 import { useCancelTransfer, useUnclaimedTransfers } from "@/lib/transfers/transfers";
 import { useOpenWallet } from "@/lib/wallet/walletNavigation";
 import { TransferRow } from "./TransferRow";

@@ -12,7 +12,8 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { RADII } from "@/constants/layout";
 import { useFormat } from "@/lib/format";
-import { formatUnbrokenPhone } from "@/lib/transfers/recipientFormat";
+import { formatUnbrokenPhone } from "@/lib/phone";
+import { useTicketSummaryFormat } from "@/lib/wallet/ticketSummary";
 
 interface TransferRowProps {
   transfer: UnclaimedTransfer;
@@ -22,6 +23,7 @@ interface TransferRowProps {
 export function TransferRow({ transfer, onCancel }: TransferRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
+  const formatSummary = useTicketSummaryFormat();
   const { event, ticketTypeName, createdAt } = transfer;
   const phone = formatUnbrokenPhone(transfer.recipientPhone);
   return (
@@ -33,7 +35,7 @@ export function TransferRow({ transfer, onCancel }: TransferRowProps) {
             {event.title}
           </Text>
           <Text variant="metadata" color="secondaryText" numberOfLines={2}>
-            {`${ticketTypeName} · ${formatTime(event.startsAt, event.timeZone, "shortDate")}`}
+            {formatSummary(ticketTypeName, event)}
           </Text>
           <Pill tone="warning" label={t("transfers.list.unclaimed")} />
         </Stack>

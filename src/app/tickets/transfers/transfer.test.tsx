@@ -4,8 +4,8 @@ import {
   listUnclaimedTransfersContract,
   transferTicketContract,
 } from "@tamani/domain";
-import { pressControl } from "@test/app/account";
 import { mockFunction } from "@test/app/backend";
+import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { storeTickets } from "@test/app/wallet";
 import { buildTicket, buildUser, START_TIME } from "@test/builders";
@@ -28,14 +28,14 @@ function renderTicket({ ticket = TICKET, ownerId = MEMBER.id, ...options } = {})
 }
 
 async function typeRecipient(text) {
-  await pressControl("Transfer to a friend");
+  await pressButton("Transfer to a friend");
   await fireEventAsync.changeText(screen.getByLabelText("Phone or e-mail"), text);
 }
 
 async function submitTransfer(text) {
   await typeRecipient(text);
-  await pressControl("Continue");
-  await pressControl("Transfer the ticket");
+  await pressButton("Continue");
+  await pressButton("Transfer the ticket");
 }
 
 function mockRefusal(contract, code) {
@@ -65,9 +65,9 @@ describe("the Ticket screen", () => {
   test("lets the sender change the country of a national number", async () => {
     await renderTicket();
     await typeRecipient("77 123 45 67");
-    await pressControl("Country, CI +225");
+    await pressButton(/^Country, .*\+225$/);
     await pressControl("Senegal", "radio");
-    await pressControl("Continue");
+    await pressButton("Continue");
     expect(await screen.findByText(/\+221\s77\s123\s45\s67/)).toBeOnTheScreen();
   });
 
@@ -86,7 +86,7 @@ describe("the Ticket screen", () => {
     await renderTicket();
     await submitTransfer("moussa@example.com");
     await screen.findByText(/may have been sent/);
-    await pressControl("Transfer the ticket");
+    await pressButton("Transfer the ticket");
     await screen.findByText("Ticket transferred");
     expect(transferTicket.mock.calls[1]).toEqual(transferTicket.mock.calls[0]);
   });
@@ -94,14 +94,14 @@ describe("the Ticket screen", () => {
   test("cannot confirm offline", async () => {
     await renderTicket({ isOnline: false });
     await typeRecipient("moussa@example.com");
-    await pressControl("Continue");
+    await pressButton("Continue");
     expect(await screen.findByRole("button", { name: "Transfer the ticket" })).toBeDisabled();
   });
 
   test("invites a guest to sign in", async () => {
     await renderTicket({ member: undefined, ownerId: null });
-    await pressControl("Transfer to a friend");
-    await pressControl("Sign in");
+    await pressButton("Transfer to a friend");
+    await pressButton("Sign in");
     expect(await screen.findByRole("button", { name: "Continue with Google" })).toBeOnTheScreen();
   });
 
@@ -124,14 +124,14 @@ describe("the Transfers screen", () => {
     }));
     listTransfers.mockResolvedValueOnce({ transfers: [transfer], nextCursor: null });
     await renderScreen("Transfers", { member: MEMBER });
-    await pressControl(/Cancel the transfer to/);
+    await pressButton(/Cancel the transfer to/);
   }
 
   test("cancels after a confirmation, and updates the list", async () => {
     const cancelTransfer = mockFunction(cancelTransferContract, () => ({}));
     await askToCancel();
     expect(cancelTransfer).not.toHaveBeenCalled();
-    await pressControl("Take my ticket back");
+    await pressButton("Take my ticket back");
     expect(await screen.findByText("No pending transfers")).toBeOnTheScreen();
     expect(cancelTransfer).toHaveBeenCalledWith({ transferId: TICKET.id });
   });
@@ -139,7 +139,7 @@ describe("the Transfers screen", () => {
   test("says so when the recipient claimed first", async () => {
     mockRefusal(cancelTransferContract, "TRANSFER_ALREADY_CLAIMED");
     await askToCancel();
-    await pressControl("Take my ticket back");
+    await pressButton("Take my ticket back");
     await waitFor(() => expect(screen.queryByText("Take my ticket back")).toBeNull());
     expect(screen.getByText(/already claimed/)).toBeOnTheScreen();
   });

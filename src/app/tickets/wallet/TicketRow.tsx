@@ -7,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Cover } from "@/components/Cover";
 import { Divider } from "@/components/Divider";
-import { TicketEventInfo } from "@/components/TicketEventInfo";
 import { Icon } from "@/components/Icon";
 import { IconBadge } from "@/components/IconBadge";
 import { Skeleton } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { TicketEventInfo } from "@/components/TicketEventInfo";
 import { TicketStatusPill } from "@/components/TicketStatusPill";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/layout";
@@ -23,7 +23,7 @@ const COVER_HEIGHT = 104;
 function EventHeading({ event }: { event: EventSummary }) {
   return (
     <>
-      <Cover imageId={event.coverImageId} style={styles.cover} />
+      <Cover imageId={event.coverImageId} placeholderSize="large" style={styles.cover} />
       <Stack gap="xs" style={styles.section}>
         <Text variant="cardTitle" numberOfLines={2}>
           {event.title}

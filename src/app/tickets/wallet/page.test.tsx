@@ -1,9 +1,10 @@
 import { DomainError, listOrdersContract, listTicketsContract } from "@tamani/domain";
 import { mockFunction } from "@test/app/backend";
+import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { storeTickets } from "@test/app/wallet";
 import { buildOrder, buildTicket, createId } from "@test/builders";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 function renderHistory(orders) {
   mockFunction(listOrdersContract, () => ({ orders, nextCursor: null }));
@@ -15,16 +16,14 @@ test("opens a stored ticket while offline", async () => {
     isOnline: false,
     prepare: storeTickets([buildTicket(), buildTicket()]),
   });
-  await userEvent.press(
-    await screen.findByRole("button", { name: "Nuit du Zouglou, 2 tickets, Standard, Valid" }),
-  );
+  await pressButton("Nuit du Zouglou, 2 tickets, Standard, Valid");
   expect(await screen.findByText("Ticket 1 of 2")).toBeOnTheScreen();
 });
 
 test("offers recovery by SMS when there is no ticket", async () => {
   mockFunction(listTicketsContract, () => ({ tickets: [], nextCursor: null }));
   await renderScreen("Wallet");
-  await userEvent.press(await screen.findByRole("button", { name: "Recover my tickets by SMS" }));
+  await pressButton("Recover my tickets by SMS");
   expect(await screen.findByText("New phone?")).toBeOnTheScreen();
 });
 
@@ -68,7 +67,7 @@ test.each([
 ])("opens a %s order on the %s screen", async (status, routeName) => {
   const order = buildOrder({ status });
   const { navigation } = await renderHistory([order]);
-  await userEvent.press(await screen.findByRole("button", { name: /Nuit du Zouglou/ }));
+  await pressButton(/Nuit du Zouglou/);
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: routeName,
     params: { orderId: order.id },

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatTimeZone, type Competition } from "@tamani/domain";
+import type { Competition } from "@tamani/domain";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
@@ -7,15 +7,16 @@ import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailRow";
 import { Divider } from "@/components/Divider";
 import { Text } from "@/components/Text";
-import { useFormat } from "@/lib/format";
+import { useSettings } from "@/contexts/settings";
+import { formatZonedTime } from "@/lib/wallet/zonedTime";
 
 export function AboutCard({ competition }: { competition: Competition }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const { locale } = useSettings();
   const navigation = useNavigation();
   const { description, organizerName, startsAt, endsAt, timeZone, eventId } = competition;
-  const formatZonedTime = (time: number) =>
-    `${formatTime(time, timeZone, "dateTimeWithYear")} ${formatTimeZone(time, timeZone)}`;
+  const formatWindowTime = (time: number) =>
+    formatZonedTime(time, timeZone, "dateTimeWithYear", locale);
   return (
     <Card title={t("voting.about.title")}>
       {description !== "" && (
@@ -27,8 +28,8 @@ export function AboutCard({ competition }: { competition: Competition }) {
         </>
       )}
       <DetailRow label={t("voting.about.organizer")} value={organizerName || t("common.unnamed")} />
-      <DetailRow label={t("voting.about.start")} value={formatZonedTime(startsAt)} />
-      <DetailRow label={t("voting.about.end")} value={formatZonedTime(endsAt)} />
+      <DetailRow label={t("voting.about.start")} value={formatWindowTime(startsAt)} />
+      <DetailRow label={t("voting.about.end")} value={formatWindowTime(endsAt)} />
       {eventId !== null && (
         <Button
           variant="secondary"

@@ -8,8 +8,10 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { useSettings } from "@/contexts/settings";
 import { useFormat } from "@/lib/format";
 import { useIsOnline } from "@/lib/network";
+import { formatZonedTime } from "@/lib/wallet/zonedTime";
 
 const APPEARANCES = {
   upcoming: { tone: "info", icon: CalendarClock },
@@ -27,11 +29,12 @@ interface PhaseNoticeProps {
 export function PhaseNotice({ competition: { startsAt, timeZone }, phase }: PhaseNoticeProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
+  const { locale } = useSettings();
   const isOnline = useIsOnline();
   if (phase === "open")
     return !isOnline && <Notice tone="warning" icon={WifiOff} message={t("voting.offline")} />;
   const date = formatTime(startsAt, timeZone, "longDate");
-  const time = formatTime(startsAt, timeZone, "time");
+  const time = formatZonedTime(startsAt, timeZone, "time", locale);
   return (
     <Notice
       {...APPEARANCES[phase]}

@@ -1,6 +1,5 @@
 import type { CompetitionPhase, Contestant } from "@tamani/domain";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import Animated, { LinearTransition, ReduceMotion } from "react-native-reanimated";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -11,11 +10,11 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/contexts/theme";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { useIsOnline } from "@/lib/network";
+import { hasRanking } from "@/lib/voting/phase";
 
 const PODIUM_SIZE = 3;
-/** Below this window width, in points, a smaller photo leaves room for the name. */
-const NARROW_WINDOW_WIDTH = 360;
 const REORDER_DURATION_MS = 450;
 const REORDER = LinearTransition.duration(REORDER_DURATION_MS).reduceMotion(ReduceMotion.System);
 
@@ -30,8 +29,8 @@ export function Ranking({ contestants, phase, onSelect }: RankingProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const photoSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 44 : 56;
-  const isRanked = phase !== "upcoming" && phase !== "cancelled";
+  const photoSize = useIsWindowNarrow() ? 44 : 56;
+  const isRanked = hasRanking(phase);
   const leaderVotes = contestants[0]?.votes ?? 0;
   const rows = isRanked
     ? contestants
@@ -101,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingVertical: SPACING.md,
     backgroundColor: colors.card,
   },

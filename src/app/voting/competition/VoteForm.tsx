@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { formatPhoneNumber, type Contestant, type VotePack } from "@tamani/domain";
-import { useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { useEffect, useState } from "react";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { z } from "zod";
@@ -14,14 +14,17 @@ import { PaymentFields } from "@/components/PaymentFields";
 import { PendingOrderNotices } from "@/components/PendingOrderNotices";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { useSelectedCity } from "@/lib/discovery/selectedCity";
 import { useIsOnline } from "@/lib/network";
 import { useOrderAttempts, type OrderValues } from "@/lib/orders/attempts";
-import { getPaymentDefaults, paymentFormSchema } from "@/lib/orders/paymentForm";
+import {
+  getPaymentDefaults,
+  paymentFormSchema,
+  type PaymentFormValues,
+} from "@/lib/orders/paymentForm";
 import { useSubmitOrder } from "@/lib/orders/submitOrder";
+import { useDefaultCountry } from "@/lib/phone";
 import { VotePackTiles } from "./VotePackTiles";
 
-const DEFAULT_COUNTRY = "CI";
 const voteFormSchema = z.object({ payment: paymentFormSchema });
 
 interface LastPaymentProps {
@@ -34,11 +37,11 @@ function LastPayment({ payment: { operator, payerPhone }, onEdit }: LastPaymentP
   const { t } = useTranslation();
   return (
     <Row gap="md">
-      <OperatorBadge operator={operator} isSelected={false} />
+      <OperatorBadge operator={operator} />
       <Stack gap="none" isFlexible>
         <Text weight="bold">{t(`common.operators.${operator}`)}</Text>
         <Text variant="metadata" color="secondaryText">
-          {formatPhoneNumber(payerPhone)}
+          {formatPhoneNumber(payerPhone, "NATIONAL")}
         </Text>
       </Stack>
       <Button isCompact variant="link" label={t("voting.sheet.editPayment")} onPress={onEdit} />
@@ -49,14 +52,23 @@ function LastPayment({ payment: { operator, payerPhone }, onEdit }: LastPaymentP
 interface VoteFormProps {
   contestant: Contestant;
   votePacks: VotePack[];
+  /** What was entered before the sheet was last closed without an order. */
+  paymentDraft: PaymentFormValues | null;
+  onPaymentEdit: (paymentDraft: PaymentFormValues) => void;
   onOpenOrder: (orderId: string) => void;
 }
 
 /** Starts from the pack, operator and phone last used on this device. */
-export function VoteForm({ contestant, votePacks, onOpenOrder }: VoteFormProps) {
+export function VoteForm({
+  contestant,
+  votePacks,
+  paymentDraft,
+  onPaymentEdit,
+  onOpenOrder,
+}: VoteFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const country = useSelectedCity()?.country ?? DEFAULT_COUNTRY;
+  const country = useDefaultCountry();
   const { id: contestantId, competitionId } = contestant;
   const lastValues = useOrderAttempts().map(({ values }) => values);
   const lastPayment = lastValues.find(({ payment }) => payment !== null)?.payment;
@@ -65,12 +77,17 @@ export function VoteForm({ contestant, votePacks, onOpenOrder }: VoteFormProps) 
   );
 
   const [votePackId, setVotePackId] = useState(lastVotePackId);
-  const [keptPayment, setKeptPayment] = useState(lastPayment);
+  const [keptPayment, setKeptPayment] = useState(paymentDraft ? null : lastPayment);
   const votePack = votePacks.find(({ id }) => id === votePackId) ?? votePacks[0];
   const form = useForm({
     resolver: zodResolver(voteFormSchema),
-    defaultValues: { payment: getPaymentDefaults(lastPayment, country) },
+    defaultValues: { payment: paymentDraft ?? getPaymentDefaults(lastPayment, country) },
   });
+  const enteredPayment = useWatch({ control: form.control, name: "payment" });
+  useEffect(() => {
+    if (!keptPayment) onPaymentEdit(enteredPayment);
+  }, [enteredPayment, keptPayment, onPaymentEdit]);
+
   const showPaymentFields = () => setKeptPayment(null);
   const { submitOrder, isSubmitting, error } = useSubmitOrder({
     onCreated: ({ id }) => onOpenOrder(id),

@@ -45,7 +45,7 @@ export function VotePackTiles({ votePacks, value, onChange }: VotePackTilesProps
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 72,
+    minWidth: "30%",
     alignItems: "center",
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { Competition, CompetitionPhase, Contestant, VotePack } from "@tamani/domain";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ContestantSummary } from "@/components/ContestantSummary";
 import { QueryView, type QueryState } from "@/components/QueryView";
@@ -7,6 +8,8 @@ import { Sheet } from "@/components/Sheet";
 import { RowSkeletons } from "@/components/Skeleton";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import type { PaymentFormValues } from "@/lib/orders/paymentForm";
+import { hasRanking } from "@/lib/voting/phase";
 import { PhaseNotice, UnavailableButton } from "./PhaseNotice";
 import { ShareButton } from "./ShareButton";
 import { VoteForm } from "./VoteForm";
@@ -26,13 +29,21 @@ export function VoteSheet(props: VoteSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // The draft outlives the sheet, so that closing it by accident loses no typed number.
+  const [paymentDraft, setPaymentDraft] = useState<PaymentFormValues | null>(null);
   const index = ranking.findIndex(({ id }) => id === contestantId);
   const contestant = ranking[index];
   // A modal would also cover a screen that a link opens above this one.
   if (!contestant || !isFocused) return null;
 
   const voteText = t("voting.voteCount", { count: contestant.votes });
-  const isRanked = phase !== "upcoming" && phase !== "cancelled";
+
+  function openOrder(orderId: string) {
+    setPaymentDraft(null);
+    onClose();
+    navigation.navigate("Payment", { orderId });
+  }
+
   return (
     <Sheet
       isOpen
@@ -42,7 +53,9 @@ export function VoteSheet(props: VoteSheetProps) {
       <Row>
         <ContestantSummary contestant={contestant}>
           <Text variant="metadata" color="secondaryText" numberOfLines={2}>
-            {isRanked ? t("voting.standing", { rank: index + 1, voteText }) : competition.name}
+            {hasRanking(phase)
+              ? t("voting.standing", { rank: index + 1, voteText })
+              : competition.name}
           </Text>
         </ContestantSummary>
         {(phase === "open" || phase === "upcoming") && (
@@ -55,10 +68,9 @@ export function VoteSheet(props: VoteSheetProps) {
             <VoteForm
               contestant={contestant}
               votePacks={packs}
-              onOpenOrder={(orderId) => {
-                onClose();
-                navigation.navigate("Payment", { orderId });
-              }}
+              paymentDraft={paymentDraft}
+              onPaymentEdit={setPaymentDraft}
+              onOpenOrder={openOrder}
             />
           )}
         </QueryView>

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { Competition } from "@tamani/domain";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Trophy from "lucide-react-native/icons/trophy";
 import { useTranslation } from "react-i18next";
 import { BackButton } from "@/components/BackButton";
 import { Card } from "@/components/Card";
@@ -52,6 +53,7 @@ function CompetitionDetail({ competition, contestantId }: CompetitionDetailProps
       <ScrollContent>
         <Hero
           imageId={competition.coverImageId}
+          placeholderIcon={Trophy}
           overlay={
             <>
               <BackButton />

@@ -31,7 +31,12 @@ export function CompetitionCard({ competition, style }: CompetitionCardProps) {
       style={style}
     >
       <Card isFlush style={styles.card}>
-        <Cover imageId={coverImageId} placeholderIcon={Trophy} style={styles.cover}>
+        <Cover
+          imageId={coverImageId}
+          placeholderIcon={Trophy}
+          placeholderSize="large"
+          style={styles.cover}
+        >
           <CompetitionPhasePill phase={phase} />
         </Cover>
         <Stack gap="sm" style={styles.body}>
@@ -41,7 +46,7 @@ export function CompetitionCard({ competition, style }: CompetitionCardProps) {
           {winnerName !== null && (
             <Row>
               <Icon icon={Crown} size={16} color="price" />
-              <Text variant="label" color="price" numberOfLines={1}>
+              <Text variant="label" color="price" numberOfLines={2}>
                 {t("voting.wonBy", { name: winnerName })}
               </Text>
             </Row>
