@@ -4,6 +4,7 @@ import { getTicketTypes } from "../functions/src/events/collections";
 import { getOrders } from "../functions/src/orders/orderDocument";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, runScheduledJobs, serverContext } from "./support/backend";
+import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { fillCheckout, listEventOrders, openCheckout, waitForTicket } from "./support/purchase";
 import { captureState } from "./support/screenshots";
@@ -103,6 +104,15 @@ test("a pending order resumes at launch and warns in checkout", async ({ page, c
   expect(await listDebits(orderId)).toHaveLength(1);
 });
 
+test("a slow start of the payment shows the connection to the operator", async ({ page }) => {
+  const releaseStart = await interceptFunction(page, "startPayment", "hold");
+  await placeOrder(page, "no_action");
+  await expect(getVisibleText(page, "Contacting MTN MoMo")).toBeVisible();
+  await captureState(page, "payment-starting");
+  await releaseStart();
+  await expect(getVisibleText(page, "Approve on your phone")).toBeVisible();
+});
+
 test("a payment that never started waits for the buyer after a restart", async ({ page }) => {
   await page.route("**/startPayment", (route) => route.abort());
   const { orderId, orderReference } = await placeOrder(page, "success");
@@ -161,7 +171,9 @@ test("the status card follows the order to its refund", async ({ page }) => {
     ["limit-reached", { failureCode: "LIMIT_REACHED" }, "Limit reached"],
     ["account-not-usable", { failureCode: "ACCOUNT_NOT_USABLE" }, "Account can’t be used"],
     ["prompt-timed-out", { failureCode: "PROMPT_TIMED_OUT" }, "Request not answered"],
-    ["refund-pending", { status: "refund_pending" }, "Refund in progress"],
+    ["cancelled", { status: "expired", refundReason: "CANCELLED" }, "Order cancelled"],
+    ["refund-cancelled", { status: "refund_pending" }, "Refund in progress"],
+    ["refund-late", { refundReason: "LATE_PAYMENT" }, /arrived too late/],
     ["refunded", { status: "refunded" }, "Order refunded"],
   ] as const) {
     await orderReference.update(changes);
@@ -171,8 +183,14 @@ test("the status card follows the order to its refund", async ({ page }) => {
 });
 
 test("an unknown order is reported as such only once the server answers", async ({ page }) => {
-  const unblockBackend = await blockBackend(page);
+  const releaseOrder = await interceptFunction(page, "refreshOrder", "hold");
   await openApp(page, "/payment/UNKNOWN");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureState(page, "payment-loading");
+
+  await releaseOrder();
+  const unblockBackend = await blockBackend(page);
+  await page.reload();
   await expect(getVisibleText(page, /can’t be reached/)).toBeVisible();
   await captureState(page, "payment-unreachable");
   await unblockBackend();

@@ -62,6 +62,12 @@ test("the recipient of a transfer claims the ticket with a new code", async ({ p
   await pressButton(page, /Receive a ticket, /);
   await expect(page.getByRole("dialog")).toBeHidden();
   await captureState(page, "claim-transfer");
+  await page.context().setOffline(true);
+  await page.getByRole("textbox", { name: "Phone number" }).fill(phone);
+  await pressButton(page, "Send me a code");
+  await expect(getVisibleText(page, /can’t be reached/)).toBeVisible();
+  await captureState(page, "claim-offline");
+  await page.context().setOffline(false);
   await requestCode(page, phone);
   await submitCode(page, await waitForSmsCode(phone));
   await pressButton(page, "See my tickets");

@@ -133,8 +133,13 @@ test("a cancelled transfer returns the ticket with a new code", async ({ page })
   await pressButton(page, "See my tickets");
   await captureState(page, "transfers-wallet-header");
 
-  const releaseList = await interceptFunction(page, "listUnclaimedTransfers", "hold");
+  const restoreList = await interceptFunction(page, "listUnclaimedTransfers", "abort");
   await pressButton(page, "Pending transfers");
+  await expect(getVisibleText(page, "Couldn’t load")).toBeVisible();
+  await captureState(page, "transfers-error");
+  await restoreList();
+  const releaseList = await interceptFunction(page, "listUnclaimedTransfers", "hold");
+  await pressButton(page, "Try again");
   await captureState(page, "transfers-loading");
   await releaseList();
   await expect(getVisibleText(page, "Cancel the transfer")).toBeVisible();

@@ -1,8 +1,9 @@
 import { HOUR_MS, SECOND_MS } from "@tamani/domain";
-import { PORTS } from "../dev/addresses";
 import { insertCompetition } from "../test/functions/insertCompetition";
+import { signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { runScheduledJobs, serverContext } from "./support/backend";
+import { holdFirestore } from "./support/firestore";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
 import { approvePayment, createPayerPhone } from "./support/simulator";
@@ -43,7 +44,8 @@ test("a guest's 10 votes appear on a second device without a refresh @check-06",
   await captureState(page, "voting-ledger-receipt");
 });
 
-test("a second vote takes two taps, and both appear in History", async ({ page }) => {
+test("a member's second vote takes two taps, and both appear in History", async ({ page }) => {
+  await signInAsNewMember(page);
   const { competition } = await publishCompetition();
   await openCompetition(page, competition, "?contestantId=fanta");
   await fillVoteSheet(page, createPayerPhone());
@@ -63,6 +65,10 @@ test("a second vote takes two taps, and both appear in History", async ({ page }
   await page.getByRole("radio", { name: "History" }).click();
   const paidOrders = page.getByRole("button", { name: /^Voix d’Or.*Paid/ });
   await expect(paidOrders.filter({ hasText: "10 votes for Fanta Camara" })).toHaveCount(2);
+
+  await paidOrders.first().click();
+  await pressButton(page, "Check my vote");
+  await expect(getVisibleText(page, "This receipt is in the ledger.")).toBeVisible();
 });
 
 test("a pending vote resumes after the app is killed", async ({ page }) => {
@@ -168,6 +174,9 @@ test("long names without pictures stay readable offline, with voting disabled", 
   await context.setOffline(true);
   await expect(page.getByRole("button", { name: "Vote for Ali" })).toBeDisabled();
   await captureState(page, "voting-offline");
+  await pressButton(page, /Ali, /);
+  await expect(page.getByRole("button", { name: /^Pay / })).toBeDisabled();
+  await captureState(page, "voting-sheet-offline");
 });
 
 test("a link to an unknown competition leads to the list", async ({ page }) => {
@@ -180,14 +189,12 @@ test("a link to an unknown competition leads to the list", async ({ page }) => {
 
 test("a competition that cannot load says so, then appears by itself", async ({ page }) => {
   const { competition } = await publishCompetition();
-  // A request without an answer keeps the screen loading until the SDK gives up.
-  const isFirestoreUrl = (url: URL) => url.port === String(PORTS.firestore);
-  await page.route(isFirestoreUrl, () => {});
+  const releaseFirestore = await holdFirestore(page);
   await openCompetition(page, competition);
   await expect(page.getByRole("heading", { name: "Competition", exact: true })).toBeVisible();
   await captureState(page, "voting-loading");
 
-  await page.unroute(isFirestoreUrl);
+  await releaseFirestore();
   const restoreBackend = await blockBackend(page);
   await page.reload();
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { formatCode, HOUR_MS, MINUTE_MS } from "@tamani/domain";
 import { getContestants } from "../functions/src/competitions/collections";
+import { insertCompetition } from "../test/functions/insertCompetition";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { serverContext } from "./support/backend";
 import {
@@ -101,6 +102,18 @@ test("the ledger finds a receipt as it is typed, and exports every row", async (
   const csv = await readFile(await (await download).path(), "utf16le");
   for (const { id, count } of voteRows)
     expect(csv).toMatch(new RegExp(`${formatCode(id)}.*\t${count}\t`));
+});
+
+test("a ledger without votes says so, and cannot be checked offline", async ({ page }) => {
+  const { competition } = await insertCompetition(serverContext, {}, [{ id: "ali", name: "Ali" }]);
+  await openCompetition(page, competition, "/ledger");
+  await scrollToText(page, /The first vote/);
+  await captureState(page, "voting-ledger-empty");
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole("button", { name: "Check", exact: true })).toBeDisabled();
+  await scrollToText(page, "Check a receipt");
+  await captureState(page, "voting-ledger-offline");
 });
 
 test("the recount confirms the totals, and exposes one that was altered", async ({ page }) => {

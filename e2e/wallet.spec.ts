@@ -6,6 +6,7 @@ import { getSimulatorUrl } from "../dev/addresses";
 import { signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
+import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { buyTickets } from "./support/purchase";
 import { decodeQrCode } from "./support/qrCode";
@@ -80,6 +81,13 @@ test("each ticket of an order decodes to its own payload, in both themes and enl
   await expect(getVisibleText(page, "Show this code at the entrance.")).toBeVisible();
   await expectQrCode(page, firstPayload);
   await captureState(page, "ticket-enlarged");
+});
+
+test("the whole QR code shows without scrolling on a short screen", async ({ page }) => {
+  // A 320 × 640 phone, less its status and navigation bars.
+  await page.setViewportSize({ width: 320, height: 568 });
+  const event = await openNewTicket(page, { event: { title: LONG_TITLE }, ticketCount: 2 });
+  await expectQrCode(page, (await listQrPayloads(event))[0]);
 });
 
 test("the shared PDF holds the QR code and shows users' text as text", async ({
@@ -172,6 +180,19 @@ test("a link to someone else's ticket is not found, once the server can say so",
   await pressButton(page, "Try again");
   await expect(getVisibleText(page, "Ticket not found")).toBeVisible();
   await captureState(page, "ticket-not-found");
+});
+
+test("a link to a ticket that is not stored yet loads it", async ({ page }) => {
+  const { event } = await publishEvent();
+  await openApp(page, "/wallet");
+  await expect(getVisibleText(page, "No upcoming tickets")).toBeVisible();
+  const [ticket] = await issueTickets(event, { ownerKey: await getGuestOwnerKey(page) });
+  const releaseTickets = await interceptFunction(page, "listTickets", "hold");
+  await page.goto(`/tickets/${ticket.id}`);
+  await expect(page.getByRole("heading", { name: "Ticket", exact: true })).toBeVisible();
+  await captureState(page, "ticket-loading");
+  await releaseTickets();
+  await expect(getVisibleText(page, "Available offline")).toBeVisible();
 });
 
 test("a wallet that has never synced shows its loading and error states", async ({ page }) => {

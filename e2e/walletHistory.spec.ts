@@ -4,6 +4,7 @@ import { getPayments } from "../functions/src/payments/paymentDocument";
 import { buildOrder, START_TIME } from "../test/builders";
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
+import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
@@ -93,10 +94,31 @@ test("History and receipts explain refunds and failures, also offline", async ({
   }
 
   await page.context().setOffline(true);
+  await captureState(page, "history-offline");
   await pressButton(page, /Nuit du Zouglou/);
   await expect(getVisibleText(page, /did not go through/)).toBeVisible();
   await captureState(page, "receipt-failed-offline");
 });
+
+for (const [name, path, functionName, expectedText] of [
+  ["history", "/wallet?section=history", "listOrders", "No purchases yet"],
+  ["receipt", "/receipts/unknown", "getReceipt", "Receipt not found"],
+]) {
+  test(`the ${name} screen loads on a retry after an error`, async ({ page }) => {
+    const restoreFunction = await interceptFunction(page, functionName, "abort");
+    await openApp(page, path);
+    await expect(getVisibleText(page, "Couldn’t load")).toBeVisible();
+    await captureState(page, `${name}-error`);
+
+    await restoreFunction();
+    const releaseFunction = await interceptFunction(page, functionName, "hold");
+    await pressButton(page, "Try again");
+    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+    await captureState(page, `${name}-loading`);
+    await releaseFunction();
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+  });
+}
 
 test("a link to an unknown receipt leads back to History", async ({ page }) => {
   await openApp(page, "/receipts/unknown");
