@@ -3,25 +3,30 @@ import express from "express";
 import { onRequest, type HttpsFunction, type Request } from "firebase-functions/https";
 import type { ScheduleFunction } from "firebase-functions/scheduler";
 import { createFunctions } from "../../functions/src/createFunctions";
+import { createTriggers } from "../../functions/src/runtime/triggers";
 import { createDevDependencies } from "./dependencies";
 
-const functions = createFunctions(createDevDependencies);
-
-function isJob(cloudFunction: HttpsFunction): cloudFunction is ScheduleFunction {
-  return cloudFunction.__endpoint.scheduleTrigger !== undefined;
-}
+const triggers = createTriggers(createDevDependencies);
+const jobs: ScheduleFunction[] = [];
+const functions = createFunctions({
+  ...triggers,
+  createJob(schedule, handler) {
+    const job = triggers.createJob(schedule, handler);
+    jobs.push(job);
+    return job;
+  },
+});
 
 const router = express();
 
 for (const [name, cloudFunction] of Object.entries<HttpsFunction>(functions)) {
-  if (isJob(cloudFunction)) continue;
+  if (jobs.some((job) => job === cloudFunction)) continue;
   // The emulator has already parsed the request and added `rawBody`.
   router.use(`/${name}`, (request, response) => cloudFunction(request as Request, response));
 }
 
 // The emulator never fires schedules, so the dev scheduler and the e2e tests call this instead.
 router.all("/runScheduledJobs", async (_request, response) => {
-  const jobs = Object.values<HttpsFunction>(functions).filter(isJob);
   await Promise.all(jobs.map((job) => job.run({ scheduleTime: new Date().toISOString() })));
   response.sendStatus(204);
 });

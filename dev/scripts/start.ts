@@ -2,6 +2,7 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync, writeFileSync } from "node:fs";
 import concurrently from "concurrently";
+import { PORTS } from "../addresses";
 import { FIREBASE_ARGUMENTS, LOCAL_ENVIRONMENT } from "./environment";
 
 const NETWORK_CONFIG_PATH = ".firebase.network.json";
@@ -38,7 +39,7 @@ const { result } = concurrently(
     { name: "simulator", command: "tsx dev/simulator/main.ts" },
     {
       name: "metro",
-      command: `expo start dev --dev-client --scheme tamani --port 8081 ${devHost ? "--lan" : "--localhost"}`,
+      command: `expo start dev --dev-client --scheme tamani --port ${PORTS.metro} ${devHost ? "--lan" : "--localhost"}`,
     },
     {
       name: "scheduler",

@@ -2,7 +2,6 @@ import { createAccountDeletionFunctions } from "./accountDeletion/functions";
 import { createAccountFunctions } from "./accounts/functions";
 import { createCompetitionEditingFunctions } from "./competitionEditing/functions";
 import { createCompetitionFunctions } from "./competitions/functions";
-import { createContext, type Context, type Dependencies } from "./context";
 import { createEventEditingFunctions } from "./eventEditing/functions";
 import { createEventFunctions } from "./events/functions";
 import { createImageFunctions } from "./images/functions";
@@ -12,16 +11,14 @@ import { createNotificationFunctions } from "./notifications/functions";
 import { createOperatorFunctions } from "./operators/functions";
 import { createOrderFunctions } from "./orders/functions";
 import { createPaymentFunctions } from "./payments/functions";
-import { createTriggers } from "./runtime/triggers";
+import type { Triggers } from "./runtime/triggers";
 import { createScanFunctions } from "./scans/functions";
 import { createTicketFunctions } from "./tickets/functions";
 import { createTransferFunctions } from "./transfers/functions";
 import { createWorkspaceFunctions } from "./workspace/functions";
 
-/** Returns every Cloud Function by its deployed name. Dependencies are created on first use. */
-export function createFunctions(createDependencies: () => Dependencies) {
-  let context: Context | undefined;
-  const triggers = createTriggers(() => (context ??= createContext(createDependencies())));
+/** Returns every Cloud Function by its deployed name. */
+export function createFunctions(triggers: Triggers) {
   return {
     ...createAccountFunctions(triggers),
     ...createEventFunctions(triggers),

@@ -8,6 +8,7 @@ import { parseConfig } from "./config";
 import type { Dependencies } from "./context";
 import { createFunctions } from "./createFunctions";
 import { createOperatorRegistry } from "./operators/registry";
+import { createTriggers } from "./runtime/triggers";
 import { createKannelGateway } from "./sms/kannel";
 
 const functionsUrl = defineString("FUNCTIONS_URL", {
@@ -42,4 +43,4 @@ function createDependencies(): Dependencies {
   };
 }
 
-export = createFunctions(createDependencies);
+export = createFunctions(createTriggers(createDependencies));

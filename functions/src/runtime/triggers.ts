@@ -18,7 +18,7 @@ import {
 } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { z } from "zod";
-import type { Context } from "../context";
+import { createContext, type Context, type Dependencies } from "../context";
 import { createCaller, type Caller } from "./caller";
 import { createRequestLimiter } from "./requestLimiter";
 
@@ -60,8 +60,11 @@ function readEnvelope({ data, auth, rawRequest }: CallableRequest) {
   return { caller: createCaller(userId, deviceId, getIpAddress(rawRequest)), request };
 }
 
-/** `getContext` is called per request, because secrets are not readable while functions load. */
-export function createTriggers(getContext: () => Context) {
+/** Dependencies are created on first use, because secrets are not readable while functions load. */
+export function createTriggers(createDependencies: () => Dependencies) {
+  let context: Context | undefined;
+  const getContext = () => (context ??= createContext(createDependencies()));
+
   return {
     /** Validates and rate-limits the request, and strips fields that the contract does not list. */
     createCallable<C extends Contract>(
