@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
+import { findRequestIndexErrors } from "./firestoreQueries";
 
 /** Chromium logs every refused or failed request, and the SDK logs a lost connection. */
 const NETWORK_MESSAGE =
@@ -12,13 +13,14 @@ interface Fixtures {
 
 export function recordErrors(context: BrowserContext, errors: string[]): void {
   context.on("weberror", (webError) => errors.push(String(webError.error().stack)));
+  context.on("request", (request) => errors.push(...findRequestIndexErrors(request)));
   context.on("console", (message) => {
     if (message.type() === "error" && !NETWORK_MESSAGE.test(message.text()))
       errors.push(message.text());
   });
 }
 
-/** Every test fails if the app logs an error on any of its devices. */
+/** Every test fails if the app logs an error, or a query lacks its index, on any of its devices. */
 export const test = base.extend<Fixtures>({
   consoleErrors: [
     async ({ context }, provide) => {

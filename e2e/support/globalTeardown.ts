@@ -1,7 +1,10 @@
 import { PROJECT_ID } from "../../dev/addresses";
-import { assertNoMissingIndexes, findMissingIndexes } from "../../test/firestoreIndexes";
+import {
+  assertNoConfigurationErrors,
+  findMissingCompositeIndexes,
+} from "../../test/firestoreIndexes";
 
 /** Covers the queries that the app sends itself. */
 export default async function checkIndexes(): Promise<void> {
-  assertNoMissingIndexes(await findMissingIndexes(PROJECT_ID));
+  assertNoConfigurationErrors(await findMissingCompositeIndexes(PROJECT_ID));
 }

@@ -8,7 +8,8 @@ import { getUsers } from "../../functions/src/accounts/collections";
 import { createContext, type Context, type Dependencies } from "../../functions/src/context";
 import { createCaller } from "../../functions/src/runtime/caller";
 import { buildUser, createId, START_TIME } from "../builders";
-import { assertNoMissingIndexes, findMissingIndexes } from "../firestoreIndexes";
+import { assertNoConfigurationErrors, findMissingCompositeIndexes } from "../firestoreIndexes";
+import { takeConfigurationErrors } from "./configurationErrors";
 
 process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${PORTS.auth}`;
@@ -16,16 +17,18 @@ process.env.METADATA_SERVER_DETECTION = "none";
 
 const apps: App[] = [];
 
-// A query that lacks its production index fails the test file that ran it.
+// A missing index or TTL policy fails the test file that needed it.
 afterAll(async () => {
-  const missingIndexes = await Promise.all(apps.map((app) => findMissingIndexes(app.name)));
+  const missingIndexes = await Promise.all(
+    apps.map((app) => findMissingCompositeIndexes(app.name)),
+  );
   await Promise.all(
     apps.map(async (app) => {
       await getFirestore(app).terminate();
       await deleteApp(app);
     }),
   );
-  assertNoMissingIndexes(missingIndexes.flat());
+  assertNoConfigurationErrors([...missingIndexes.flat(), ...takeConfigurationErrors()]);
 });
 
 /** Creates a context on an empty emulator project, with a manual clock and recorded SMS and logs. */

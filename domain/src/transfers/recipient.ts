@@ -2,7 +2,7 @@ import { z } from "zod";
 import { countrySchema, e164Schema, normalizePhoneNumber, type PhoneInput } from "../common";
 
 const MAX_EMAIL_LENGTH = 254;
-const MAX_INPUT_LENGTH = 500;
+export const MAX_RECIPIENT_TEXT_LENGTH = 500;
 
 const emailSchema = z.email().max(MAX_EMAIL_LENGTH).toLowerCase();
 
@@ -30,7 +30,7 @@ export function isNationalNumber(text: string): boolean {
 }
 
 function parseRecipient({ country, text }: PhoneInput): Recipient | { error: string } {
-  if (text.length > MAX_INPUT_LENGTH) return { error: "TOO_LONG" };
+  if (text.length > MAX_RECIPIENT_TEXT_LENGTH) return { error: "TOO_LONG" };
   const cleanText = cleanRecipientText(text);
   if (cleanText === "") return { error: "REQUIRED" };
   if (/[\p{L}@]/u.test(cleanText)) {

@@ -1,17 +1,20 @@
 import { z } from "zod";
 import { userSchema } from "../accounts";
 import { emptySchema, idSchema, type Contract } from "../common";
-import { recipientInputSchema } from "../transfers";
+import { MAX_RECIPIENT_TEXT_LENGTH, recipientInputSchema } from "../transfers";
 
 export const MAX_STAFF_COUNT = 100;
 
 /** Reads a typed or pasted e-mail as a transfer does. The country only matters for a phone. */
-const staffEmailSchema = z.string().transform((text, context) => {
-  const { data: recipient } = recipientInputSchema.safeParse({ country: "CI", text });
-  if (recipient?.kind === "email") return recipient.identifier;
-  context.addIssue(text.trim() === "" ? "REQUIRED" : "STAFF_EMAIL_INVALID");
-  return z.NEVER;
-});
+const staffEmailSchema = z
+  .string()
+  .max(MAX_RECIPIENT_TEXT_LENGTH, "STAFF_EMAIL_INVALID")
+  .transform((text, context) => {
+    const { data: recipient } = recipientInputSchema.safeParse({ country: "CI", text });
+    if (recipient?.kind === "email") return recipient.identifier;
+    context.addIssue(text.trim() === "" ? "REQUIRED" : "STAFF_EMAIL_INVALID");
+    return z.NEVER;
+  });
 
 export const staffFormSchema = z.object({ email: staffEmailSchema });
 

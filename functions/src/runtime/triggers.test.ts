@@ -71,3 +71,10 @@ test("refuses a caller's 601st request in a minute", async () => {
   await Promise.all(Array.from({ length: 600 }, () => callEcho()));
   await expect(callEcho()).rejects.toMatchObject({ details: { code: "RATE_LIMITED" } });
 });
+
+test("refuses an address's 12,001st request in a minute, although each has a new device id", async () => {
+  const { callEcho } = createEcho();
+  const callFromDevice = (index) => callEcho({ deviceId: String(index).padStart(64, "0") });
+  await Promise.all(Array.from({ length: 12_000 }, (_, index) => callFromDevice(index)));
+  await expect(callEcho()).rejects.toMatchObject({ details: { code: "RATE_LIMITED" } });
+});
