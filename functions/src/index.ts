@@ -14,11 +14,19 @@ import { createKannelGateway } from "./sms/kannel";
 const functionsUrl = defineString("FUNCTIONS_URL", {
   description: "The public base URL of the functions, to which operators send callbacks",
 });
+const vpcConnector = defineString("VPC_CONNECTOR", {
+  description: "The Serverless VPC Access connector that gives requests a static source address",
+});
 const hashKey = defineSecret("HASH_KEY");
 const operators = defineSecret("OPERATORS");
 const smsGateway = defineSecret("SMS_GATEWAY");
 
-setGlobalOptions({ secrets: [hashKey, operators, smsGateway] });
+setGlobalOptions({
+  secrets: [hashKey, operators, smsGateway],
+  // MTN accepts refunds only from a registered address.
+  vpcConnector,
+  vpcConnectorEgressSettings: "ALL_TRAFFIC",
+});
 
 function createDependencies(): Dependencies {
   const config = parseConfig({
