@@ -15,7 +15,31 @@ const ANYONE = CLIENT_NAMES;
 const OWNER = ["owner"];
 const NOBODY = [];
 
+const SERVER_COLLECTIONS = [
+  "accountDeletions",
+  "claimCodes",
+  "competitionCancellations",
+  "eventJobs",
+  "events/e/admissionTotals",
+  "images",
+  "orderQuotas",
+  "payments",
+  "rateLimits",
+  "reminderProgress",
+  "retainedPayments",
+  "scanConflicts",
+  "smsOutbox",
+  "smsRecipients",
+  "transfers",
+];
+
 const DOCUMENTS = [
+  ...SERVER_COLLECTIONS.map((collectionPath) => ({
+    path: `${collectionPath}/owner`,
+    data: { userId: "owner", fromUserId: "owner", organizerId: "owner" },
+    change: { state: "changed" },
+    readers: NOBODY,
+  })),
   {
     path: "events/e",
     data: { organizerId: "owner" },
@@ -44,12 +68,6 @@ const DOCUMENTS = [
   { path: "orders/member", data: { userId: "owner" }, change: { status: "paid" }, readers: OWNER },
   { path: "orders/guest", data: { userId: null }, change: { status: "paid" }, readers: ANYONE },
   {
-    path: "payments/member",
-    data: { userId: "owner" },
-    change: { payerPhone: "x" },
-    readers: NOBODY,
-  },
-  {
     path: "tickets/member",
     data: { holderUserId: "owner" },
     change: { status: "valid" },
@@ -61,14 +79,7 @@ const DOCUMENTS = [
     change: { holderUserId: "owner" },
     readers: NOBODY,
   },
-  {
-    path: "transfers/t",
-    data: { fromUserId: "owner" },
-    change: { toIdentifier: "x" },
-    readers: NOBODY,
-  },
   { path: "staffGrants/g", data: { userId: "owner" }, change: { eventId: "x" }, readers: OWNER },
-  { path: "scans/s", data: { scannedBy: "owner" }, change: { scannedAt: 0 }, readers: NOBODY },
   { path: "notifications/n", data: { userId: "owner" }, change: { kind: "x" }, readers: OWNER },
   {
     path: "competitions/c",
@@ -95,10 +106,6 @@ const DOCUMENTS = [
     change: { name: "x" },
     readers: OWNER,
   },
-  { path: "claimCodes/c", data: { userId: "owner" }, change: { attemptCount: 0 }, readers: NOBODY },
-  { path: "rateLimits/r", data: { userId: "owner" }, change: { times: [] }, readers: NOBODY },
-  { path: "orderQuotas/q", data: { userId: "owner" }, change: { orderIds: [] }, readers: NOBODY },
-  { path: "images/i", data: { userId: "owner" }, change: { bytes: "x" }, readers: NOBODY },
 ];
 
 beforeAll(() => Promise.all(DOCUMENTS.map(({ path, data }) => insertDocument(path, data))));
