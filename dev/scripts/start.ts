@@ -43,8 +43,12 @@ const { result } = concurrently(
     },
     {
       name: "scheduler",
-      command:
-        "tsx dev/scripts/waitForServers.ts && tsx dev/seed/index.ts && tsx dev/scripts/scheduler.ts",
+      command: [
+        "tsx dev/scripts/waitForServers.ts",
+        "tsx dev/seed/index.ts",
+        "tsx dev/scripts/printAddresses.ts",
+        "tsx dev/scripts/scheduler.ts",
+      ].join(" && "),
     },
   ].map((command) => ({ ...command, env })),
   { killOthersOn: ["failure", "success"], prefix: "name", prefixColors: ["auto"] },
