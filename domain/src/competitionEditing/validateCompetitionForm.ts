@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { createLineSchema, DAY_MS, parseAmountXof, type ErrorCode } from "../common";
-import { priceFieldSchema } from "../eventEditing";
+import { createLineSchema, DAY_MS, type ErrorCode } from "../common";
+import { createCountFieldSchema, priceFieldSchema } from "../eventEditing";
 import {
   COMPETITION_TEXT_LENGTHS,
   competitionFormSchema,
@@ -17,21 +17,9 @@ interface FormIssue {
   code: ErrorCode;
 }
 
-/** A count is typed like an amount: "1 000" or "1.000". Returns null when it is invalid. */
-function parseVoteCount(text: string): number | null {
-  const result = parseAmountXof(text);
-  if ("error" in result) return null;
-  return result.amountXof >= 1 && result.amountXof <= MAX_PACK_VOTES ? result.amountXof : null;
-}
-
 const { shape } = competitionFormSchema;
 const contestantNameSchema = createLineSchema(COMPETITION_TEXT_LENGTHS.contestantName);
-const packVotesSchema = z
-  .string()
-  .trim()
-  .min(1, "REQUIRED")
-  .transform(parseVoteCount)
-  .pipe(z.number("INVALID_PACK_VOTES"));
+const packVotesSchema = createCountFieldSchema(MAX_PACK_VOTES, "INVALID_PACK_VOTES");
 const packPriceSchema = priceFieldSchema.pipe(z.number().positive("FREE_VOTE_PACK"));
 
 /** Turns a complete form into the values of a competition. It checks each field by itself. */
@@ -64,14 +52,16 @@ function findDuplicateIndexes(values: unknown[]): number[] {
 
 function findDuplicateIssues({ contestants, votePacks }: CompetitionForm): FormIssue[] {
   const names = contestants.map(({ name }) => contestantNameSchema.safeParse(name).data);
+  const voteCounts = votePacks.map(({ votes }) => packVotesSchema.safeParse(votes).data);
   return [
     ...findDuplicateIndexes(names.map((name) => name?.toLowerCase())).map((index): FormIssue => ({
       field: `contestants.${index}.name`,
       code: "DUPLICATE_CONTESTANT_NAME",
     })),
-    ...findDuplicateIndexes(votePacks.map(({ votes }) => parseVoteCount(votes))).map(
-      (index): FormIssue => ({ field: `votePacks.${index}.votes`, code: "DUPLICATE_PACK_VOTES" }),
-    ),
+    ...findDuplicateIndexes(voteCounts).map((index): FormIssue => ({
+      field: `votePacks.${index}.votes`,
+      code: "DUPLICATE_PACK_VOTES",
+    })),
   ];
 }
 

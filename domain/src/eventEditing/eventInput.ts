@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { cityIdSchema, createLineSchema, parseAmountXof } from "../common";
+import { cityIdSchema, createLineSchema } from "../common";
 import { categorySchema } from "../events";
 import { EVENT_TEXT_LENGTHS, eventFormSchema } from "./eventForm";
-import { priceFieldSchema } from "./formFields";
+import { createCountFieldSchema, priceFieldSchema } from "./formFields";
 
 const MAX_CAPACITY = 200_000;
 
@@ -15,19 +15,7 @@ function requireValue<Value>(schema: z.ZodType<Value, Value>) {
   return z.custom<Value>((value) => value !== null, "REQUIRED").pipe(schema);
 }
 
-/** A capacity is typed like an amount: "1 000" or "1.000". Returns null when it is invalid. */
-export function parseCapacity(capacityText: string): number | null {
-  const result = parseAmountXof(capacityText);
-  const capacity = "amountXof" in result ? result.amountXof : 0;
-  return capacity >= 1 && capacity <= MAX_CAPACITY ? capacity : null;
-}
-
-const capacitySchema = z
-  .string()
-  .trim()
-  .min(1, "REQUIRED")
-  .transform(parseCapacity)
-  .pipe(z.number("INVALID_CAPACITY"));
+export const capacitySchema = createCountFieldSchema(MAX_CAPACITY, "INVALID_CAPACITY");
 
 const onlineUrlSchema = z
   .string()

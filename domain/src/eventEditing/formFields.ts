@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { parseAmountXof } from "../common";
+import { parseAmountXof, type ErrorCode } from "../common";
 
 export const MAX_NUMBER_TEXT_LENGTH = 24;
 
@@ -16,3 +16,18 @@ export const priceFieldSchema = priceTextSchema
     context.addIssue(result.error);
     return z.NEVER;
   });
+
+/** Parses a count from 1 to `maxCount`, which is typed like an amount: "1 000" or "1.000". */
+export function createCountFieldSchema(maxCount: number, errorCode: ErrorCode) {
+  return z
+    .string()
+    .trim()
+    .min(1, "REQUIRED")
+    .transform((countText, context) => {
+      const result = parseAmountXof(countText);
+      const count = "amountXof" in result ? result.amountXof : 0;
+      if (count >= 1 && count <= maxCount) return count;
+      context.addIssue(errorCode);
+      return z.NEVER;
+    });
+}

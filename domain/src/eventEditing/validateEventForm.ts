@@ -2,7 +2,7 @@ import type { z } from "zod";
 import { DAY_MS, type ErrorCode, type ErrorDetails } from "../common";
 import { ticketTypeSchema, type EventSummary } from "../events";
 import type { EventForm, TicketTypeForm } from "./eventForm";
-import { eventInputSchema, parseCapacity, type EventInput } from "./eventInput";
+import { capacitySchema, eventInputSchema, type EventInput } from "./eventInput";
 
 const MAX_DURATION_MS = 366 * DAY_MS;
 
@@ -47,11 +47,11 @@ function findTicketTypeIssues(form: EventForm, { now, stocks }: ValidationContex
       issues.push({ field: `ticketTypes.${index}.${name}`, code, details });
     const { salesEndAt } = ticketType;
     const name = getComparableName(ticketType);
-    const capacity = parseCapacity(ticketType.capacity);
+    const capacity = capacitySchema.safeParse(ticketType.capacity).data;
     const stock = stocks.find(({ id }) => id === ticketType.id);
 
     if (name !== "" && names.indexOf(name) < index) addIssue("name", "DUPLICATE_TICKET_TYPE_NAME");
-    if (stock && capacity !== null && capacity < stock.allocatedCount)
+    if (stock && capacity !== undefined && capacity < stock.allocatedCount)
       addIssue("capacity", "CAPACITY_BELOW_ALLOCATED", { minimum: stock.allocatedCount });
     if (salesEndAt !== null && form.endsAt !== null && salesEndAt > form.endsAt)
       addIssue("salesEndAt", "SALES_END_AFTER_EVENT");

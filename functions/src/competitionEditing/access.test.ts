@@ -6,8 +6,9 @@ import { getStaffGrants } from "../workspace/access";
 import { cancelCompetition, previewCompetitionCancellation } from "./cancelCompetition";
 import { deleteCompetitionDraft, saveCompetitionDraft } from "./drafts";
 import { getCompetitionForm } from "./getCompetitionForm";
+import { getCompetitionStatistics } from "./getCompetitionStatistics";
+import { listOrganizerCompetitions } from "./listOrganizerCompetitions";
 import { publishCompetition } from "./publishCompetition";
-import { getCompetitionStatistics, listOrganizerCompetitions } from "./statistics";
 
 const DRAFT_HANDLERS = {
   getCompetitionForm,

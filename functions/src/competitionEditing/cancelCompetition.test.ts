@@ -6,7 +6,7 @@ import {
   previewCompetitionCancellation,
   runCompetitionCancellations,
 } from "./cancelCompetition";
-import { getCompetitionStatistics } from "./statistics";
+import { getCompetitionStatistics } from "./getCompetitionStatistics";
 
 const PAGE_SIZE = 2;
 let harness;

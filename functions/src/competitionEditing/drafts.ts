@@ -3,9 +3,9 @@ import {
   type deleteCompetitionDraftContract,
   type saveCompetitionDraftContract,
 } from "@tamani/domain";
-import { MAX_DRAFT_COUNT } from "../eventEditing/drafts";
 import type { Handler } from "../runtime/triggers";
 import { requireOrganizer } from "../workspace/access";
+import { enforceDraftLimit } from "../workspace/draftLimit";
 import { getCompetitionDrafts } from "./collections";
 import { readCompetitionState } from "./competitionState";
 
@@ -19,11 +19,8 @@ export const saveCompetitionDraft: Handler<typeof saveCompetitionDraftContract> 
   await context.firestore.runTransaction(async (transaction) => {
     const state = await readCompetitionState(context.firestore, transaction, id, organizerId);
     if (state.competition) throw new DomainError("COMPETITION_ALREADY_PUBLISHED");
-    if (!state.draft) {
-      const total = await transaction.get(drafts.where("organizerId", "==", organizerId).count());
-      if (total.data().count >= MAX_DRAFT_COUNT)
-        throw new DomainError("TOO_MANY_COMPETITION_DRAFTS", { maximum: MAX_DRAFT_COUNT });
-    }
+    if (!state.draft)
+      await enforceDraftLimit(transaction, drafts, organizerId, "TOO_MANY_COMPETITION_DRAFTS");
     transaction.set(drafts.doc(id), { id, organizerId, form, updatedAt: context.getCurrentTime() });
   });
   return {};

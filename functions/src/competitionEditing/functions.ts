@@ -16,8 +16,9 @@ import {
 } from "./cancelCompetition";
 import { deleteCompetitionDraft, saveCompetitionDraft } from "./drafts";
 import { getCompetitionForm } from "./getCompetitionForm";
+import { getCompetitionStatistics } from "./getCompetitionStatistics";
+import { listOrganizerCompetitions } from "./listOrganizerCompetitions";
 import { publishCompetition } from "./publishCompetition";
-import { getCompetitionStatistics, listOrganizerCompetitions } from "./statistics";
 
 export function createCompetitionEditingFunctions(triggers: Triggers) {
   return {

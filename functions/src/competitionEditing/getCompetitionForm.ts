@@ -5,8 +5,8 @@ import {
   type Competition,
   type getCompetitionFormContract,
 } from "@tamani/domain";
+import { requireMember } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
-import { requireOrganizer } from "../workspace/access";
 import { readCompetitionState } from "./competitionState";
 import { createForm, readListing } from "./listing";
 
@@ -18,19 +18,18 @@ function getEditingStatus(competition: Competition, now: number) {
 }
 
 export const getCompetitionForm: Handler<typeof getCompetitionFormContract> = async (
-  context,
+  { firestore, getCurrentTime },
   caller,
   { competitionId },
 ) => {
-  const { firestore } = context;
-  const organizer = await requireOrganizer(context, caller);
+  const organizerId = requireMember(caller);
   return firestore.runTransaction(
     async (transaction) => {
-      const state = await readCompetitionState(firestore, transaction, competitionId, organizer.id);
+      const state = await readCompetitionState(firestore, transaction, competitionId, organizerId);
       if (state.draft) return { status: "draft", form: state.draft.form } as const;
       if (!state.competition) throw new DomainError("NOT_FOUND");
       return {
-        status: getEditingStatus(state.competition, context.getCurrentTime()),
+        status: getEditingStatus(state.competition, getCurrentTime()),
         form: createForm(await readListing(firestore, transaction, state.competition)),
       } as const;
     },

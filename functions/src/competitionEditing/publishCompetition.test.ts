@@ -4,7 +4,7 @@ import { buildCompetitionForm } from "@test/competitionForm";
 import { createCompetitionEditingHarness } from "@test/functions/competitionEditing";
 import { createTestContext, insertEvent, insertUser } from "@test/functions/context";
 import { readCollection } from "@test/functions/editing";
-import { MAX_DRAFT_COUNT } from "../eventEditing/drafts";
+import { MAX_DRAFT_COUNT } from "../workspace/draftLimit";
 import { getCompetitionDrafts } from "./collections";
 import { deleteCompetitionDraft, saveCompetitionDraft } from "./drafts";
 import { getCompetitionForm } from "./getCompetitionForm";

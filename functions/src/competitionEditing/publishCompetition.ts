@@ -13,7 +13,7 @@ import {
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 import { getCompetitions } from "../competitions/collections";
 import { getEvents } from "../events/collections";
-import { consumeRateLimit, type RateLimit } from "../runtime/rateLimit";
+import { enforceRateLimit, type RateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
 import { requireOrganizer } from "../workspace/access";
 import { getCompetitionDrafts } from "./collections";
@@ -69,8 +69,7 @@ export const publishCompetition: Handler<typeof publishCompetitionContract> = as
 ) => {
   const { firestore } = context;
   const organizer = await requireOrganizer(context, caller);
-  if (!(await consumeRateLimit(context, PUBLISH_LIMIT, organizer.id)))
-    throw new DomainError("RATE_LIMITED");
+  await enforceRateLimit(context, PUBLISH_LIMIT, organizer.id);
   await requireOwnLinkedEvent(firestore, { eventId: form.eventId, organizerId: organizer.id });
 
   await firestore.runTransaction(async (transaction) => {

@@ -1,14 +1,13 @@
 import {
   DomainError,
-  salesTotalsSchema,
   type cancelEventContract,
   type previewEventCancellationContract,
 } from "@tamani/domain";
 import { getEvents, getTicketTypes } from "../events/collections";
-import { getSalesTotals } from "../orders/orderDocument";
 import { requireMember } from "../runtime/caller";
 import type { Handler } from "../runtime/triggers";
 import { requireOwnEvent } from "../workspace/access";
+import { readEventSales } from "../workspace/eventSales";
 import { getEventJobs } from "./collections";
 import {
   countAllocatedTickets,
@@ -22,21 +21,13 @@ export const previewEventCancellation: Handler<typeof previewEventCancellationCo
   caller,
   { eventId },
 ) => {
-  const { firestore } = context;
   const event = await requireOwnEvent(context, caller, eventId);
   requireOpenEvent(event, context.getCurrentTime());
-  const [totals, ticketTypes] = await Promise.all([
-    getSalesTotals(firestore).doc(eventId).get(),
-    getTicketTypes(firestore, eventId).get(),
-  ]);
-  const { soldCount, grossXof, refundedXof } = salesTotalsSchema.parse(
-    totals.data() ?? { organizerId: event.organizerId },
-  );
-  const allocatedCount = countAllocatedTickets(ticketTypes.docs.map((document) => document.data()));
+  const { totals, ticketTypes } = await readEventSales(context, event);
   return {
-    holderCount: soldCount,
-    refundXof: grossXof - refundedXof,
-    pendingCount: Math.max(0, allocatedCount - soldCount),
+    holderCount: totals.soldCount,
+    refundXof: totals.grossXof - totals.refundedXof,
+    pendingCount: Math.max(0, countAllocatedTickets(ticketTypes) - totals.soldCount),
   };
 };
 

@@ -5,10 +5,9 @@ import {
 } from "@tamani/domain";
 import type { Handler } from "../runtime/triggers";
 import { requireOrganizer } from "../workspace/access";
+import { enforceDraftLimit } from "../workspace/draftLimit";
 import { getEventDrafts } from "./collections";
 import { readEventState } from "./eventState";
-
-export const MAX_DRAFT_COUNT = 20;
 
 export const saveEventDraft: Handler<typeof saveEventDraftContract> = async (
   context,
@@ -17,16 +16,12 @@ export const saveEventDraft: Handler<typeof saveEventDraftContract> = async (
 ) => {
   const { firestore } = context;
   const { id: organizerId } = await requireOrganizer(context, caller);
+  const drafts = getEventDrafts(firestore);
   await firestore.runTransaction(async (transaction) => {
     const { event, draft } = await readEventState(firestore, transaction, { eventId, organizerId });
     if (event) throw new DomainError("EVENT_ALREADY_PUBLISHED");
-    if (!draft) {
-      const ownDrafts = getEventDrafts(firestore).where("organizerId", "==", organizerId);
-      const { count } = (await transaction.get(ownDrafts.count())).data();
-      if (count >= MAX_DRAFT_COUNT)
-        throw new DomainError("TOO_MANY_EVENT_DRAFTS", { maximum: MAX_DRAFT_COUNT });
-    }
-    transaction.set(getEventDrafts(firestore).doc(eventId), {
+    if (!draft) await enforceDraftLimit(transaction, drafts, organizerId, "TOO_MANY_EVENT_DRAFTS");
+    transaction.set(drafts.doc(eventId), {
       id: eventId,
       organizerId,
       title: form.title.trim(),

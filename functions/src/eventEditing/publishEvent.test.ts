@@ -3,7 +3,8 @@ import { buildEventForm, buildTicketTypeForm } from "@test/eventForm";
 import { createTestContext, insertUser } from "@test/functions/context";
 import { readCollection } from "@test/functions/editing";
 import { listEvents } from "../events/listEvents";
-import { deleteEventDraft, MAX_DRAFT_COUNT, saveEventDraft } from "./drafts";
+import { MAX_DRAFT_COUNT } from "../workspace/draftLimit";
+import { deleteEventDraft, saveEventDraft } from "./drafts";
 import { getEventForm } from "./getEventForm";
 import { publishEvent } from "./publishEvent";
 

@@ -18,7 +18,7 @@ import { FieldValue, type Firestore, type Transaction } from "firebase-admin/fir
 import { getCompetitions } from "../competitions/collections";
 import { getEvents, getEventSecrets, getTicketTypes } from "../events/collections";
 import { createEventDocument } from "../events/eventDocument";
-import { consumeRateLimit, type RateLimit } from "../runtime/rateLimit";
+import { enforceRateLimit, type RateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
 import { requireOrganizer } from "../workspace/access";
 import { getEventDrafts, getEventJobs, type EventJob } from "./collections";
@@ -129,8 +129,7 @@ export const publishEvent: Handler<typeof publishEventContract> = async (
   const { firestore } = context;
   const organizer = await requireOrganizer(context, caller);
   const organizerId = organizer.id;
-  if (!(await consumeRateLimit(context, PUBLISH_LIMIT, organizerId)))
-    throw new DomainError("RATE_LIMITED");
+  await enforceRateLimit(context, PUBLISH_LIMIT, organizerId);
 
   await firestore.runTransaction(async (transaction) => {
     const state = await readEventState(firestore, transaction, { eventId, organizerId });

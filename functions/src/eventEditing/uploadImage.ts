@@ -1,6 +1,6 @@
-import { DomainError, HOUR_MS, type uploadImageContract } from "@tamani/domain";
+import { HOUR_MS, type uploadImageContract } from "@tamani/domain";
 import { storeImage } from "../images/storeImage";
-import { consumeRateLimit, type RateLimit } from "../runtime/rateLimit";
+import { enforceRateLimit, type RateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
 import { requireOrganizer } from "../workspace/access";
 
@@ -13,7 +13,6 @@ export const uploadImage: Handler<typeof uploadImageContract> = async (
   { base64 },
 ) => {
   const organizer = await requireOrganizer(context, caller);
-  if (!(await consumeRateLimit(context, UPLOAD_LIMIT, organizer.id)))
-    throw new DomainError("RATE_LIMITED");
+  await enforceRateLimit(context, UPLOAD_LIMIT, organizer.id);
   return { imageId: await storeImage(context, Buffer.from(base64, "base64")) };
 };

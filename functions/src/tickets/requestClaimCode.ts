@@ -10,7 +10,7 @@ export const requestClaimCode: Handler<typeof requestClaimCodeContract> = async 
 ) => {
   const { firestore } = context;
   // Every request counts, so that a refusal says nothing about the phone's tickets.
-  await consumeClaimCodeLimits(context, caller, request.phone);
+  await consumeClaimCodeLimits(context, caller, request.phone, "TOO_MANY_CLAIM_CODES");
   const tickets = await firestore.runTransaction(
     (transaction) => readClaimableTickets(firestore, transaction, request),
     { readOnly: true },

@@ -3,16 +3,16 @@ import {
   CLAIM_CODE_LENGTH,
   CLAIM_CODE_LIFETIMES_MS,
   DAY_MS,
-  DomainError,
   HOUR_MS,
   MINUTE_MS,
   type ClaimPurpose,
+  type ErrorCode,
   type Locale,
 } from "@tamani/domain";
 import { Timestamp } from "firebase-admin/firestore";
 import type { Context } from "../context";
 import type { Caller } from "../runtime/caller";
-import { consumeRateLimit, type RateLimit } from "../runtime/rateLimit";
+import { enforceRateLimit, type RateLimit } from "../runtime/rateLimit";
 import { getClaimCodeReference, hashClaimCode } from "./claimCodeDocument";
 
 const CALLER_LIMIT = { name: "claimCodesPerCaller", maxCount: 10, windowMs: HOUR_MS };
@@ -45,6 +45,7 @@ export async function consumeClaimCodeLimits(
   context: Context,
   caller: Caller,
   phone: string,
+  errorCode: ErrorCode,
 ): Promise<void> {
   // The caller's limits come first, so that a refused caller cannot use up a phone's allowance.
   const limits: [RateLimit, string][] = [
@@ -53,10 +54,7 @@ export async function consumeClaimCodeLimits(
     [PHONE_HOURLY_LIMIT, phone],
     [PHONE_DAILY_LIMIT, phone],
   ];
-  for (const [limit, subject] of limits) {
-    if (!(await consumeRateLimit(context, limit, subject)))
-      throw new DomainError("TOO_MANY_CLAIM_CODES");
-  }
+  for (const [limit, subject] of limits) await enforceRateLimit(context, limit, subject, errorCode);
 }
 
 /**

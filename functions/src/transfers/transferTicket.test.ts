@@ -212,7 +212,12 @@ describe("refuses, and changes nothing, for", () => {
   test("a phone that has received too many codes", async () => {
     const scenario = await createTransferScenario();
     for (let index = 0; index < 5; index++)
-      await consumeClaimCodeLimits(scenario.context, createTestCaller(), FRIEND_PHONE.identifier);
+      await consumeClaimCodeLimits(
+        scenario.context,
+        createTestCaller(),
+        FRIEND_PHONE.identifier,
+        "TOO_MANY_CLAIM_CODES",
+      );
     await expectRefusal(scenario, "TOO_MANY_TRANSFER_SMS", () =>
       scenario.sendTransfer(FRIEND_PHONE),
     );

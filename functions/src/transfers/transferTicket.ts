@@ -1,7 +1,6 @@
 import {
   DomainError,
   eventSummarySchema,
-  getErrorCode,
   getTransferRefusal,
   HOUR_MS,
   type Recipient,
@@ -16,7 +15,7 @@ import { createTicketReceivedEntry } from "../notifications/outbox";
 import { getMemberOwnerKey, requireMember, type Caller } from "../runtime/caller";
 import { requireData } from "../runtime/collection";
 import { createKeyedHash } from "../runtime/keyedHash";
-import { consumeRateLimit } from "../runtime/rateLimit";
+import { enforceRateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
 import { hasUsableTransferCode } from "../tickets/claimCodeDocument";
 import { consumeClaimCodeLimits, sendClaimCode } from "../tickets/sendClaimCode";
@@ -53,13 +52,9 @@ async function isCodeNeeded(context: Context, { kind, identifier }: Recipient): 
 }
 
 async function consumeLimits(context: Context, caller: Caller, recipient: Recipient) {
-  if (!(await consumeRateLimit(context, TRANSFER_LIMIT, caller.ownerKey)))
-    throw new DomainError("TOO_MANY_TRANSFERS");
-  if (!(await isCodeNeeded(context, recipient))) return;
-  await consumeClaimCodeLimits(context, caller, recipient.identifier).catch((error: unknown) => {
-    const isRefusal = getErrorCode(error) === "TOO_MANY_CLAIM_CODES";
-    throw isRefusal ? new DomainError("TOO_MANY_TRANSFER_SMS") : error;
-  });
+  await enforceRateLimit(context, TRANSFER_LIMIT, caller.ownerKey, "TOO_MANY_TRANSFERS");
+  if (await isCodeNeeded(context, recipient))
+    await consumeClaimCodeLimits(context, caller, recipient.identifier, "TOO_MANY_TRANSFER_SMS");
 }
 
 /** Takes the event from its own document, because a change reaches the tickets later. */

@@ -10,7 +10,7 @@ import {
 } from "@tamani/domain";
 import { createEmailQuery, getUsers } from "../accounts/collections";
 import type { Context } from "../context";
-import { consumeRateLimit } from "../runtime/rateLimit";
+import { enforceRateLimit } from "../runtime/rateLimit";
 import type { Handler } from "../runtime/triggers";
 import { getStaffGrants, requireOwnEvent } from "./access";
 
@@ -61,8 +61,7 @@ export const grantStaffAccess: Handler<typeof grantStaffAccessContract> = async 
   { eventId, email },
 ) => {
   const { organizerId } = await requireOwnEvent(context, caller, eventId);
-  if (!(await consumeRateLimit(context, STAFF_GRANT_LIMIT, organizerId)))
-    throw new DomainError("RATE_LIMITED");
+  await enforceRateLimit(context, STAFF_GRANT_LIMIT, organizerId);
   const user = await findUser(context, email);
   if (user.id === organizerId) throw new DomainError("STAFF_IS_ORGANIZER");
   await saveGrant(context, eventId, user.id);
