@@ -55,6 +55,8 @@ export async function insertFavorite({ firestore }: Context, event: Event, userI
 
 /** Returns every entry of the outbox, oldest first. */
 export async function readNotifications({ firestore }: Context) {
-  const { docs } = await getNotifications(firestore).orderBy("createdAt").get();
-  return docs.map((document) => document.data());
+  const { docs } = await getNotifications(firestore).get();
+  return docs
+    .map((document) => document.data())
+    .sort((left, right) => left.createdAt - right.createdAt);
 }
