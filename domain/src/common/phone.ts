@@ -89,5 +89,7 @@ export function formatPhoneNumber(
   e164: string,
   format: "NATIONAL" | "INTERNATIONAL" = "INTERNATIONAL",
 ): string {
-  return parsePhoneNumberFromString(e164)?.format(format) ?? e164;
+  const text = parsePhoneNumberFromString(e164)?.format(format) ?? e164;
+  // Ivorians write five pairs of digits, whereas libphonenumber joins the last two.
+  return e164.startsWith("+225") ? text.replace(/ (\d{2})(\d{2})$/, " $1 $2") : text;
 }
