@@ -139,6 +139,9 @@ test("the dashboard lists every status, and leads to the scanner offline", async
   await context.setOffline(true);
   await chooseOption(page, "Attendees");
   await expectState(page, "No connection", "workspace-offline");
+  await pressButton(page, "Back");
+  await pressButton(page, /^Nuit du Zouglou.*Ended/);
+  await expectState(page, "No connection", "workspace-event-offline");
   await expect(page.getByRole("button", { name: "Scan tickets" })).toBeEnabled();
 });
 

@@ -30,7 +30,7 @@ export function SalesBreakdown({ title, totals, items }: SalesBreakdownProps) {
         <Stack key={id} gap="sm">
           <Row justify="space-between" align="flex-end">
             <Text variant="metadata" color="secondaryText">
-              {caption === undefined ? name : `${name} · ${caption}`}
+              {caption === undefined ? name : `${name} · ${caption.replaceAll(" ", "\u00a0")}`}
             </Text>
             <Text variant="label" weight="bold" style={styles.amount}>
               {formatAmount(netXof, "F")}

@@ -2,6 +2,7 @@ import type * as french from "../fr/workspace";
 
 export const workspace: typeof french.workspace = {
   scan: "Scan tickets",
+  share: "Share the event",
   percentage: "{{value}}%",
   soldOfCapacity_one: "{{count, integer}} of {{capacity, integer}} sold",
   soldOfCapacity_other: "{{count, integer}} of {{capacity, integer}} sold",
@@ -47,8 +48,8 @@ export const workspace: typeof french.workspace = {
     revenue: "Revenue",
     byDay: "Tickets sold per day",
     byType: "Revenue by ticket",
-    sold_one: "{{count, integer}}\u00a0sold",
-    sold_other: "{{count, integer}}\u00a0sold",
+    sold_one: "{{count, integer}} sold",
+    sold_other: "{{count, integer}} sold",
     checkIns: "Check-ins",
     checkInCount: "{{admittedCount, integer}} of {{soldCount, integer}}",
     votes: "Votes",
@@ -61,7 +62,7 @@ export const workspace: typeof french.workspace = {
       },
       closed: { title: "No sales", message: "Sales closed before any ticket was sold." },
     },
-    cancelled: "This event is cancelled. Its sales move to refunds.",
+    cancelled: "This event is cancelled. Every payment is refunded.",
     stale: "These figures are not up to date",
   },
   attendees: {

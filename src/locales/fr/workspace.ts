@@ -2,6 +2,7 @@ import type { WorkspaceErrorCode } from "@tamani/domain";
 
 export const workspace = {
   scan: "Scanner les billets",
+  share: "Partager",
   percentage: "{{value}}\u00a0%",
   soldOfCapacity_one: "{{count, integer}} vendu sur {{capacity, integer}}",
   soldOfCapacity_other: "{{count, integer}} vendus sur {{capacity, integer}}",
@@ -50,8 +51,8 @@ export const workspace = {
     revenue: "Recettes",
     byDay: "Billets vendus par jour",
     byType: "Recettes par billet",
-    sold_one: "{{count, integer}}\u00a0vendu",
-    sold_other: "{{count, integer}}\u00a0vendus",
+    sold_one: "{{count, integer}} vendu",
+    sold_other: "{{count, integer}} vendus",
     checkIns: "Entrées",
     checkInCount: "{{admittedCount, integer}} sur {{soldCount, integer}}",
     votes: "Votes",
@@ -68,7 +69,7 @@ export const workspace = {
         message: "La billetterie a fermé sans qu’aucun billet soit vendu.",
       },
     },
-    cancelled: "Cet événement est annulé. Ses ventes passent en remboursement.",
+    cancelled: "Cet événement est annulé. Chaque paiement est remboursé.",
     stale: "Ces chiffres ne sont pas à jour",
   },
   attendees: {
@@ -124,7 +125,7 @@ export const workspace = {
 export const workspaceErrors: Record<WorkspaceErrorCode, string> = {
   STAFF_EMAIL_INVALID: "Saisissez une adresse complète, par exemple awa@exemple.com.",
   STAFF_ACCOUNT_NOT_FOUND:
-    "Aucun compte Tamani n’utilise cet e-mail. Demandez à la personne de se connecter une première fois.",
+    "Aucun compte Tamani n’utilise cette adresse. Demandez à la personne de se connecter une première fois.",
   STAFF_IS_ORGANIZER: "C’est votre compte. Vous pouvez déjà scanner les billets.",
   STAFF_LIMIT_REACHED:
     "Un événement compte au plus {{maxCount}} contrôleurs. Retirez-en un d’abord.",

@@ -1,4 +1,4 @@
-import { formatTimeZone, type CompetitionForm } from "@tamani/domain";
+import { type CompetitionForm } from "@tamani/domain";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
@@ -6,18 +6,19 @@ import { ContestantSummary } from "@/components/ContestantSummary";
 import { DetailRow } from "@/components/DetailRow";
 import { Pill } from "@/components/Pill";
 import { Row } from "@/components/Stack";
+import { useSettings } from "@/contexts/settings";
 import { useFormat } from "@/lib/format";
+import { formatZonedTime } from "@/lib/wallet/zonedTime";
 
 /** The times, contestants and packs of a stored form, as text. */
 export function LockedCards({ form }: { form: CompetitionForm }) {
   const { t } = useTranslation();
-  const { formatAmount, formatTime } = useFormat();
+  const { formatAmount } = useFormat();
+  const { locale } = useSettings();
   const { timeZone, contestants, votePacks } = form;
   const lockPill = <Pill tone="neutral" icon={Lock} label={t("competitionEditing.lock.label")} />;
-  const formatZonedTime = (time: number | null) =>
-    time === null
-      ? ""
-      : `${formatTime(time, timeZone, "dateTimeWithYear")} (${formatTimeZone(time, timeZone)})`;
+  const formatFormTime = (time: number | null) =>
+    time === null ? "" : formatZonedTime(time, timeZone, "dateTimeWithYear", locale);
 
   return (
     <>
@@ -26,7 +27,7 @@ export function LockedCards({ form }: { form: CompetitionForm }) {
           <DetailRow
             key={name}
             label={t(`competitionEditing.fields.${name}`)}
-            value={formatZonedTime(form[name])}
+            value={formatFormTime(form[name])}
           />
         ))}
       </Card>

@@ -22,6 +22,8 @@ import { useDebouncedValue } from "@/lib/debouncedValue";
 import { useFormat } from "@/lib/format";
 import { useIsOnline } from "@/lib/network";
 import { useAttendees } from "@/lib/workspace/attendees";
+import { TicketSkeletons } from "./TicketSkeletons";
+import { useShareAction } from "./useShareAction";
 
 const STATUS_FILTERS = [null, "used", "valid"] as const;
 const STATUS_TONES = { valid: "neutral", used: "success", cancelled: "error" } as const;
@@ -30,6 +32,7 @@ function AttendeeRow({ attendee, timeZone }: { attendee: Attendee; timeZone: str
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { holderName, holderPhone, ticketTypeName, status, usedAt } = attendee;
+  const phoneText = holderPhone && formatPhoneNumber(holderPhone).replaceAll(" ", "\u00a0");
   return (
     <Card accessible style={styles.row}>
       <Row justify="space-between" align="flex-start">
@@ -43,7 +46,7 @@ function AttendeeRow({ attendee, timeZone }: { attendee: Attendee; timeZone: str
         />
       </Row>
       <Text variant="metadata" color="secondaryText" selectable>
-        {holderPhone ? `${ticketTypeName} · ${formatPhoneNumber(holderPhone)}` : ticketTypeName}
+        {phoneText ? `${ticketTypeName} · ${phoneText}` : ticketTypeName}
       </Text>
       {usedAt !== null && (
         <Text variant="caption" color="secondaryText">
@@ -59,6 +62,7 @@ function AttendeeRow({ attendee, timeZone }: { attendee: Attendee; timeZone: str
 export function AttendeesTab({ event, csvExport }: { event: Event; csvExport: CsvExport }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const shareAction = useShareAction(event);
   const [typedText, setTypedText] = useState("");
   const [status, setStatus] = useState<AttendeeSearch["status"]>(null);
   const searchText = useDebouncedValue(typedText.trim());
@@ -74,6 +78,7 @@ export function AttendeesTab({ event, csvExport }: { event: Event; csvExport: Cs
   return (
     <PagedList
       query={query}
+      skeleton={<TicketSkeletons />}
       keyExtractor={(attendee) => attendee.id}
       renderItem={({ item }) => <AttendeeRow attendee={item} timeZone={event.timeZone} />}
       header={
@@ -119,6 +124,7 @@ export function AttendeesTab({ event, csvExport }: { event: Event; csvExport: Cs
             icon={Users}
             title={t("workspace.attendees.emptyTitle")}
             message={t("workspace.attendees.emptyMessage")}
+            action={shareAction}
           />
         )
       }

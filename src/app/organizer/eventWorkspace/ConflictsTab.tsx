@@ -13,6 +13,7 @@ import { StateCard } from "@/components/StateCard";
 import { Text } from "@/components/Text";
 import { useScanConflicts } from "@/lib/door/doorQueries";
 import { useFormat } from "@/lib/format";
+import { TicketSkeletons } from "./TicketSkeletons";
 
 function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone: string }) {
   const { t } = useTranslation();
@@ -64,6 +65,7 @@ export function ConflictsTab({ event }: { event: Event }) {
   return (
     <PagedList
       query={query}
+      skeleton={<TicketSkeletons />}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConflictCard conflict={item} timeZone={event.timeZone} />}
       header={

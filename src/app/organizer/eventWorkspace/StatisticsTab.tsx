@@ -11,6 +11,7 @@ import { StatisticsView } from "@/components/StatisticsView";
 import { useCurrentTime } from "@/lib/clock";
 import { useEventStatistics } from "@/lib/workspace/dashboard";
 import { AttendanceTiles, RevenueCard } from "./summaryCards";
+import { useShareAction } from "./useShareAction";
 
 function SalesCards({ event, statistics }: { event: Event; statistics: EventStatistics }) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ function SalesCards({ event, statistics }: { event: Event; statistics: EventStat
 export function StatisticsTab({ event }: { event: Event }) {
   const { t } = useTranslation();
   const query = useEventStatistics(event.id);
+  const shareAction = useShareAction(event);
   const emptyState = getEventStatus(event, useCurrentTime()) === "published" ? "onSale" : "closed";
   return (
     <ScrollContent onRefresh={query.refetch}>
@@ -62,6 +64,7 @@ export function StatisticsTab({ event }: { event: Event }) {
                   icon={Ticket}
                   title={t(`workspace.statistics.empty.${emptyState}.title`)}
                   message={t(`workspace.statistics.empty.${emptyState}.message`)}
+                  action={shareAction}
                 />
               </>
             )}

@@ -14,6 +14,7 @@ import { pressButton, pressControl } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";
 import { buildEvent, buildTicket, buildUser } from "@test/builders";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
 
 const ORGANIZER = buildUser({ id: "organizer", isOrganizer: true });
 const EVENT = buildEvent({ id: "event" });
@@ -69,6 +70,14 @@ test("the header opens the event's scanner", async () => {
 });
 
 describe("statistics", () => {
+  test("an event without sales offers to share its link", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({});
+    mockStatistics({});
+    await renderWorkspace();
+    await pressButton("Share the event");
+    expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/\/events\/event$/) });
+  });
+
   test("the statement subtracts refunds from gross sales", async () => {
     mockStatistics({ grossXof: 30_000, refundedXof: 5000, byDay: buildDailySales(0, 5) });
     await renderWorkspace();
