@@ -91,6 +91,7 @@ test("a category without events leads back to all of them", async ({ page }) => 
 
   await pressButton(page, "Show all categories");
 
+  await expect(page.getByRole("radio", { name: "All", exact: true })).toBeInViewport();
   await expect(getEventCard(page, "Grand bal poussière")).toBeVisible();
 });
 

@@ -3,6 +3,14 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildUser } from "../builders";
 import { mockFunction } from "./backend";
 
+export const MEMBER = {
+  id: "awa",
+  provider: "google",
+  displayName: "Awa Koné",
+  email: "awa@example.com",
+  isOrganizer: false,
+} as const;
+
 export const NO_PURCHASES = { ticketCount: 0, orderCount: 0 };
 
 /** Lets a new user sign in with either provider. Pass `services` to `renderScreen`. */

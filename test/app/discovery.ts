@@ -3,14 +3,6 @@ import { screen } from "@testing-library/react-native";
 import { buildEvent } from "../builders";
 import { mockFunction } from "./backend";
 
-export const MEMBER = {
-  id: "awa",
-  provider: "google",
-  displayName: "Awa Koné",
-  email: "awa@example.com",
-  isOrganizer: false,
-} as const;
-
 export function buildListedEvent(overrides: Partial<Event> = {}) {
   return listedEventSchema.parse(buildEvent(overrides));
 }

@@ -1,14 +1,7 @@
 import { notificationSchema, type Notification } from "@tamani/domain";
 import { createId } from "../builders";
+import { MEMBER } from "./account";
 import { setDocument } from "./backend";
-
-export const MEMBER = {
-  id: "member",
-  provider: "google",
-  displayName: "Awa Koné",
-  email: "awa@example.com",
-  isOrganizer: false,
-} as const;
 
 /** Has the fields of every kind; the schema keeps those of `overrides.kind`. */
 export function buildNotification(overrides: Partial<Notification> = {}): Notification {

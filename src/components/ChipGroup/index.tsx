@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { Chip } from "../Chip";
@@ -25,20 +25,21 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>) {
   const scrollView = useRef<ScrollView>(null);
   const chipOffsets = useRef<number[]>([]);
+  const selectedIndex = options.findIndex((option) => option.value === value);
 
-  function selectOption(option: { value: Value }, index: number) {
-    const offset = chipOffsets.current[index] ?? 0;
-    scrollView.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
-    onChange(option.value);
-  }
+  useEffect(() => {
+    const offset = chipOffsets.current[selectedIndex];
+    if (offset !== undefined)
+      scrollView.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
+  }, [selectedIndex]);
 
   const chips = options.map((option, index) => (
     <Chip
       key={option.label}
       label={option.label}
       icon={option.icon}
-      isSelected={option.value === value}
-      onPress={() => selectOption(option, index)}
+      isSelected={index === selectedIndex}
+      onPress={() => onChange(option.value)}
       onLayout={(event) => {
         chipOffsets.current[index] = event.nativeEvent.layout.x;
       }}

@@ -1,6 +1,7 @@
 import { DomainError, HOUR_MS, listNotificationsContract } from "@tamani/domain";
+import { MEMBER } from "@test/app/account";
 import { mockFunction } from "@test/app/backend";
-import { buildNotification, insertNotification, MEMBER } from "@test/app/notifications";
+import { buildNotification, insertNotification } from "@test/app/notifications";
 import { createPushDouble } from "@test/app/pushDouble";
 import { pressButton } from "@test/app/press";
 import { renderScreen } from "@test/app/renderScreen";

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import Mail from "lucide-react-native/icons/mail";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
+import { InfoRow } from "@/components/InfoRow";
 import { Notice } from "@/components/Notice";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -26,11 +28,6 @@ export function MemberCard({ member }: { member: Member }) {
           <Text role="heading" variant="cardTitle" numberOfLines={2}>
             {displayName || t("account.profile.unnamed")}
           </Text>
-          {email !== null && (
-            <Text variant="metadata" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
-              {email}
-            </Text>
-          )}
           <Text variant="caption" color="secondaryText">
             {t(`account.profile.providers.${provider}`)}
           </Text>
@@ -41,6 +38,7 @@ export function MemberCard({ member }: { member: Member }) {
           onPress={() => setIsEditing(true)}
         />
       </Row>
+      {email !== null && <InfoRow icon={Mail} text={email} />}
       {isSessionLost && (
         <Notice
           tone="warning"
