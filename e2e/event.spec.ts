@@ -1,10 +1,10 @@
 import { DAY_MS } from "@tamani/domain";
-import { PORTS } from "../dev/addresses";
 import { getEvents, getEventSecrets, getTicketTypes } from "../functions/src/events/collections";
 import { signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { waitForCachedText } from "./support/discovery";
+import { holdFirestore } from "./support/firestore";
 import { expect, test } from "./support/fixtures";
 import { buyTickets } from "./support/purchase";
 import { captureState } from "./support/screenshots";
@@ -91,8 +91,7 @@ test("a guest's ticket reveals an online event's link", async ({ page }) => {
 });
 
 test("an event shows its loading, error and offline states", async ({ page, context }) => {
-  const isFirestoreUrl = (url: URL) => url.port === String(PORTS.firestore);
-  await page.route(isFirestoreUrl, () => {});
+  await holdFirestore(page);
   await openApp(page, "/events/nuit-du-zouglou");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "event-loading");

@@ -1,5 +1,4 @@
 import { registerMemberContract } from "@tamani/domain";
-import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildUser } from "../builders";
 import { mockFunction } from "./backend";
 
@@ -27,8 +26,4 @@ export function mockSignIn(guestPurchases = NO_PURCHASES) {
   const registerMember = mockFunction(registerMemberContract, () => ({ user, guestPurchases }));
   const services = { credentials: { google: provider, apple: provider } };
   return { user, provider, registerMember, services };
-}
-
-export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }

@@ -17,11 +17,16 @@ export function InfoRow({ icon, text, numberOfLines }: InfoRowProps) {
       <View style={styles.icon}>
         <Icon icon={icon} size={16} color="secondaryText" />
       </View>
-      <Text variant="metadata" color="secondaryText" numberOfLines={numberOfLines}>
+      <Text
+        variant="metadata"
+        color="secondaryText"
+        numberOfLines={numberOfLines}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ icon: { paddingTop: 2 } });
+const styles = StyleSheet.create({ icon: { paddingTop: 2 }, text: { minWidth: 0 } });

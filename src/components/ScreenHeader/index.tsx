@@ -46,5 +46,5 @@ export function TabHeader({ title, accessory }: HeaderProps) {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   accessory: { minWidth: TOUCH_TARGET_SIZE },
-  tabHeader: { minHeight: TOUCH_TARGET_SIZE },
+  tabHeader: { minHeight: TOUCH_TARGET_SIZE, alignContent: "center" },
 });

@@ -81,7 +81,7 @@ export function useEventFormat() {
         distanceKm < MAX_PRECISE_DISTANCE_KM
           ? distanceKm.toFixed(1).replace(".", t("discovery.decimalSeparator"))
           : formatInteger(Math.round(distanceKm));
-      return `${text} ·\u00a0${figure}\u00a0km`;
+      return `${text}\u00a0· ${figure}\u00a0km`;
     },
   };
 }
