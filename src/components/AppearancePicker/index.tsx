@@ -3,9 +3,9 @@ import Moon from "lucide-react-native/icons/moon";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useSettings } from "@/contexts/settings";
 import { useUpdateProfile } from "@/lib/account/profile";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { ChipGroup } from "../ChipGroup";
 import { ErrorNotice } from "../ErrorNotice";
 import { Stack } from "../Stack";
@@ -20,16 +20,12 @@ const LOCALE_OPTIONS: { value: Locale; label: string }[] = [
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 const THEMES: ThemePreference[] = ["system", "light", "dark"];
 
-/** The window width, in points at 100% text size, from which three chips with icons fit a line. */
-const MIN_WIDTH_FOR_ICONS = 360;
-
 /** The language and theme choices, which apply at once. */
 export function AppearancePicker({ hasLabels }: { hasLabels?: boolean }) {
   const { t } = useTranslation();
   const settings = useSettings();
   const { mutate: updateProfile, error } = useUpdateProfile();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsWindowNarrow();
   return (
     <Stack>
       <Stack gap="sm">
