@@ -30,7 +30,7 @@ export function CountrySelect({ value, onChange }: CountrySelectProps) {
       <SelectButton
         label={t("common.country")}
         text={isWindowNarrow ? callingCode : `${value} ${callingCode}`}
-        style={styles.button}
+        style={isWindowNarrow && styles.narrowButton}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={t("common.country")} isOpen={isOpen} onClose={() => setIsOpen(false)}>
@@ -50,4 +50,4 @@ export function CountrySelect({ value, onChange }: CountrySelectProps) {
   );
 }
 
-const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.sm, gap: 0 } });
+const styles = StyleSheet.create({ narrowButton: { paddingHorizontal: SPACING.sm, gap: 0 } });

@@ -29,6 +29,8 @@ export function PaymentFields() {
       return <Notice tone="warning" message={t("checkout.noOperator")} />;
     if (operators)
       return <OperatorTiles operators={operators} value={operator} onChange={field.onChange} />;
+    // The form says that it needs a connection, and a skeleton would never end.
+    if (operatorsQuery.isPaused) return null;
     if (!operatorsQuery.error) return <OperatorTileSkeletons />;
     return (
       <Notice

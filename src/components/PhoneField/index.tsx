@@ -7,6 +7,8 @@ import {
 } from "react-hook-form";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { SPACING } from "@/constants/layout";
+import { MAX_FONT_SCALE } from "@/constants/typography";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { createPhoneInput } from "@/lib/phone";
 import { CountrySelect } from "../CountrySelect";
 import { Field, type FieldProps } from "../Field";
@@ -14,7 +16,7 @@ import { Input } from "../Input";
 import { Row } from "../Stack";
 
 /** Holds 10 digits in pairs, in points at the default text size. */
-const MIN_INPUT_WIDTH = 132;
+const MIN_INPUT_WIDTH = 128;
 
 type PhoneFieldProps<Values extends FieldValues, Output> = Pick<
   UseControllerProps<Values, FieldPath<Values>, Output>,
@@ -35,6 +37,8 @@ export function PhoneField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const phone: PhoneInput = value;
   const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const isWindowNarrow = useIsWindowNarrow();
 
   /** The calling code of an international number overrides the picker. */
   function changePhone({ text, country }: PhoneInput) {
@@ -51,7 +55,7 @@ export function PhoneField<Values extends FieldValues, Output>({
 
   return (
     <Field label={label} hint={hint} errorCode={error?.message}>
-      <Row gap="xs" isWrapping>
+      <Row gap={isWindowNarrow ? "xs" : "sm"} isWrapping>
         <CountrySelect
           value={phone.country}
           onChange={(country) => changePhone({ ...phone, country })}
@@ -65,11 +69,14 @@ export function PhoneField<Values extends FieldValues, Output>({
           isInvalid={error !== undefined}
           inputMode="tel"
           autoComplete="tel"
-          frameStyle={[styles.number, { minWidth: MIN_INPUT_WIDTH * fontScale }]}
+          frameStyle={[styles.number, isWindowNarrow && styles.narrowNumber, { minWidth }]}
         />
       </Row>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ number: { flex: 1, paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  number: { flex: 1 },
+  narrowNumber: { paddingHorizontal: SPACING.sm },
+});

@@ -77,6 +77,12 @@ describe("choosing tickets", () => {
     expect(screen.getByRole("button", { name: "Pay" })).toBeDisabled();
   });
 
+  test("the operators show no endless skeleton offline", async () => {
+    await renderScreen("Checkout", { params: REVIEW_PARAMS, isOnline: false });
+    await screen.findByLabelText("Mobile money number");
+    expect(screen.queryByRole("progressbar")).toBeNull();
+  });
+
   test("a pending order for the same event shows a warning", async () => {
     setOrder(buildOrder({ id: "order" }));
     await renderReview({ prepare: storeAttempt() });

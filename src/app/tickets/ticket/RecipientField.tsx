@@ -26,7 +26,7 @@ export function RecipientField({ control, onSubmit }: RecipientFieldProps) {
 
   return (
     <Field label={t("transfers.recipient")} hint={hint} errorCode={error?.message}>
-      <Row gap="xs">
+      <Row>
         {hasCountry && (
           <CountrySelect
             value={value.country}
