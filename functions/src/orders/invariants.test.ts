@@ -1,4 +1,4 @@
-// ORDER_SCENARIO_COUNT sets the number of random scenarios, each of about 40 orders.
+// ORDER_SCENARIO_COUNT sets the number of random scenarios, each of about 55 orders.
 import { createRoundRunner, scenarioArbitrary } from "@test/functions/purchaseScenario";
 import { createVoteHarness } from "@test/functions/voteHarness";
 import { HOUR_MS, MINUTE_MS, orderStatusSchema } from "@tamani/domain";
