@@ -16,7 +16,7 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useEventFormat } from "@/lib/discovery/eventFormat";
 import { useFormat } from "@/lib/format";
-import { useShareLink } from "@/lib/shareLink";
+import { useShareEvent } from "@/lib/shareEvent";
 
 /** A longer title is set smaller, so that the date stays in view on a small screen. */
 const LONG_TITLE_LENGTH = 40;
@@ -25,14 +25,8 @@ export function EventHero({ event }: { event: Event }) {
   const { t } = useTranslation();
   const { formatFullSchedule, appendDistance } = useEventFormat();
   const { formatAddress } = useFormat();
-  const shareLink = useShareLink();
+  const shareEvent = useShareEvent(event);
   const isOnline = event.mode === "online";
-  const schedule = formatFullSchedule(event);
-  const address = formatAddress(event);
-
-  function shareEvent() {
-    shareLink([event.title, schedule, address].join("\n"), `events/${event.id}`);
-  }
 
   return (
     <Hero
@@ -52,8 +46,11 @@ export function EventHero({ event }: { event: Event }) {
       <Text role="heading" variant={event.title.length > LONG_TITLE_LENGTH ? "price" : "title"}>
         {event.title}
       </Text>
-      <InfoRow icon={Calendar} text={schedule} />
-      <InfoRow icon={isOnline ? Video : MapPin} text={appendDistance(address, event)} />
+      <InfoRow icon={Calendar} text={formatFullSchedule(event)} />
+      <InfoRow
+        icon={isOnline ? Video : MapPin}
+        text={appendDistance(formatAddress(event), event)}
+      />
       {event.artists.length > 0 && <InfoRow icon={MicVocal} text={event.artists.join(", ")} />}
     </Hero>
   );
