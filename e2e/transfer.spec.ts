@@ -1,17 +1,17 @@
 import type { Page } from "@playwright/test";
-import { createQrPayload, type Event } from "@tamani/domain";
+import { createQrPayload, HOUR_MS, type Event } from "@tamani/domain";
 import { getSimulatorUrl } from "../dev/addresses";
 import { getMemberOwnerKey } from "../functions/src/runtime/caller";
 import { getTickets } from "../functions/src/tickets/ticketDocument";
 import { continueWithProvider, createMember, signInAs } from "./support/account";
 import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { interceptFunction } from "./support/discovery";
 import { enterCode } from "./support/door";
 import { expect, test } from "./support/fixtures";
 import { decodeQrCode } from "./support/qrCode";
 import { captureState } from "./support/screenshots";
 import { createPayerPhone } from "./support/simulator";
+import { recoverFromFailure } from "./support/states";
 import { getGuestOwnerKey, issueTickets } from "./support/wallet";
 
 const TICKET_ROW = /, \d tickets?, Standard, Valid/;
@@ -133,15 +133,9 @@ test("a cancelled transfer returns the ticket with a new code", async ({ page })
   await pressButton(page, "See my tickets");
   await captureState(page, "transfers-wallet-header");
 
-  const restoreList = await interceptFunction(page, "listUnclaimedTransfers", "abort");
-  await pressButton(page, "Pending transfers");
-  await expect(getVisibleText(page, "Couldn’t load")).toBeVisible();
-  await captureState(page, "transfers-error");
-  await restoreList();
-  const releaseList = await interceptFunction(page, "listUnclaimedTransfers", "hold");
-  await pressButton(page, "Try again");
-  await captureState(page, "transfers-loading");
-  await releaseList();
+  await recoverFromFailure(page, "listUnclaimedTransfers", "transfers", () =>
+    pressButton(page, "Pending transfers"),
+  );
   await expect(getVisibleText(page, "Cancel the transfer")).toBeVisible();
   await captureState(page, "transfers-list");
   await pressButton(page, /^Cancel the transfer to/);
@@ -182,6 +176,13 @@ test("refusals keep the ticket, and a lost response is retried safely", async ({
   await pressButton(page, "See my tickets");
   await expect(page.getByRole("button", { name: /, 1 ticket, / })).toBeVisible();
   expect(await readValidQrPayloads(event)).toHaveLength(2);
+});
+
+test("a ticket cannot be transferred once its event has started", async ({ page }) => {
+  const { event } = await publishEvent({ startsAt: Date.now() - HOUR_MS });
+  await openOwnTicket(page, event);
+  await expect(getVisibleText(page, "Available offline")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Transfer to a friend" })).toBeHidden();
 });
 
 test("a guest signs in, then transfers the device's ticket", async ({ page }) => {

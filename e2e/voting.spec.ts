@@ -4,6 +4,7 @@ import { signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { runScheduledJobs, serverContext } from "./support/backend";
 import { holdFirestore } from "./support/firestore";
+import { waitForCachedText } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { captureState } from "./support/screenshots";
 import { approvePayment, createPayerPhone } from "./support/simulator";
@@ -69,6 +70,19 @@ test("a member's second vote takes two taps, and both appear in History", async 
   await paidOrders.first().click();
   await pressButton(page, "Check my vote");
   await expect(getVisibleText(page, "This receipt is in the ledger.")).toBeVisible();
+});
+
+test("a contestant who ties with the leader stays second", async ({ page }) => {
+  const { competition } = await insertCompetition(serverContext, {}, [
+    { id: "zara", name: "Zara", votes: 10 },
+    { id: "ali", name: "Ali" },
+  ]);
+  await openCompetition(page, competition, "?contestantId=ali");
+  await fillVoteSheet(page, createPayerPhone());
+  await payForVotes(page);
+  await waitForCountedVotes(page);
+  await pressButton(page, "See the ranking");
+  await expectRank(page, 2, "Ali", "10");
 });
 
 test("a pending vote resumes after the app is killed", async ({ page }) => {
@@ -171,6 +185,7 @@ test("long names without pictures stay readable offline, with voting disabled", 
   await expect(page.getByRole("listitem")).toHaveCount(2);
   await captureState(page, "voting-long-names");
 
+  await waitForCachedText(page, "/votePacks");
   await context.setOffline(true);
   await expect(page.getByRole("button", { name: "Vote for Ali" })).toBeDisabled();
   await captureState(page, "voting-offline");

@@ -4,10 +4,10 @@ import { getPayments } from "../functions/src/payments/paymentDocument";
 import { buildOrder, START_TIME } from "../test/builders";
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
+import { recoverFromFailure } from "./support/states";
 import { getGuestOwnerKey } from "./support/wallet";
 
 const { firestore } = serverContext;
@@ -105,17 +105,7 @@ for (const [name, path, functionName, expectedText] of [
   ["receipt", "/receipts/unknown", "getReceipt", "Receipt not found"],
 ]) {
   test(`the ${name} screen loads on a retry after an error`, async ({ page }) => {
-    const restoreFunction = await interceptFunction(page, functionName, "abort");
-    await openApp(page, path);
-    await expect(getVisibleText(page, "Couldn’t load")).toBeVisible();
-    await captureState(page, `${name}-error`);
-
-    await restoreFunction();
-    const releaseFunction = await interceptFunction(page, functionName, "hold");
-    await pressButton(page, "Try again");
-    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
-    await captureState(page, `${name}-loading`);
-    await releaseFunction();
+    await recoverFromFailure(page, functionName, name, () => openApp(page, path));
     await expect(getVisibleText(page, expectedText)).toBeVisible();
   });
 }

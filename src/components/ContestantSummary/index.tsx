@@ -2,6 +2,7 @@ import type { Contestant } from "@tamani/domain";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { RADII } from "@/constants/layout";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { Cover } from "../Cover";
 import { Row, Stack } from "../Stack";
 import { Text } from "../Text";
@@ -19,6 +20,7 @@ export function ContestantSummary({
   photoSize = 56,
   children,
 }: ContestantSummaryProps) {
+  const nameVariant = useIsWindowNarrow() ? "label" : "control";
   return (
     <Row gap="md" isFlexible>
       <Cover
@@ -27,7 +29,7 @@ export function ContestantSummary({
         style={{ width: photoSize, height: photoSize, borderRadius: RADII.button }}
       />
       <Stack gap="none" isFlexible>
-        <Text variant="control" numberOfLines={3}>
+        <Text variant={nameVariant} weight="bold" numberOfLines={3}>
           {contestant.name}
         </Text>
         {children}

@@ -16,7 +16,7 @@ import { Input } from "../Input";
 import { Row } from "../Stack";
 
 /** Holds 10 digits in pairs, in points at the default text size. */
-const MIN_INPUT_WIDTH = 128;
+const MIN_INPUT_WIDTH = 132;
 
 type PhoneFieldProps<Values extends FieldValues, Output> = Pick<
   UseControllerProps<Values, FieldPath<Values>, Output>,
@@ -78,5 +78,5 @@ export function PhoneField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   number: { flex: 1 },
-  narrowNumber: { paddingHorizontal: SPACING.sm },
+  narrowNumber: { paddingLeft: SPACING.sm, paddingRight: 0 },
 });

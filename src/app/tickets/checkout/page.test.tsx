@@ -123,7 +123,7 @@ describe("the form", () => {
 
   test("the last operator, phone and name are filled in", async () => {
     await renderReview({ prepare: storeAttempt(buildAttempt({ isOutcomeShown: true })) });
-    expect(screen.getByLabelText("MTN MoMo number")).toHaveDisplayValue(/^05 01 23 45 ?67$/);
+    expect(screen.getByLabelText("MTN MoMo number")).toHaveDisplayValue("05 01 23 45 67");
     expect(screen.getByLabelText("Name on the tickets")).toHaveDisplayValue("Awa Koné");
   });
 

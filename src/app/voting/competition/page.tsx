@@ -6,15 +6,14 @@ import { useTranslation } from "react-i18next";
 import { BackButton } from "@/components/BackButton";
 import { Card } from "@/components/Card";
 import { CompetitionPhasePill, CompetitionStatus } from "@/components/CompetitionStatus";
-import { Hero } from "@/components/Hero";
+import { Hero, HeroSkeleton } from "@/components/Hero";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
-import { RowSkeletons, Skeleton } from "@/components/Skeleton";
+import { RowSkeletons } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { RADII } from "@/constants/layout";
 import { useRanking, useVotePacks } from "@/lib/voting/competition";
 import { useCompetitionPhase } from "@/lib/voting/phase";
 import { AboutCard } from "./AboutCard";
@@ -107,7 +106,7 @@ export function CompetitionPage({
   const { t } = useTranslation();
   const skeleton = (
     <Stack>
-      <Skeleton height={240} radius={RADII.banner} />
+      <HeroSkeleton />
       <RowSkeletons />
     </Stack>
   );
