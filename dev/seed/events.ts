@@ -42,16 +42,9 @@ function createEvent(seed: SeedEvent, coverImageId: string, now: number): Event 
     endsAt: startsAt + schedule.durationHours * HOUR_MS,
     timeZone,
     status: "published",
-    minPriceXof: getMinPriceXof(seed),
+    minPriceXof: Math.min(...seed.ticketTypes.map(({ priceXof }) => priceXof)),
     createdAt: now - EVENT_AGE_MS,
   };
-}
-
-/** A sold-out presale does not set the advertised price. */
-function getMinPriceXof({ ticketTypes }: SeedEvent): number {
-  const availableTypes = ticketTypes.filter((type) => type.allocatedCount !== type.capacity);
-  const pricedTypes = availableTypes.length > 0 ? availableTypes : ticketTypes;
-  return Math.min(...pricedTypes.map((type) => type.priceXof));
 }
 
 function createTicketTypes(seed: SeedEvent, event: Event): TicketType[] {
