@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { DAY_MS, getDayKey, type Event } from "@tamani/domain";
+import { DAY_MS, getDayKey, type Event, type TicketType } from "@tamani/domain";
 import { TEST_LOGINS } from "../dev/testLogins";
 import { getEventDrafts } from "../functions/src/eventEditing/collections";
 import { getSalesTotals } from "../functions/src/orders/orderDocument";
@@ -24,13 +24,20 @@ async function openDashboard(page: Page): Promise<void> {
 }
 
 /** Signs in a new organizer with one event, and stops on the Dashboard. */
-async function createOrganizerEvent(page: Page, overrides: Partial<Event> = {}) {
+async function createOrganizerEvent(
+  page: Page,
+  overrides: Partial<Event> = {},
+  ticketType: Partial<TicketType> = {},
+) {
   const organizer = await signInAsNewMember(page, { isOrganizer: true });
-  const { event } = await publishEvent({
-    organizerId: organizer.id,
-    cityId: "bissau",
-    ...overrides,
-  });
+  const { event } = await publishEvent(
+    {
+      organizerId: organizer.id,
+      cityId: "bissau",
+      ...overrides,
+    },
+    ticketType,
+  );
   await openDashboard(page);
   return event;
 }
@@ -75,7 +82,11 @@ test("the seeded organizer reads an event's sales and check-ins", async ({ page 
 });
 
 test("a festival's figures fit, and stay on screen when their refresh fails", async ({ page }) => {
-  const { id, organizerId, timeZone } = await createOrganizerEvent(page);
+  const { id, organizerId, timeZone } = await createOrganizerEvent(
+    page,
+    {},
+    { id: "pass", capacity: 25_000 },
+  );
   const totals = getSalesTotals(serverContext.firestore);
   const dailyCounts = [2480, 12_310, 1045, 980, 1720, 860, 415, 190];
   const byDay = Object.fromEntries(
@@ -84,7 +95,8 @@ test("a festival's figures fit, and stay on screen when their refresh fails", as
       { soldCount },
     ]),
   );
-  await totals.doc(id).set({ organizerId, soldCount: 20_000, grossXof: 100_000_000, byDay });
+  const total = { soldCount: 20_000, grossXof: 100_000_000 };
+  await totals.doc(id).set({ organizerId, ...total, byDay, byItem: { pass: total } });
   const { competition } = await insertCompetition(serverContext, {
     organizerId,
     eventId: id,

@@ -3,17 +3,17 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { createThemedStyles } from "@/contexts/theme";
 import { useCurrentTime } from "@/lib/clock";
 import { useFormat } from "@/lib/format";
+import { useIsWindowNarrow } from "@/lib/narrowWindow";
 import { Card } from "../Card";
 import { IconButton } from "../IconButton";
-import { Row, Stack } from "../Stack";
+import { Row } from "../Stack";
 import { Text } from "../Text";
+import { ColumnPlot, RowPlot } from "./plots";
 
-const MAX_BAR_HEIGHT = 80;
-const MIN_BAR_HEIGHT = 3;
+/** The largest count that fits above a column in a narrow window. */
+const MAX_NARROW_COLUMN_COUNT = 999;
 
 interface DailySalesChartProps {
   title: string;
@@ -37,7 +37,7 @@ function listWeekDays(byDay: SalesTotals["byDay"], lastDayKey: string, weekOffse
 /** The units sold on each day, a week at a time. */
 export function DailySalesChart({ title, byDay, timeZone, endsAt }: DailySalesChartProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   const { formatInteger, formatTime } = useFormat();
   const [weekOffset, setWeekOffset] = useState(0);
 
@@ -50,36 +50,17 @@ export function DailySalesChart({ title, byDay, timeZone, endsAt }: DailySalesCh
   const hasEarlierSales = Object.keys(byDay).some((key) => days.every((day) => key < day.key));
   const isCurrentWeek = weekOffset === 0 && lastDayKey === getDayKey(now, timeZone);
   const dayLabels = days.map((day) => formatTime(day.time, "UTC", "dayAndMonth"));
+  const plotDays = days.map(({ time, soldCount }) => ({
+    count: soldCount,
+    countText: formatInteger(soldCount),
+    weekday: formatTime(time, "UTC", "weekday").replace(".", ""),
+    accessibleLabel: `${formatTime(time, "UTC", "longDate")}, ${formatInteger(soldCount)}`,
+  }));
+  const Plot = isNarrow && maxCount > MAX_NARROW_COLUMN_COUNT ? RowPlot : ColumnPlot;
 
   return (
     <Card title={title}>
-      <Row align="flex-end" gap="xs" style={styles.plot}>
-        {days.map(({ key, time, soldCount }) => (
-          <Stack
-            key={key}
-            accessible
-            role="img"
-            aria-label={`${formatTime(time, "UTC", "longDate")}, ${formatInteger(soldCount)}`}
-            gap="xs"
-            align="center"
-            isFlexible
-          >
-            <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
-              {formatInteger(soldCount)}
-            </Text>
-            <View
-              style={[
-                styles.bar,
-                soldCount < maxCount && styles.lowerBar,
-                { height: Math.max(MIN_BAR_HEIGHT, (soldCount / maxCount) * MAX_BAR_HEIGHT) },
-              ]}
-            />
-            <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
-              {formatTime(time, "UTC", "weekday").replace(".", "")}
-            </Text>
-          </Stack>
-        ))}
-      </Row>
+      <Plot days={plotDays} maxCount={maxCount} />
       {(hasEarlierSales || !isCurrentWeek) && (
         <Row justify="space-between">
           <IconButton
@@ -100,9 +81,3 @@ export function DailySalesChart({ title, byDay, timeZone, endsAt }: DailySalesCh
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  plot: { minHeight: MAX_BAR_HEIGHT + 40 },
-  bar: { width: "90%", borderRadius: 6, backgroundColor: colors.brand },
-  lowerBar: { opacity: 0.5 },
-}));

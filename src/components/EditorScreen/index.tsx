@@ -6,6 +6,7 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { useToast } from "@/contexts/toast";
+import { playHaptic } from "@/services/haptics";
 import { Notice } from "../Notice";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
@@ -32,6 +33,8 @@ interface EditorScreenProps<Values extends FieldValues, Key> {
   workspaceAction: NavigationAction;
   children: ReactNode;
 }
+
+const playErrorHaptic = () => playHaptic("error");
 
 /** The frame of an editor: it saves, publishes and deletes the form that `children` fill. */
 export function EditorScreen<Values extends FieldValues, Key extends Record<string, string>>({
@@ -60,6 +63,7 @@ export function EditorScreen<Values extends FieldValues, Key extends Record<stri
   function confirmDraft(savedValues: Values) {
     form.reset(savedValues, { keepValues: true });
     setHasSavedDraft(true);
+    playHaptic("success");
     showToast(t("eventEditing.toasts.draftSaved"));
   }
 
@@ -67,17 +71,24 @@ export function EditorScreen<Values extends FieldValues, Key extends Record<stri
     // A copy, because the form keeps changing its own values while the request is under way.
     const values = draftSchema.parse(form.getValues());
     publish.reset();
-    saveDraft.mutate({ ...requestKey, form: values }, { onSuccess: () => confirmDraft(values) });
+    saveDraft.mutate(
+      { ...requestKey, form: values },
+      { onSuccess: () => confirmDraft(values), onError: playErrorHaptic },
+    );
   }
 
   function openWorkspace() {
+    playHaptic("success");
     showToast(t(isPublished ? "eventEditing.toasts.updated" : `${section}.toasts.published`));
     setExitAction(workspaceAction);
   }
 
   function submitForm(values: Values) {
     saveDraft.reset();
-    publish.mutate({ ...requestKey, form: values }, { onSuccess: openWorkspace });
+    publish.mutate(
+      { ...requestKey, form: values },
+      { onSuccess: openWorkspace, onError: playErrorHaptic },
+    );
   }
 
   const deleteButton = currentStatus === "draft" && (
@@ -92,7 +103,10 @@ export function EditorScreen<Values extends FieldValues, Key extends Record<stri
       invalidFieldLabels={invalidFieldLabels}
       error={saveDraft.error ?? publish.error}
       saveDraft={isPublished ? undefined : { onPress: submitDraft, isLoading: saveDraft.isPending }}
-      publish={{ onPress: form.handleSubmit(submitForm), isLoading: publish.isPending }}
+      publish={{
+        onPress: form.handleSubmit(submitForm, playErrorHaptic),
+        isLoading: publish.isPending,
+      }}
     />
   );
 

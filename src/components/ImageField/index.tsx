@@ -63,7 +63,7 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
           {isBusy ? (
             <UploadProgress isUploading={isUploading} />
           ) : (
-            <Row justify="space-between" gap="none" isWrapping>
+            <Row justify="space-between" gap="none" isWrapping style={styles.links}>
               <Button
                 variant="link"
                 isCompact
@@ -98,6 +98,7 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
 const styles = StyleSheet.create({
   wide: { width: "100%", aspectRatio: 16 / 9, borderRadius: RADII.button },
   square: { width: 88, height: 88, borderRadius: RADII.button },
+  links: { columnGap: SPACING.lg },
   link: { flexShrink: 1 },
   progress: { paddingVertical: SPACING.xs },
 });

@@ -40,6 +40,7 @@ export function StatisticsView<Statistics>({ query, children }: StatisticsViewPr
           tone="warning"
           title={t("workspace.statistics.stale")}
           message={formatError(query.error)}
+          action={{ label: t("common.retry"), onPress: () => query.refetch() }}
         />
       )}
       <QueryView query={query} skeleton={<StatisticsSkeleton />}>

@@ -39,7 +39,7 @@ export const door: typeof french.door = {
     blocked: {
       title: "Camera blocked",
       message:
-        "Turn the camera on in Tamani’s settings, then come back. Or type the ticket’s code.",
+        "Allow it for Tamani in the phone’s settings, then come back. Or type the ticket’s code.",
     },
     failed: {
       title: "Camera unavailable",

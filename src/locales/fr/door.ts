@@ -40,7 +40,7 @@ export const door = {
     blocked: {
       title: "Appareil photo bloqué",
       message:
-        "Dans les réglages de Tamani, activez l’appareil photo, puis revenez ici. Sinon, saisissez le code du billet.",
+        "Autorisez-le pour Tamani dans les réglages du téléphone, puis revenez ici. Sinon, saisissez le code du billet.",
     },
     failed: {
       title: "Appareil photo indisponible",

@@ -16,6 +16,9 @@ import { useShareAction } from "./useShareAction";
 function SalesCards({ event, statistics }: { event: Event; statistics: EventStatistics }) {
   const { t } = useTranslation();
   const { totals, ticketTypes } = statistics;
+  // Refunds bring every chart to zero.
+  if (event.status === "cancelled") return <SalesStatement totals={totals} />;
+
   const items = ticketTypes.map(({ id, name }) => ({
     id,
     name,

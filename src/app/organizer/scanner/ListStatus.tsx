@@ -80,6 +80,8 @@ export function ListStatus({ status, listState }: StatusProps) {
     return <StatusLine icon={CloudAlert} color="error" text={t("door.list.cancelled")} />;
   if (isDoorOver(event, now))
     return <StatusLine icon={CloudAlert} color="warning" text={t("door.list.ended")} />;
+  if (getErrorCode(refreshError) === "DOOR_LIST_TOO_LARGE")
+    return <StatusLine icon={CloudAlert} color="warning" text={formatError(refreshError)} />;
 
   const retryButton = (
     <Button variant="link" isCompact label={t("common.retry")} onPress={refresh} />

@@ -6,14 +6,16 @@ import { Fragment, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Divider } from "@/components/Divider";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { Notice } from "@/components/Notice";
 import { Pill } from "@/components/Pill";
 import { QueryView } from "@/components/QueryView";
 import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
-import { RowSkeletons } from "@/components/Skeleton";
+import { Skeleton } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { RADII, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useDebouncedValue } from "@/lib/debouncedValue";
 import { useDoorSearch } from "@/lib/door/doorQueries";
 import { useFormat } from "@/lib/format";
@@ -61,8 +63,21 @@ function AttendeeRow({ attendee, event, onSubmit }: SearchProps & { attendee: Do
   );
 }
 
+function AttendeeSkeleton() {
+  return (
+    <Row gap="md">
+      <Stack gap="sm" isFlexible>
+        <Skeleton width="75%" height={16} />
+        <Skeleton width="50%" />
+      </Stack>
+      <Skeleton width={88} height={TOUCH_TARGET_SIZE} radius={RADII.button} />
+    </Row>
+  );
+}
+
 function SearchResults({ searchText, ...props }: SearchProps & { searchText: string }) {
   const { t } = useTranslation();
+  const { formatError } = useFormat();
   const query = useDoorSearch(props.event.id, searchText);
   const { hasNextPage, isFetching, fetchNextPage, error } = query;
 
@@ -72,10 +87,20 @@ function SearchResults({ searchText, ...props }: SearchProps & { searchText: str
     if (isStillSearching && !isFetching && !error) void fetchNextPage();
   }, [isStillSearching, isFetching, error, fetchNextPage]);
 
+  // A notice, because a state card does not fit above the keyboard.
+  if (error && !isFetching && !query.data?.length)
+    return (
+      <Notice
+        tone="error"
+        message={formatError(error)}
+        action={{ label: t("common.retry"), onPress: () => query.refetch() }}
+      />
+    );
+
   return (
     <QueryView
-      query={isStillSearching ? { ...query, data: undefined } : query}
-      skeleton={<RowSkeletons rowCount={2} />}
+      query={{ ...query, data: isStillSearching ? undefined : query.data, error: null }}
+      skeleton={<AttendeeSkeleton />}
     >
       {(attendees) => (
         <>
@@ -88,6 +113,7 @@ function SearchResults({ searchText, ...props }: SearchProps & { searchText: str
               <AttendeeRow attendee={attendee} {...props} />
             </Fragment>
           ))}
+          {query.isFetchNextPageError && <ErrorNotice error={error} />}
           {hasNextPage && (
             <Button
               variant="link"

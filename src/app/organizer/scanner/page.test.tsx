@@ -223,6 +223,21 @@ test("a holder found by search can be admitted", async () => {
   expect(scanTicket.mock.lastCall[0].code).toEqual({ kind: "ticketId", value: ticket.id });
 });
 
+test("a search says when its next page fails", async () => {
+  const attendee = { ...buildDoorTicket(ticket), id: ticket.id, phoneSuffix: "0001" };
+  mockFunction(searchDoorAttendeesContract, ({ cursor }) => {
+    if (cursor) throw new DomainError("INTERNAL");
+    return { attendees: [attendee], nextCursor: "next" };
+  });
+  await openScanner();
+  await pressButton("Search");
+  fireEvent.changeText(screen.getByLabelText("Name or phone"), "kone");
+
+  await pressButton("Show more");
+
+  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+});
+
 test("the torch button lights the torch", async () => {
   await openScanner();
 
