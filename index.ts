@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createApp, loadRuntime } from "@/app/App";
 import { abortTimedOutCalls } from "@/lib/callTimeout";
 import { restartFirestoreOnReconnection } from "@/lib/firestoreConnection";
+import { syncNativeTheme } from "@/lib/nativeTheme";
 import { parseEnvironment } from "@/services/config";
 import { createCredentialServices } from "@/services/credentials/createCredentialServices";
 import { nativeDateTimePicker } from "@/services/dateTimePicker/nativeDateTimePicker";
@@ -45,6 +46,9 @@ const runtimePromise = loadRuntime({
   fileSharing: fileSharingService,
   map: createMapboxService(environment.EXPO_PUBLIC_MAPBOX_TOKEN),
   push: expoPushService,
+}).then((runtime) => {
+  syncNativeTheme(runtime.deviceStore);
+  return runtime;
 });
 
 registerRootComponent(createApp(runtimePromise));
