@@ -2,8 +2,16 @@ import { listEventsByIdContract, MAX_READS_PER_CALL, type ListedEvent } from "@t
 import { useQuery } from "@tanstack/react-query";
 import { useRuntime, useStoredValue, type Runtime } from "@/contexts/runtime";
 import { STORED_MEMBER, useMemberId } from "@/contexts/session";
+import { useSessionUserId } from "../account/sessionState";
 import { callFunction } from "../callFunction";
-import { getFavoriteIds, getStoredFavorites, mergeEvents } from "./favoriteState";
+import { useIsOnline } from "../network";
+import {
+  getFavoriteIds,
+  getStoredFavorites,
+  mergeEvents,
+  type FavoriteState,
+} from "./favoriteState";
+import { useServerFavorites } from "./serverFavorites";
 
 async function downloadEvents(runtime: Runtime, userId: string | null, eventIds: string[]) {
   const { deviceStore } = runtime;
@@ -35,20 +43,31 @@ export function useMissingEventDownload() {
   return { isComplete: missingIds.length === 0 || isSuccess, error, refetch };
 }
 
+/** On a member's new phone, an empty store means "no favorites" only once the server agrees. */
+function useFirstSync({ saved }: FavoriteState) {
+  const sessionUserId = useSessionUserId();
+  const isOnline = useIsOnline();
+  const { data: favorites, error, refetch } = useServerFavorites(sessionUserId);
+  const isStored = favorites?.every(({ eventId }) => eventId in saved) ?? false;
+  return { isComplete: sessionUserId === null || !isOnline || isStored, error, refetch };
+}
+
 /** Returns the device's copies of the favorite events at once, and refreshes them from the server. */
 export function useFavoriteEvents() {
   const runtime = useRuntime();
   const userId = useMemberId();
   const state = useStoredValue(getStoredFavorites(userId));
-  const { isComplete, error, refetch: refetchMissing } = useMissingEventDownload();
+  const pendingStep = [useFirstSync(state), useMissingEventDownload()].find(
+    ({ isComplete }) => !isComplete,
+  );
   const { refetch } = useQuery({
     queryKey: [listEventsByIdContract.name, userId],
     queryFn: () => downloadEvents(runtime, userId, getFavoriteIds(state)),
   });
   const { events } = state;
   return {
-    data: events.length > 0 || isComplete ? events : undefined,
-    error,
-    refetch: isComplete ? refetch : refetchMissing,
+    data: events.length > 0 || !pendingStep ? events : undefined,
+    error: pendingStep?.error ?? null,
+    refetch: pendingStep?.refetch ?? refetch,
   };
 }

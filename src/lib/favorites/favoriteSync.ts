@@ -1,11 +1,10 @@
-import { favoriteSchema, type Favorite } from "@tamani/domain";
+import type { Favorite } from "@tamani/domain";
 import { useMutation } from "@tanstack/react-query";
 import { deleteDoc, doc, setDoc, type Firestore } from "firebase/firestore";
 import { useEffect } from "react";
 import { useRuntime, useStoredValue } from "@/contexts/runtime";
 import { STORED_MEMBER } from "@/contexts/session";
 import { useSessionUserId } from "../account/sessionState";
-import { useLiveCollection } from "../liveQuery";
 import { useIsOnline } from "../network";
 import { useMissingEventDownload } from "./favoriteEvents";
 import {
@@ -14,6 +13,7 @@ import {
   mergeEvents,
   type FavoriteChanges,
 } from "./favoriteState";
+import { useServerFavorites } from "./serverFavorites";
 
 const MAX_UPLOAD_RETRY_COUNT = 3;
 
@@ -49,10 +49,7 @@ function usePendingUpload(userId: string | null): void {
 
 function useServerCopy(userId: string | null): void {
   const { deviceStore } = useRuntime();
-  const { data: favorites } = useLiveCollection(
-    userId === null ? null : `users/${userId}/favorites`,
-    favoriteSchema,
-  );
+  const { data: favorites } = useServerFavorites(userId);
   const { mutate: storeFavorites } = useMutation({
     mutationFn: (saved: Record<string, number>) =>
       deviceStore.update(getStoredFavorites(userId), (state) =>

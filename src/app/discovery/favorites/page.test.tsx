@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { listEventsByIdContract } from "@tamani/domain";
 import { onlineManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { onSnapshot } from "firebase/firestore";
 import { moveGuestFavorites } from "@/lib/favorites/favorites";
 import { getFavoriteIds, getStoredFavorites } from "@/lib/favorites/favoriteState";
 import { MEMBER } from "@test/app/account";
@@ -106,4 +107,15 @@ test("moving guest favorites leaves none to the device's next guest", async () =
   await moveGuestFavorites(runtime, MEMBER.id);
 
   expect(getFavoriteIds(runtime.deviceStore.get(getStoredFavorites(null)))).toEqual([]);
+});
+
+test("a member's new phone shows no empty state before the server has answered", async () => {
+  const listen = onSnapshot.getMockImplementation();
+  onSnapshot.mockImplementation(() => () => {});
+  setAuthUser({ uid: MEMBER.id });
+  await renderAsMember();
+  onSnapshot.mockImplementation(listen);
+
+  expect(await screen.findByLabelText(/^Loading/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Tap the heart/)).toBeNull();
 });
