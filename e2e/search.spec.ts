@@ -138,3 +138,15 @@ test("a custom date range keeps only the events on those days", async ({ page })
   await expect(getEventCard(page, `Outside ${word}`)).toBeHidden();
   await expect(getEventCard(page, `Inside ${word}`)).toBeVisible();
 });
+
+test("pressing the current tab scrolls its list to the top", async ({ page }) => {
+  await openApp(page, "/explore");
+  const hearts = page.getByRole("button", { name: /to favorites$/ });
+  const firstHeartName = await hearts.first().getAttribute("aria-label");
+  const firstHeart = page.getByRole("button", { name: firstHeartName }).first();
+  await hearts.nth(5).evaluate((heart) => heart.scrollIntoView());
+  await expect(firstHeart).not.toBeInViewport();
+
+  await openTab(page, "Explore");
+  await expect(firstHeart).toBeInViewport();
+});

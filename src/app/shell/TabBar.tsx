@@ -23,6 +23,14 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function selectTab(routeName: string) {
+    // The list of the current tab scrolls to its top on this event.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, icon, labelKey }) => {
@@ -35,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             label={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
             <Icon icon={icon} size={24} color={color} />

@@ -1,9 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { Providers } from "@/app/shell/Providers";
 import { createTestRuntime } from "@test/app/renderScreen";
 import { Text } from "../Text";
 import { PagedList } from ".";
+
+const Stack = createNativeStackNavigator();
 
 const ITEM_COUNT = 1000;
 /** The test window shows 9 rows of 100 points, and the list draws a few more on each side. */
@@ -15,12 +18,18 @@ async function renderList() {
   await renderAsync(
     <Providers runtime={await createTestRuntime()}>
       <NavigationContainer>
-        <PagedList
-          query={{ data, error: null, refetch: jest.fn() }}
-          keyExtractor={(item) => item}
-          renderItem={({ item }) => <Text>{item}</Text>}
-          emptyState={null}
-        />
+        <Stack.Navigator>
+          <Stack.Screen name="List">
+            {() => (
+              <PagedList
+                query={{ data, error: null, refetch: jest.fn() }}
+                keyExtractor={(item) => item}
+                renderItem={({ item }) => <Text>{item}</Text>}
+                emptyState={null}
+              />
+            )}
+          </Stack.Screen>
+        </Stack.Navigator>
       </NavigationContainer>
     </Providers>,
   );

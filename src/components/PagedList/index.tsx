@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
@@ -40,6 +41,8 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function loadNextPage() {
     if (hasNextPage && !isFetching) fetchNextPage?.();
@@ -54,6 +57,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={data}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
