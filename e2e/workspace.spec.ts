@@ -102,6 +102,8 @@ test("a festival's figures fit, and stay on screen when their refresh fails", as
     eventId: id,
     status: "closed",
     isRankingFinal: true,
+    startsAt: Date.now() - 60 * DAY_MS,
+    endsAt: Date.now() - 50 * DAY_MS,
   });
   await totals.doc(competition.id).set({ organizerId, soldCount: 41_230 });
   await pressButton(page, /^Nuit du Zouglou.*sold/);

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/theme";
 import { useFormat } from "@/lib/format";
@@ -63,7 +63,7 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
           {isBusy ? (
             <UploadProgress isUploading={isUploading} />
           ) : (
-            <Row justify="space-between" gap="none" isWrapping style={styles.links}>
+            <View style={styles.links}>
               <Button
                 variant="link"
                 isCompact
@@ -80,7 +80,7 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
                   style={styles.link}
                 />
               )}
-            </Row>
+            </View>
           )}
         </Stack>
       </Layout>
@@ -98,7 +98,12 @@ export function ImageField({ value, onChange, shape = "wide", ...fieldProps }: I
 const styles = StyleSheet.create({
   wide: { width: "100%", aspectRatio: 16 / 9, borderRadius: RADII.button },
   square: { width: 88, height: 88, borderRadius: RADII.button },
-  links: { columnGap: SPACING.lg },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.lg,
+  },
   link: { flexShrink: 1 },
   progress: { paddingVertical: SPACING.xs },
 });
