@@ -5,9 +5,9 @@ import { createId } from "../test/builders";
 import { continueWithProvider, createMember, signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { interceptFunction } from "./support/discovery";
 import { holdFirestore } from "./support/firestore";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import {
   buyTickets,
   chooseQuantity,
@@ -146,18 +146,18 @@ test("checkout shows its loading and error states", async ({ page }) => {
 
 test("the operators load on a retry, with the quantity kept", async ({ page }) => {
   const { event } = await publishEvent();
-  const restoreOperators = await interceptFunction(page, "listOperators", "abort");
+  const restoreOperators = await abortFunctionCalls(page, "listOperators");
   await openCheckout(page, event);
   await chooseQuantity(page, 10);
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureState(page, "checkout-operators-error");
 
   await restoreOperators();
-  const releaseOperators = await interceptFunction(page, "listOperators", "hold");
+  const releaseOperators = await holdFunctionCalls(page, "listOperators");
   await pressButton(page, "Try again");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "checkout-operators-loading");
-  await releaseOperators();
+  releaseOperators();
   await expect(page.getByRole("radio", { name: "Wave" })).toBeVisible();
   await expect(getVisibleText(page, /^50,000/)).toBeVisible();
 });
@@ -208,4 +208,16 @@ test("a guest signs in, then gets free tickets without an operator", async ({ pa
   expect(await listEventOrders(event)).toMatchObject([
     { status: "paid", quantity: 2, operator: null, userId: member.id },
   ]);
+});
+
+test("a country without an operator asks for another number", async ({ page }) => {
+  await page.route("**/listOperators", async (route) => {
+    const response = await route.fetch();
+    const operatorsByCountry = { ...(await response.json()).result.operatorsByCountry, CI: [] };
+    await route.fulfill({ response, json: { result: { operatorsByCountry } } });
+  });
+  await openCheckout(page, (await publishEvent()).event);
+  await chooseQuantity(page, 1);
+  await expect(getVisibleText(page, /isn’t available in this country/)).toBeVisible();
+  await captureState(page, "checkout-no-operator");
 });

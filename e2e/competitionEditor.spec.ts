@@ -9,9 +9,10 @@ import { getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, runScheduledJobs, serverContext } from "./support/backend";
 import { choosePhoto, getFutureDay, getTextbox, pickDateTime } from "./support/editor";
 import { expect, test } from "./support/fixtures";
+import { holdFunctionCalls } from "./support/functionCalls";
 import { captureState } from "./support/screenshots";
 import { createPayerPhone } from "./support/simulator";
-import { holdFunctionCalls, recoverFromFailure } from "./support/states";
+import { recoverFromFailure } from "./support/states";
 import {
   fillVoteSheet,
   listVoteOrders,

@@ -14,8 +14,8 @@ import {
 } from "./support/account";
 import { getVisibleText, openApp, openTab, pressButton, readStorage } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
 
@@ -41,10 +41,10 @@ test("deleting an account clears both devices and keeps the order", async ({
   await openTab(otherDevice, "Profile");
 
   await page.goto("/profile");
-  const releasePreview = await interceptFunction(page, "previewAccountDeletion", "hold");
+  const releasePreview = await holdFunctionCalls(page, "previewAccountDeletion");
   await openDeletion(page);
   await captureState(page, "delete-account-loading");
-  await releasePreview();
+  releasePreview();
   await expect(getVisibleText(page, "You will lose 2 upcoming tickets")).toBeVisible();
   await captureState(page, "delete-account-summary");
   await pressButton(page, "Delete my account");
@@ -70,7 +70,7 @@ test("a deletion that did not reach the server can be retried", async ({ page })
   await expect(getVisibleText(page, "What is deleted")).toBeVisible();
   await captureState(page, "delete-account-no-tickets");
   await pressButton(page, "Delete my account");
-  const restoreFunction = await interceptFunction(page, "deleteAccount", "abort");
+  const restoreFunction = await abortFunctionCalls(page, "deleteAccount");
   await pressButton(page, "Delete permanently");
   await answerApplePrompt(page, `other-${member.email}`);
   await expect(getVisibleText(page, /could not be confirmed/)).toBeVisible();
@@ -87,7 +87,7 @@ test("an organizer is shown what is still on sale", async ({ page }) => {
   const { id: organizerId } = await signInAsNewMember(page, { isOrganizer: true });
   await publishEvent({ organizerId });
   await insertCompetition(serverContext, { organizerId });
-  const restoreFunction = await interceptFunction(page, "previewAccountDeletion", "abort");
+  const restoreFunction = await abortFunctionCalls(page, "previewAccountDeletion");
   await openDeletion(page);
   await expect(getVisibleText(page, /Check your connection/)).toBeVisible();
   await captureState(page, "delete-account-error");

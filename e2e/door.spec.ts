@@ -13,9 +13,10 @@ import { denyCameraPermanently, test } from "./support/camera";
 import { chooseOption } from "./support/discovery";
 import { enterCode } from "./support/door";
 import { expect } from "./support/fixtures";
+import { holdFunctionCalls } from "./support/functionCalls";
 import { buyTickets } from "./support/purchase";
 import { captureState } from "./support/screenshots";
-import { expectState, holdFunctionCalls, recoverFromFailure } from "./support/states";
+import { expectState, recoverFromFailure } from "./support/states";
 
 const LONG_TITLE =
   "Festival international des musiques urbaines et des arts de la rue d’Abidjan, 12e édition";

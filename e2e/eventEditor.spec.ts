@@ -14,9 +14,10 @@ import {
   pickDateTime,
 } from "./support/editor";
 import { expect, test } from "./support/fixtures";
+import { holdFunctionCalls } from "./support/functionCalls";
 import { expectEventOnMap, placeVenuePin } from "./support/map";
 import { captureState } from "./support/screenshots";
-import { expectState, holdFunctionCalls, recoverFromFailure } from "./support/states";
+import { expectState, recoverFromFailure } from "./support/states";
 
 async function fillRequiredFields(page: Page, title: string, cityName: string): Promise<void> {
   await getTextbox(page, "Title").fill(title);

@@ -1,8 +1,9 @@
 import { createMember, signInAs, signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { serverContext } from "./support/backend";
-import { getEventCard, interceptFunction } from "./support/discovery";
+import { getEventCard } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import { captureState } from "./support/screenshots";
 
 const TITLE = "Masques et mémoires";
@@ -69,18 +70,18 @@ test("a member's offline favorite outlasts a restart and reaches another device"
 });
 
 test("favorites from another device show a skeleton while they download", async ({ page }) => {
-  const release = await interceptFunction(page, "listEventsById", "hold");
+  const release = await holdFunctionCalls(page, "listEventsById");
   await openRemoteFavorites(page);
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "favorites-loading");
 
-  await release();
+  release();
 
   await expect(getEventCard(page, "Ngor Sunset")).toBeVisible();
 });
 
 test("a failed download of favorites can be retried", async ({ page }) => {
-  const restore = await interceptFunction(page, "listEventsById", "abort");
+  const restore = await abortFunctionCalls(page, "listEventsById");
   await openRemoteFavorites(page);
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureState(page, "favorites-error");

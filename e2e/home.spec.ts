@@ -4,11 +4,11 @@ import {
   chooseOption,
   denyLocation,
   getEventCard,
-  interceptFunction,
   presetCity,
   waitForCachedText,
 } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import { captureState } from "./support/screenshots";
 
 const MAX_COLD_HOME_BYTES = 300_000;
@@ -69,11 +69,11 @@ test("a cold Home features a festival and transfers under 300 KB", async ({ page
     if (/\/(listEvents|getImage\/.*)$/.test(response.url())) bodies.push(response.body());
   });
   await presetCity(page, "abidjan");
-  const release = await interceptFunction(page, "listEvents", "hold");
+  const release = await holdFunctionCalls(page, "listEvents");
   await openApp(page);
   await expect(page.getByRole("progressbar").first()).toBeVisible();
   await captureState(page, "home-loading");
-  await release();
+  release();
 
   await expect(getEventCard(page, "Featured")).toContainText(/Festival/);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
@@ -144,7 +144,7 @@ test("a failed load offers a retry, and the list then outlasts a restart without
   context,
 }) => {
   await presetCity(page, "bamako");
-  const restore = await interceptFunction(page, "listEvents", "abort");
+  const restore = await abortFunctionCalls(page, "listEvents");
   await openApp(page);
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureState(page, "home-error");

@@ -5,8 +5,9 @@ import { insertEvent } from "../test/functions/insertEvent";
 import { signInAsNewMember } from "./support/account";
 import { getVisibleText, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { createUniqueWord, interceptFunction, presetCity } from "./support/discovery";
+import { createUniqueWord, presetCity } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import {
   expectEventOnMap,
   getMarker,
@@ -50,11 +51,11 @@ test("a just-published event has a pin whose card leads to its detail", async ({
 
 test("the map opens on the selected city and widens to the region", async ({ page }) => {
   await presetCity(page, "abidjan");
-  const release = await interceptFunction(page, "listMapEvents", "hold");
+  const release = await holdFunctionCalls(page, "listMapEvents");
   await openMap(page);
   await expect(getVisibleText(page, "Looking for events…")).toBeVisible();
   await captureState(page, "map-loading");
-  await release();
+  release();
   await expect(getVisibleText(page, AREA_SUMMARY)).toBeVisible();
   await captureState(page, "map-city");
 
@@ -115,7 +116,7 @@ test("a crowded area says that it holds more, and loads the rest", async ({ page
 
 test("a failed search is explained and can be retried", async ({ page }) => {
   await presetCity(page, "dakar");
-  const restore = await interceptFunction(page, "listMapEvents", "abort");
+  const restore = await abortFunctionCalls(page, "listMapEvents");
   await openMap(page);
   await expect(getVisibleText(page, "Couldn’t load")).toBeVisible();
   await captureState(page, "map-error");

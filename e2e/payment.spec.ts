@@ -4,8 +4,8 @@ import { getTicketTypes } from "../functions/src/events/collections";
 import { getOrders } from "../functions/src/orders/orderDocument";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, runScheduledJobs, serverContext } from "./support/backend";
-import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { holdFunctionCalls } from "./support/functionCalls";
 import { fillCheckout, listEventOrders, openCheckout, waitForTicket } from "./support/purchase";
 import { captureState } from "./support/screenshots";
 import {
@@ -67,6 +67,21 @@ test("Wave opens in the browser, and can be reopened to pay", async ({ page }) =
   expect(await listDebits(orderId)).toMatchObject([{ operator: "wave", amount: 10_000 }]);
 });
 
+test("a payment link that is not ready says so", async ({ page }) => {
+  await placeOrder(page, "no_action", "Wave");
+  await (await waitForOperatorPage(page)).close();
+  await page.route("**/startPayment", async (route) => {
+    const response = await route.fetch();
+    const { result } = await response.json();
+    await route.fulfill({ response, json: { result: { ...result, paymentUrl: null } } });
+  });
+  await pressButton(page, "Open Wave");
+  const notice = getVisibleText(page, /hasn’t provided the payment link/);
+  await notice.scrollIntoViewIfNeeded();
+  await expect(notice).toBeVisible();
+  await captureState(page, "payment-link-not-ready");
+});
+
 test("Orange's return link delivers the tickets after the app was killed", async ({ page }) => {
   await setNextOrangeScenario("no_action");
   const { orderId } = await placeOrder(page, "success", "Orange Money");
@@ -105,11 +120,11 @@ test("a pending order resumes at launch and warns in checkout", async ({ page, c
 });
 
 test("a slow start of the payment shows the connection to the operator", async ({ page }) => {
-  const releaseStart = await interceptFunction(page, "startPayment", "hold");
+  const releaseStart = await holdFunctionCalls(page, "startPayment");
   await placeOrder(page, "no_action");
   await expect(getVisibleText(page, "Contacting MTN MoMo")).toBeVisible();
   await captureState(page, "payment-starting");
-  await releaseStart();
+  releaseStart();
   await expect(getVisibleText(page, "Approve on your phone")).toBeVisible();
 });
 
@@ -175,6 +190,9 @@ test("the status card follows the order to its refund", async ({ page }) => {
     ["refund-cancelled", { status: "refund_pending" }, "Refund in progress"],
     ["refund-late", { refundReason: "LATE_PAYMENT" }, /arrived too late/],
     ["refunded", { status: "refunded" }, "Order refunded"],
+    ["free-cancelled", { amountXof: 0 }, /hadn’t paid anything/],
+    // The order has no tickets, like one whose tickets were all transferred.
+    ["tickets-moved", { amountXof: 10_000, status: "paid" }, /tickets were transferred/],
   ] as const) {
     await orderReference.update(changes);
     await expect(getVisibleText(page, title)).toBeVisible();
@@ -183,12 +201,12 @@ test("the status card follows the order to its refund", async ({ page }) => {
 });
 
 test("an unknown order is reported as such only once the server answers", async ({ page }) => {
-  const releaseOrder = await interceptFunction(page, "refreshOrder", "hold");
+  const releaseOrder = await holdFunctionCalls(page, "refreshOrder");
   await openApp(page, "/payment/UNKNOWN");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "payment-loading");
 
-  await releaseOrder();
+  releaseOrder();
   const unblockBackend = await blockBackend(page);
   await page.reload();
   await expect(getVisibleText(page, /can’t be reached/)).toBeVisible();

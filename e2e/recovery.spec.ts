@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
+import { getTickets } from "../functions/src/tickets/ticketDocument";
 import { getVisibleText, openApp, pressButton } from "./support/app";
-import { publishEvent } from "./support/backend";
+import { publishEvent, serverContext } from "./support/backend";
 import { expect, test } from "./support/fixtures";
 import { buyTickets } from "./support/purchase";
 import { decodeQrCode } from "./support/qrCode";
@@ -72,4 +73,18 @@ test("the recipient of a transfer claims the ticket with a new code", async ({ p
   await submitCode(page, await waitForSmsCode(phone));
   await pressButton(page, "See my tickets");
   await expect(page.getByRole("button", { name: /Nuit du Zouglou, 1 ticket/ })).toBeVisible();
+});
+
+test("a code whose ticket was withdrawn adds nothing", async ({ page }) => {
+  const { event } = await publishEvent();
+  const phone = `+225${createPayerPhone()}`;
+  const [ticket] = await issueTickets(event, { holderPhone: phone });
+  await openApp(page, "/claim/transfer");
+  await requestCode(page, phone);
+  const code = await waitForSmsCode(phone);
+
+  await getTickets(serverContext.firestore).doc(ticket.id).update({ status: "transferred" });
+  await submitCode(page, code);
+  await expect(getVisibleText(page, "No tickets to add")).toBeVisible();
+  await captureState(page, "claim-no-tickets");
 });

@@ -4,13 +4,9 @@ import { format } from "date-fns/format";
 import { setDate } from "date-fns/setDate";
 import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent } from "./support/backend";
-import {
-  chooseOption,
-  createUniqueWord,
-  getEventCard,
-  interceptFunction,
-} from "./support/discovery";
+import { chooseOption, createUniqueWord, getEventCard } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import { captureState } from "./support/screenshots";
 
 function fillSearch(page, text) {
@@ -87,13 +83,13 @@ test("the format filter keeps only online events", async ({ page }) => {
 });
 
 test("search shows its loading and error states", async ({ page }) => {
-  const release = await interceptFunction(page, "listEvents", "hold");
+  const release = await holdFunctionCalls(page, "listEvents");
   await openApp(page, "/explore");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "search-loading");
-  await release();
+  release();
 
-  const restore = await interceptFunction(page, "listEvents", "abort");
+  const restore = await abortFunctionCalls(page, "listEvents");
   await fillSearch(page, "sabar");
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureState(page, "search-error");

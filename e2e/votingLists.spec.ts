@@ -3,16 +3,11 @@ import type { Page } from "@playwright/test";
 import { formatCode, HOUR_MS, MINUTE_MS } from "@tamani/domain";
 import { getContestants } from "../functions/src/competitions/collections";
 import { insertCompetition } from "../test/functions/insertCompetition";
-import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
+import { blockBackend, getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { serverContext } from "./support/backend";
-import {
-  chooseOption,
-  createUniqueWord,
-  interceptFunction,
-  presetCity,
-  waitForCachedText,
-} from "./support/discovery";
+import { chooseOption, createUniqueWord, presetCity, waitForCachedText } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import { captureState } from "./support/screenshots";
 import { openCompetition, publishCompetition } from "./support/voting";
 
@@ -31,11 +26,11 @@ test("the tab lists each period, and stays readable without the server", async (
   const result = { status: "closed", isRankingFinal: true, winnerName: "Aïcha Traoré" } as const;
   await publishCompetition({ name, endsAt: Date.now(), ...result });
 
-  const releaseList = await interceptFunction(page, "listCompetitions", "hold");
+  const releaseList = await holdFunctionCalls(page, "listCompetitions");
   await openApp(page, "/competitions");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, "voting-list-loading");
-  await releaseList();
+  releaseList();
   await expect(getCard(page, "Open")).toBeVisible();
   await captureState(page, "voting-list-open");
   await chooseOption(page, "Upcoming");
@@ -52,7 +47,7 @@ test("the tab lists each period, and stays readable without the server", async (
 });
 
 test("the tab recovers from an error into its empty state", async ({ page }) => {
-  const restoreList = await interceptFunction(page, "listCompetitions", "abort");
+  const restoreList = await abortFunctionCalls(page, "listCompetitions");
   await openApp(page, "/competitions");
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureState(page, "voting-list-error");
@@ -93,12 +88,12 @@ test("the ledger finds a receipt as it is typed, and exports every row", async (
   await scrollToText(page, "The rules");
   await captureState(page, "voting-ledger-rules");
 
-  const releaseExport = await interceptFunction(page, "exportVotes", "hold");
+  const releaseExport = await holdFunctionCalls(page, "exportVotes");
   const download = page.waitForEvent("download", { timeout: 90_000 });
   await pressButton(page, "Export as CSV");
   await scrollToText(page, "Do the count yourself");
   await captureState(page, "voting-ledger-export");
-  await releaseExport();
+  releaseExport();
   const csv = await readFile(await (await download).path(), "utf16le");
   for (const { id, count } of voteRows)
     expect(csv).toMatch(new RegExp(`${formatCode(id)}.*\t${count}\t`));
@@ -131,4 +126,13 @@ test("the recount confirms the totals, and exposes one that was altered", async 
   await expect(getVisibleText(page, "Ranking: 5,000 · Ledger: 4,093")).toBeVisible();
   await scrollToText(page, "Recount the votes");
   await captureState(page, "voting-ledger-mismatch");
+});
+
+test("competitions that were never loaded need a connection", async ({ page }) => {
+  await openApp(page, "/profile");
+  await expect(page.getByRole("tab", { name: "Votes" })).toBeVisible();
+  await page.context().setOffline(true);
+  await openTab(page, "Votes");
+  await expect(getVisibleText(page, "No connection")).toBeVisible();
+  await captureState(page, "voting-list-offline-empty");
 });

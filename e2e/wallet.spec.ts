@@ -6,8 +6,8 @@ import { getSimulatorUrl } from "../dev/addresses";
 import { signInAsNewMember } from "./support/account";
 import { blockBackend, getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { interceptFunction } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { holdFunctionCalls } from "./support/functionCalls";
 import { buyTickets } from "./support/purchase";
 import { decodeQrCode } from "./support/qrCode";
 import { captureState } from "./support/screenshots";
@@ -187,11 +187,11 @@ test("a link to a ticket that is not stored yet loads it", async ({ page }) => {
   await openApp(page, "/wallet");
   await expect(getVisibleText(page, "No upcoming tickets")).toBeVisible();
   const [ticket] = await issueTickets(event, { ownerKey: await getGuestOwnerKey(page) });
-  const releaseTickets = await interceptFunction(page, "listTickets", "hold");
+  const releaseTickets = await holdFunctionCalls(page, "listTickets");
   await page.goto(`/tickets/${ticket.id}`);
   await expect(page.getByRole("heading", { name: "Ticket", exact: true })).toBeVisible();
   await captureState(page, "ticket-loading");
-  await releaseTickets();
+  releaseTickets();
   await expect(getVisibleText(page, "Available offline")).toBeVisible();
 });
 

@@ -98,6 +98,12 @@ test("History and receipts explain refunds and failures, also offline", async ({
   await pressButton(page, /Nuit du Zouglou/);
   await expect(getVisibleText(page, /did not go through/)).toBeVisible();
   await captureState(page, "receipt-failed-offline");
+
+  await page.route("**/listOrders", (route) => route.abort());
+  await page.context().setOffline(false);
+  await pressButton(page, "Back");
+  await expect(getVisibleText(page, "Your history could not be updated.")).toBeVisible();
+  await captureState(page, "history-refresh-failed");
 });
 
 for (const [name, path, functionName, expectedText] of [

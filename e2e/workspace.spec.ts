@@ -9,8 +9,9 @@ import { insertCompetition } from "../test/functions/insertCompetition";
 import { createMember, readUser, signInAs, signInAsNewMember } from "./support/account";
 import { getVisibleText, openApp, openTab, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
-import { chooseOption, interceptFunction } from "./support/discovery";
+import { chooseOption } from "./support/discovery";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls, holdFunctionCalls } from "./support/functionCalls";
 import { captureState } from "./support/screenshots";
 import { expectState, recoverFromFailure } from "./support/states";
 import { issueTickets } from "./support/wallet";
@@ -111,7 +112,7 @@ test("a festival's figures fit, and stay on screen when their refresh fails", as
   await expectState(page, "12,310", "workspace-statistics-large");
 
   await pressButton(page, "Scan tickets");
-  await interceptFunction(page, "getEventStatistics", "abort");
+  await abortFunctionCalls(page, "getEventStatistics");
   await pressButton(page, "Back");
 
   await expectState(page, /Check your connection/, "workspace-statistics-stale");
@@ -182,11 +183,11 @@ test("an organizer searches and exports attendees", async ({ page }) => {
   await expect(getVisibleText(page, "=1+1")).toBeHidden();
   await expect(getVisibleText(page, "Aïcha N’Guessan")).toBeVisible();
 
-  const restoreExport = await interceptFunction(page, "exportAttendees", "abort");
+  const restoreExport = await abortFunctionCalls(page, "exportAttendees");
   await pressButton(page, "Export all attendees");
   await expectState(page, "Export interrupted", "workspace-export-failed");
   await restoreExport();
-  const releaseExport = await interceptFunction(page, "exportAttendees", "hold");
+  const releaseExport = await holdFunctionCalls(page, "exportAttendees");
   await pressButton(page, "Resume export");
   await expectState(page, "Exporting", "workspace-export-running");
   const [download] = await Promise.all([page.waitForEvent("download"), releaseExport()]);

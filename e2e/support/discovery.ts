@@ -46,24 +46,3 @@ export async function waitForCachedText(page: Page, text: string): Promise<void>
     text,
   ] as const);
 }
-
-/** Holds or fails one callable. Returns the undo function. */
-export async function interceptFunction(page: Page, name: string, action: "hold" | "abort") {
-  const isFunctionUrl = (url: URL) => url.pathname.endsWith(`/${name}`);
-  const { promise: released, resolve: release } = createDeferred();
-  await page.route(isFunctionUrl, async (route) => {
-    if (action === "abort") return route.abort();
-    await released;
-    await route.continue();
-  });
-  return async () => {
-    release();
-    await page.unrouteAll({ behavior: "wait" });
-  };
-}
-
-function createDeferred() {
-  let resolve = () => {};
-  const promise = new Promise<void>((onResolve) => (resolve = onResolve));
-  return { promise, resolve };
-}

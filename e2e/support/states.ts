@@ -1,19 +1,12 @@
 import { expect, type Page } from "@playwright/test";
 import { getVisibleText, pressButton } from "./app";
+import { holdFunctionCalls } from "./functionCalls";
 import { captureState } from "./screenshots";
 
 /** Waits for `text`, then captures the screen as `stateName`. */
 export async function expectState(page: Page, text: string | RegExp, stateName: string) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
   await captureState(page, stateName);
-}
-
-/** Holds the calls of one function in the browser. Returns the function that lets them through. */
-export async function holdFunctionCalls(page: Page, name: string) {
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(`**/${name}`, (route) => released.then(() => route.fallback()));
-  return release;
 }
 
 /** Captures the loading and error states of whatever `openScreen` opens, then lets it load. */
