@@ -122,7 +122,9 @@ test("a new competition has no event to link, and is not saved offline", async (
 }) => {
   await signInAsNewMember(page, { isOrganizer: true });
   await openApp(page, "/organizer/competition-editor");
-  await pressButton(page, /^Linked event/);
+  await recoverFromFailure(page, "listOrganizerEvents", "organizer-competition-linked-event", () =>
+    pressButton(page, /^Linked event/),
+  );
   await expectSection(page, "No published event", "linked-event-empty");
   await pressButton(page, "Close");
   await pickDateTime(page, "Opens", `${getFutureDay(-1)}T20:00`);
@@ -163,7 +165,12 @@ test("a cancellation refunds a paid vote", async ({ page, openDevice }) => {
   await waitForCountedVotes(voterPage);
   await openApp(page, `/organizer/competitions/${competition.id}`);
 
-  await pressButton(page, "Cancel competition");
+  await recoverFromFailure(
+    page,
+    "previewCompetitionCancellation",
+    "organizer-competition-cancel",
+    () => pressButton(page, "Cancel competition"),
+  );
   await expectSection(page, "Paid orders", "cancel");
   await pressButton(page, "Cancel permanently");
   await expectSection(page, /^Cancellation (in progress|complete)$/, "cancelling");

@@ -297,3 +297,17 @@ test("the organizer sees the conflicts of offline gates", async ({ page }) => {
   await expectText(page, "Later scan: Porte 2");
   await expectState(page, "Let in offline: Porte 3", "door-conflicts");
 });
+
+test("a list download that the server refuses can be retried", async ({ page }) => {
+  const { staff } = await createDoor();
+  await signInAs(page, staff);
+  const error = { status: "RESOURCE_EXHAUSTED", details: { code: "RATE_LIMITED", details: {} } };
+  await page.route("**/getDoorList", (route) => route.fulfill({ status: 429, json: { error } }));
+  await openScanner(page);
+  await expectState(page, /Too many attempts/, "door-list-refused");
+
+  await page.unroute("**/getDoorList");
+  await pressButton(page, "Try again");
+
+  await expectText(page, /Offline list updated/);
+});

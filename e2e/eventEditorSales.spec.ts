@@ -1,7 +1,10 @@
+import { DAY_MS, HOUR_MS } from "@tamani/domain";
+import { getTicketTypes } from "../functions/src/events/collections";
 import { getVisibleText, openApp, pressButton } from "./support/app";
-import { runScheduledJobs } from "./support/backend";
+import { runScheduledJobs, serverContext } from "./support/backend";
 import { chooseOption } from "./support/discovery";
 import { captureField, getTextbox, openEventDetails, signInWithOwnEvent } from "./support/editor";
+import { holdFirestore } from "./support/firestore";
 import { expect, test } from "./support/fixtures";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
@@ -84,4 +87,47 @@ test("a published event's form waits for the network", async ({ page, context })
   await context.setOffline(false);
 
   await expect(getTextbox(page, "Title")).toHaveValue("Nuit du Zouglou");
+});
+
+test("a ticket type that is ordered during its removal can be restored", async ({ page }) => {
+  const event = await signInWithOwnEvent(page);
+  const ticketTypes = getTicketTypes(serverContext.firestore, event.id);
+  const [standardType] = (await ticketTypes.get()).docs;
+  await ticketTypes
+    .doc("vip")
+    .set({ ...standardType.data(), id: "vip", name: "VIP", sortIndex: 1 });
+  await openApp(page, `/organizer/event-editor?eventId=${event.id}`);
+  await pressButton(page, "Remove ticket type 2");
+  await ticketTypes.doc("vip").update({ allocatedCount: 1 });
+
+  await pressButton(page, "Save changes");
+  await page.getByRole("button", { name: "Restore it" }).scrollIntoViewIfNeeded();
+  await captureState(page, "editor-ticket-type-ordered");
+  await pressButton(page, "Restore it");
+
+  await expect(getTextbox(page, "Capacity")).toHaveCount(2);
+});
+
+test("an ended event can be neither edited nor cancelled", async ({ page }) => {
+  const startsAt = Date.now() - DAY_MS;
+  const event = await signInWithOwnEvent(page, { startsAt, endsAt: startsAt + HOUR_MS });
+  await openEventDetails(page, event);
+
+  await expectState(page, "0 of 100 taken", "details-ended");
+  await expect(page.getByRole("button", { name: /^(Edit|Cancel) event$/ })).toHaveCount(0);
+});
+
+test("the stock in Details waits for the network", async ({ page, context }) => {
+  const event = await signInWithOwnEvent(page);
+  await openApp(page, `/organizer/events/${event.id}`);
+  await expect(page.getByRole("radio", { name: "Details" })).toBeVisible();
+  await holdFirestore(page);
+
+  await chooseOption(page, "Details");
+  const skeleton = page.getByRole("progressbar", { name: "Loading" });
+  await skeleton.scrollIntoViewIfNeeded();
+  await captureState(page, "details-stock-loading");
+  await context.setOffline(true);
+
+  await expectState(page, "No connection", "details-stock-offline");
 });
