@@ -5,6 +5,7 @@ import { buildOrder, START_TIME } from "../test/builders";
 import { getVisibleText, openApp, pressButton } from "./support/app";
 import { publishEvent, serverContext } from "./support/backend";
 import { expect, test } from "./support/fixtures";
+import { abortFunctionCalls } from "./support/functionCalls";
 import { buyTickets, listEventOrders } from "./support/purchase";
 import { captureState } from "./support/screenshots";
 import { recoverFromFailure } from "./support/states";
@@ -99,7 +100,7 @@ test("History and receipts explain refunds and failures, also offline", async ({
   await expect(getVisibleText(page, /did not go through/)).toBeVisible();
   await captureState(page, "receipt-failed-offline");
 
-  await page.route("**/listOrders", (route) => route.abort());
+  await abortFunctionCalls(page, "listOrders");
   await page.context().setOffline(false);
   await pressButton(page, "Back");
   await expect(getVisibleText(page, "Your history could not be updated.")).toBeVisible();

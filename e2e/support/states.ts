@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { getVisibleText, pressButton } from "./app";
-import { holdFunctionCalls } from "./functionCalls";
+import { abortFunctionCalls, holdFunctionCalls } from "./functionCalls";
 import { captureState } from "./screenshots";
 
 /** Waits for `text`, then captures the screen as `stateName`. */
@@ -16,13 +16,13 @@ export async function recoverFromFailure(
   stateName: string,
   openScreen: () => Promise<void>,
 ): Promise<void> {
-  await page.route(`**/${functionName}`, (route) => route.abort());
+  const restoreCalls = await abortFunctionCalls(page, functionName);
   const releaseCalls = await holdFunctionCalls(page, functionName);
   await openScreen();
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState(page, `${stateName}-loading`);
   releaseCalls();
   await expectState(page, /Check your connection/, `${stateName}-error`);
-  await page.unroute(`**/${functionName}`);
+  await restoreCalls();
   await pressButton(page, "Try again");
 }

@@ -1,7 +1,5 @@
-import { useFonts } from "expo-font";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { Suspense, use, useEffect } from "react";
-import { FONT_FILES } from "@/constants/typography";
 import type { Runtime } from "@/contexts/runtime";
 import { loadDeviceId } from "@/lib/deviceId";
 import { connectQueriesToDevice } from "@/lib/network";
@@ -11,6 +9,7 @@ import { ErrorBoundary } from "./shell/ErrorBoundary";
 import { Navigation } from "./shell/Navigation";
 import { Providers } from "./shell/Providers";
 import { StartupFailure } from "./shell/StartupFailure";
+import { useAreFontsReady } from "./shell/useAreFontsReady";
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const deviceStore = await DeviceStore.load();
@@ -19,9 +18,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
 
 function LoadedApp({ runtimePromise }: { runtimePromise: Promise<Runtime> }) {
   const runtime = use(runtimePromise);
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  // The system font is better than no ticket.
-  const isReady = areFontsLoaded || fontError !== null;
+  const isReady = useAreFontsReady();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -1,6 +1,5 @@
 import { getErrorCode } from "@tamani/domain";
 import { reloadAppAsync } from "expo";
-import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -9,21 +8,21 @@ import { ScrollView, StyleSheet } from "react-native";
 import { StateCard } from "@/components/StateCard";
 import { THEMES } from "@/constants/colors";
 import { SPACING } from "@/constants/layout";
-import { FONT_FILES } from "@/constants/typography";
 import { STORED_SETTINGS } from "@/contexts/settings";
 import { createI18n } from "@/locales/i18n";
+import { useAreFontsReady } from "./useAreFontsReady";
 
 /** Uses no provider and no stored setting, because either may be what failed. */
 export function StartupFailure({ error }: { error: unknown }) {
   const [{ t }] = useState(() => createI18n(STORED_SETTINGS.defaultValue.locale));
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsReady = useAreFontsReady();
   const isStorageError = getErrorCode(error) === "STORAGE_FAILED";
 
   useEffect(() => {
     hideSplashScreen();
   }, []);
 
-  if (!areFontsLoaded && !fontError) return null;
+  if (!areFontsReady) return null;
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <StatusBar style="light" />

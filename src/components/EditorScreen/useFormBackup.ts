@@ -3,7 +3,7 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { AppState } from "react-native";
 import type { z } from "zod";
 import { useRuntime } from "@/contexts/runtime";
-import { getOwnerKeyPrefix, useMember } from "@/contexts/session";
+import { getOwnerKeyPrefix, useMemberId } from "@/contexts/session";
 
 /** The form still holds the values, and there is no visible screen to report the failure on. */
 function ignoreStorageError() {}
@@ -18,7 +18,7 @@ export function useFormBackup<Values extends FieldValues>(
   schema: z.ZodType<Values>,
 ): boolean {
   const { deviceStore } = useRuntime();
-  const key = `${getOwnerKeyPrefix(useMember()?.id ?? null)}formBackup/${formId}.v1`;
+  const key = `${getOwnerKeyPrefix(useMemberId())}formBackup/${formId}.v1`;
   const definition = useMemo(
     () => ({ key, schema: schema.nullable(), defaultValue: null }),
     [key, schema],

@@ -1,4 +1,4 @@
-import { formatPhoneNumber, type Attendee, type AttendeeSearch, type Event } from "@tamani/domain";
+import { type Attendee, type AttendeeSearch, type Event } from "@tamani/domain";
 import Check from "lucide-react-native/icons/check";
 import Download from "lucide-react-native/icons/download";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -21,6 +21,7 @@ import type { CsvExport } from "@/lib/csvExport";
 import { useDebouncedValue } from "@/lib/debouncedValue";
 import { useFormat } from "@/lib/format";
 import { useIsOnline } from "@/lib/network";
+import { formatUnbrokenPhone } from "@/lib/phone";
 import { useAttendees } from "@/lib/workspace/attendees";
 import { TicketSkeletons } from "./TicketSkeletons";
 import { useShareAction } from "./useShareAction";
@@ -32,7 +33,7 @@ function AttendeeRow({ attendee, timeZone }: { attendee: Attendee; timeZone: str
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { holderName, holderPhone, ticketTypeName, status, usedAt } = attendee;
-  const phoneText = holderPhone && formatPhoneNumber(holderPhone).replaceAll(" ", "\u00a0");
+  const phoneText = holderPhone && formatUnbrokenPhone(holderPhone);
   return (
     <Card accessible style={styles.row}>
       <Row justify="space-between" align="flex-start">
